@@ -1,0 +1,52 @@
+const UNTRANSPILED_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "@react-navigation",
+  "standard-navigation",
+  "expo",
+  "@expo",
+  "@gorhom",
+  "@shopify/flash-list",
+  "@reduxjs",
+  "@noble",
+  "immer",
+  "react-redux",
+  "uuid",
+];
+
+const transformIgnorePatterns = [
+  `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join("|")}))`,
+  "/node_modules/react-native-reanimated/plugin/",
+  "/node_modules/@react-native/babel-preset/",
+];
+
+const roots = ["<rootDir>/src", "<rootDir>/test"];
+
+function createPhoneProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots,
+    testMatch: ["**/*.test.tsx"],
+    resolver: "react-native-worklets/jest/resolver",
+    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/setup/libraryMocks.tsx"],
+    setupFilesAfterEnv: ["<rootDir>/test/setup/screenTests.ts"],
+    moduleNameMapper: {
+      // The compiled copy has no worklet metadata, so every row would log an error.
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    },
+    transformIgnorePatterns,
+  };
+}
+
+/** Domain and service tests (*.test.ts) run in Node; screen tests (*.test.tsx) under both phone presets. */
+module.exports = {
+  testTimeout: 120_000,
+  workerIdleMemoryLimit: "2GB",
+  projects: [
+    { displayName: "node", roots, testMatch: ["**/*.test.ts"], transformIgnorePatterns },
+    createPhoneProject("ios"),
+    createPhoneProject("android"),
+  ],
+};
