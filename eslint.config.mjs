@@ -26,7 +26,7 @@ const importZones = [
   ...Object.entries(ALLOWED_IMPORTS).map(([directory, allowedDirectories]) => ({
     target: `./src/${directory}`,
     from: "./src",
-    except: [directory, "types", ...allowedDirectories].map((name) => `./${name}`),
+    except: [...new Set([directory, "types", ...allowedDirectories])].map((name) => `./${name}`),
   })),
   { target: "./server", from: "./src", except: ["./domain", "./types"] },
   { target: "./src", from: "./server" },
