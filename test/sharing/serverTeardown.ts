@@ -1,0 +1,3 @@
+export default async function dropContractDatabase() {
+  await globalThis.contractDatabase.drop();
+}
