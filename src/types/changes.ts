@@ -1,4 +1,4 @@
-import type { EntityByType, EntityType } from "./entities";
+import type { EntityByType, EntityType, Instant } from "./entities";
 
 /** The writable fields of an entity. The write path sets updatedAt. */
 export type EntityFields<Type extends EntityType> = Omit<EntityByType[Type], "id" | "updatedAt">;
@@ -14,7 +14,11 @@ export type HybridTimestamp = string;
 export type FieldTimestamps = Record<string, HybridTimestamp>;
 
 /** A change with one timestamp per field. A field is written only if its timestamp is the latest. */
-export type VersionedChange = Change & { timestamps: FieldTimestamps };
+export type VersionedChange = Change & {
+  timestamps: FieldTimestamps;
+  /** Defaults to the time of the write. */
+  updatedAt?: Instant;
+};
 
 /** "remote" is another member's change; everything else on this device is "local". */
 export type ChangeOrigin = "local" | "remote";

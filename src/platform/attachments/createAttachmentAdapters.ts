@@ -1,0 +1,5 @@
+import type { AttachmentAdapters } from "../../types/adapters/attachments";
+
+export function createAttachmentAdapters(): AttachmentAdapters {
+  return {};
+}

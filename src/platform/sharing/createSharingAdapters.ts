@@ -1,0 +1,5 @@
+import type { SharingAdapters } from "../../types/adapters/sharing";
+
+export function createSharingAdapters(): SharingAdapters {
+  return {};
+}

@@ -1,0 +1,75 @@
+import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
+import { Platform } from "react-native";
+
+import type {
+  SpeechAdapter,
+  SpeechFailure,
+  SpeechListener,
+  SpeechSession,
+} from "../../types/adapters/speech";
+import { toPermissionStatus } from "../toPermissionStatus";
+import { toSpeechFailure } from "./speechFailures";
+
+/** Before Android 13 the library uses the network recognizer even when asked not to. */
+const MIN_ANDROID_API_LEVEL = 33;
+/** The library reports volume from -2 to 10, and anything below 0 is inaudible. */
+const MAX_VOLUME = 10;
+
+/** Returns the locale that this device can recognize without a network, or null. */
+async function findOnDeviceLocale(languageTag: string): Promise<string | null> {
+  if (Platform.OS === "android" && Platform.Version < MIN_ANDROID_API_LEVEL) return null;
+  if (!ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) return null;
+  const { installedLocales } = await ExpoSpeechRecognitionModule.getSupportedLocales({});
+  if (installedLocales.includes(languageTag)) return languageTag;
+  // iOS answers supportsOnDeviceRecognition for the device's locale only, so no other is known to be local.
+  if (Platform.OS === "ios") return null;
+  return installedLocales.find((locale) => locale.split("-")[0] === languageTag.split("-")[0]) ?? null;
+}
+
+function startRecognition(locale: string, hints: string[], listener: SpeechListener): SpeechSession {
+  let failure: SpeechFailure | null = null;
+  const subscriptions = [
+    ExpoSpeechRecognitionModule.addListener("result", ({ results, isFinal }) => {
+      if (results[0]) listener.onPhrase(results[0].transcript, isFinal);
+    }),
+    ExpoSpeechRecognitionModule.addListener("volumechange", ({ value }) =>
+      listener.onLevel(Math.max(0, value / MAX_VOLUME)),
+    ),
+    ExpoSpeechRecognitionModule.addListener("error", ({ error }) => {
+      failure = toSpeechFailure(error);
+    }),
+    ExpoSpeechRecognitionModule.addListener("end", () => {
+      subscriptions.forEach((subscription) => subscription.remove());
+      listener.onEnd(failure);
+    }),
+  ];
+  ExpoSpeechRecognitionModule.start({
+    lang: locale,
+    requiresOnDeviceRecognition: true,
+    continuous: true,
+    interimResults: true,
+    addsPunctuation: true,
+    contextualStrings: hints,
+    volumeChangeEventOptions: { enabled: true, intervalMillis: 100 },
+  });
+  return { stop: () => ExpoSpeechRecognitionModule.stop() };
+}
+
+/** On-device recognition needs the microphone permission only. */
+export function createSpeechAdapter(languageTag: string): SpeechAdapter {
+  let onDeviceLocale: string | null = null;
+  return {
+    isAvailable: async () => {
+      onDeviceLocale = await findOnDeviceLocale(languageTag);
+      return onDeviceLocale !== null;
+    },
+    getPermission: async () =>
+      toPermissionStatus(await ExpoSpeechRecognitionModule.getMicrophonePermissionsAsync()),
+    requestPermission: async () =>
+      toPermissionStatus(await ExpoSpeechRecognitionModule.requestMicrophonePermissionsAsync()),
+    start: (hints, listener) => {
+      if (onDeviceLocale === null) throw new Error("start was called before isAvailable returned true.");
+      return startRecognition(onDeviceLocale, hints, listener);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { openSqliteConnection } from "./openSqliteConnection";
+import type { OpenConnectionResult } from "../../types/sql";
+
+const LOCK_NAME = "offhand-database";
+/** After a reload, the previous page may hold the lock for a moment. */
+const LOCK_TIMEOUT_MS = 1_500;
+
+let hasLock = false;
+
+/** Resolves to whether this tab got the lock, which it then holds until it closes. */
+function acquireLock(): Promise<boolean> {
+  return new Promise((resolve) => {
+    navigator.locks
+      .request(LOCK_NAME, { signal: AbortSignal.timeout(LOCK_TIMEOUT_MS) }, () => {
+        resolve(true);
+        return new Promise<never>(() => undefined);
+      })
+      .catch(() => resolve(false));
+  });
+}
+
+/** Only one tab can open SQLite's files, and expo-sqlite cannot retry after a failure, so the lock comes first. */
+export async function openConnection(databaseName: string): Promise<OpenConnectionResult> {
+  hasLock ||= await acquireLock();
+  if (!hasLock) return { status: "inUse" };
+  return { status: "opened", connection: await openSqliteConnection(databaseName) };
+}

@@ -1,0 +1,5 @@
+import type { SystemAdapters } from "../../types/adapters/system";
+
+export function createSystemAdapters(): SystemAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Core, Service } from "../core";
+
+export function createBackupService(_core: Core): Service {
+  return {};
+}

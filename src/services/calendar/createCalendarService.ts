@@ -1,0 +1,5 @@
+import type { Core, Service } from "../core";
+
+export function createCalendarService(_core: Core): Service {
+  return {};
+}

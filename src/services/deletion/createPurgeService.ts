@@ -1,0 +1,5 @@
+import type { Core, Service } from "../core";
+
+export function createPurgeService(_core: Core): Service {
+  return {};
+}

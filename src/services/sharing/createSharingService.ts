@@ -1,0 +1,5 @@
+import type { Core, Service } from "../core";
+
+export function createSharingService(_core: Core): Service {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Core, Service } from "../core";
+
+export function createSystemService(_core: Core): Service {
+  return {};
+}

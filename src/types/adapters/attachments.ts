@@ -1,0 +1,1 @@
+export type AttachmentAdapters = Record<string, never>;

@@ -1,0 +1,1 @@
+export type BackupAdapters = Record<string, never>;

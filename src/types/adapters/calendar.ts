@@ -1,0 +1,1 @@
+export type CalendarAdapters = Record<string, never>;

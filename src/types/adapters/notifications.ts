@@ -1,0 +1,35 @@
+import type { PermissionStatus, Unsubscribe } from "./device";
+
+export type NotificationAction = "open" | "complete" | "snooze";
+
+export type NotificationTarget = { entityType: "task" | "event" | "list"; entityId: string };
+
+/** A notification for a task has the "Done" and "Remind me in 1 hour" actions. */
+export type LocalNotification = {
+  id: string;
+  title: string;
+  body: string;
+  target: NotificationTarget;
+};
+
+export type ScheduledNotification = LocalNotification & { fireAt: Date };
+
+export type NotificationResponse = {
+  notificationId: string;
+  target: NotificationTarget;
+  action: NotificationAction;
+};
+
+export type NotificationAdapter = {
+  getPermission: () => Promise<PermissionStatus>;
+  requestPermission: () => Promise<PermissionStatus>;
+  listScheduledIds: () => Promise<string[]>;
+  schedule: (notification: ScheduledNotification) => Promise<void>;
+  cancel: (notificationId: string) => Promise<void>;
+  /** Shows `notification` now, in place of a shown one with the same id. */
+  present: (notification: LocalNotification) => Promise<void>;
+  listPresented: () => Promise<Pick<LocalNotification, "id" | "target">[]>;
+  dismiss: (notificationId: string) => Promise<void>;
+  /** Also delivers the response that launched the app. A response may arrive more than once. */
+  subscribeToResponses: (listener: (response: NotificationResponse) => void) => Unsubscribe;
+};

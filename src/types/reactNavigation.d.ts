@@ -1,0 +1,7 @@
+import type { RootParamList as OffhandParamList } from "./navigation";
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends OffhandParamList {}
+  }
+}
