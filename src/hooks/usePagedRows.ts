@@ -1,0 +1,32 @@
+import { useMemo } from "react";
+
+type InfiniteQueryResult<Row> = {
+  data?: { pages: Row[][] };
+  isError: boolean;
+  isFetching: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => unknown;
+};
+
+export type PagedRows<Row> = {
+  /** Undefined until the first page has loaded. */
+  data: Row[] | undefined;
+  isError: boolean;
+  hasMore: boolean;
+  loadMore: () => void;
+  refetch: () => unknown;
+};
+
+/** Flattens the result of an infinite query for a list. */
+export function usePagedRows<Row>(result: InfiniteQueryResult<Row>): PagedRows<Row> {
+  const { data: cachedData, isError, hasNextPage, fetchNextPage, refetch } = result;
+  const data = useMemo(() => cachedData?.pages.flat(), [cachedData]);
+  return {
+    data,
+    isError,
+    hasMore: hasNextPage,
+    loadMore: () => void (hasNextPage && fetchNextPage()),
+    refetch,
+  };
+}

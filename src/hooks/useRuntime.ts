@@ -1,0 +1,16 @@
+import { createContext, useContext } from "react";
+import { useSelector } from "react-redux";
+
+import type { Runtime } from "../services/createRuntime";
+import type { RootState } from "../store/createStore";
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+/** For other hooks. A screen uses the hook of its feature. */
+export function useRuntime(): Runtime {
+  const runtime = useContext(RuntimeContext);
+  if (runtime === null) throw new Error("useRuntime was called outside RuntimeContext.");
+  return runtime;
+}
+
+export const useStoreSelector = useSelector.withTypes<RootState>();
