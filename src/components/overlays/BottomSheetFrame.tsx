@@ -1,0 +1,68 @@
+import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetView } from "@gorhom/bottom-sheet";
+import { type PropsWithChildren, type ReactElement } from "react";
+import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Scrim } from "./Scrim";
+import { createThemedStyles, radii, spacing } from "../../theme";
+
+const HANDLE_HEIGHT = 28;
+
+function Handle(): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.grabber} />
+    </View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View style={[style, useStyles().background]} />;
+}
+
+type Props = PropsWithChildren<{ onClose: () => void }>;
+
+/** As tall as its content, which the keyboard pushes up. Dragging the handle down closes it. */
+export function BottomSheetFrame({ onClose, children }: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const maxHeight = useSafeAreaFrame().height - insets.top - HANDLE_HEIGHT - spacing.lg;
+  const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.md;
+  return (
+    <>
+      <Scrim onPress={onClose} />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        handleComponent={Handle}
+        backgroundComponent={Background}
+        onClose={onClose}
+      >
+        <BottomSheetView>
+          <View style={{ maxHeight, paddingBottom }}>{children}</View>
+        </BottomSheetView>
+      </BottomSheet>
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+  },
+  handle: { height: HANDLE_HEIGHT, alignItems: "center", paddingTop: spacing.sm },
+  grabber: {
+    width: 36,
+    height: 5,
+    borderRadius: radii.pill,
+    opacity: 0.45,
+    backgroundColor: colors.controlBorder,
+  },
+}));

@@ -1,0 +1,73 @@
+import { type PropsWithChildren, type ReactElement, type ReactNode, type RefObject } from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView, ScrollView } from "react-native-gesture-handler";
+
+import { BottomSheetFrame } from "./BottomSheetFrame";
+import { DialogFrame } from "./DialogFrame";
+import { ModalLayer } from "./ModalLayer";
+import { spacing, useIsWide } from "../../theme";
+import { IconButton } from "../base/IconButton";
+import { Text } from "../base/Text";
+
+/** Android shows the keyboard only once the modal's window has taken focus. */
+const ANDROID_FOCUS_DELAY_MS = 150;
+
+type Props = PropsWithChildren<{
+  title: string;
+  /** Replaces the title row; `title` then only labels the sheet. */
+  header?: ReactNode;
+  /** Stays visible below the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+  /** The input to focus on opening. Use it in place of autoFocus. */
+  initialFocusRef?: RefObject<{ focus: () => void } | null>;
+  onClose: () => void;
+}>;
+
+/** A bottom sheet on a phone and a centered dialog on a large screen. Render it only while it is open. */
+export function Sheet({ title, header, footer, initialFocusRef, onClose, children }: Props): ReactElement {
+  const Frame = useIsWide() ? DialogFrame : BottomSheetFrame;
+
+  function focusInitialInput(): void {
+    if (Platform.OS === "android")
+      setTimeout(() => initialFocusRef?.current?.focus(), ANDROID_FOCUS_DELAY_MS);
+    else initialFocusRef?.current?.focus();
+  }
+
+  return (
+    <ModalLayer label={title} onShow={focusInitialInput} onRequestClose={onClose}>
+      <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
+        <Frame onClose={onClose}>
+          <View style={styles.header}>{header ?? <SheetTitle title={title} onClose={onClose} />}</View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer !== undefined && <View style={styles.footer}>{footer}</View>}
+        </Frame>
+      </GestureHandlerRootView>
+    </ModalLayer>
+  );
+}
+
+export function SheetTitle({ title, onClose }: Pick<Props, "title" | "onClose">): ReactElement {
+  return (
+    <View style={styles.titleRow}>
+      <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton label="Close" icon="close" onPress={onClose} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  title: { flex: 1, paddingTop: spacing.xs },
+  scrollView: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+});

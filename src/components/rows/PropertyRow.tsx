@@ -1,0 +1,101 @@
+import type { ReactElement } from "react";
+import { Switch, View } from "react-native";
+
+import { type ColorName, createThemedStyles, sizes, spacing, useTheme } from "../../theme";
+import { Icon, type IconName } from "../base/Icon";
+import { Text } from "../base/Text";
+import { Touchable } from "../base/Touchable";
+
+type LabelProps = { icon: IconName; label: string; detail?: string; isDestructive?: boolean };
+
+function RowLabel({ icon, label, detail, isDestructive }: LabelProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <Icon name={icon} color={isDestructive ? "danger" : "textSecondary"} />
+      <View style={detail === undefined ? styles.shortLabel : styles.longLabel}>
+        <Text color={isDestructive ? "danger" : "text"}>{label}</Text>
+        {detail !== undefined && (
+          <Text variant="detail" color="textSecondary">
+            {detail}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}
+
+type Props = LabelProps & {
+  value?: string;
+  /** Defaults to primary; use textSecondary for a value such as "Never". */
+  valueColor?: ColorName;
+  /** Shows a chevron. */
+  opensScreen?: boolean;
+  onPress: () => void;
+};
+
+/** A row of a Card: an icon, a label and an optional value. */
+export function PropertyRow({
+  value,
+  valueColor = "primary",
+  opensScreen,
+  onPress,
+  ...labelProps
+}: Props): ReactElement {
+  const styles = useStyles();
+  const label = value === undefined ? labelProps.label : `${labelProps.label}, ${value}`;
+  return (
+    <Touchable
+      label={label}
+      accessibilityHint={labelProps.detail}
+      onPress={onPress}
+      style={styles.row}
+      hoverStyle={styles.hovered}
+    >
+      <RowLabel {...labelProps} />
+      {value !== undefined && (
+        <Text variant="bodyMedium" color={valueColor} numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {opensScreen && <Icon name="chevron-forward" size={16} color="controlBorder" />}
+    </Touchable>
+  );
+}
+
+type SwitchRowProps = LabelProps & { isOn: boolean; disabled?: boolean; onChange: (isOn: boolean) => void };
+
+export function SwitchRow({ isOn, disabled, onChange, ...labelProps }: SwitchRowProps): ReactElement {
+  const { colors } = useTheme();
+  // react-native-web has a prop of its own for the thumb of a switch that is on.
+  const thumbColors = { thumbColor: colors.surface, activeThumbColor: colors.surface };
+  return (
+    <View style={useStyles().row}>
+      <RowLabel {...labelProps} />
+      <Switch
+        aria-label={labelProps.label}
+        value={isOn}
+        disabled={disabled}
+        onValueChange={onChange}
+        trackColor={{ false: colors.controlBorder, true: colors.primary }}
+        {...thumbColors}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md - 2,
+    outlineOffset: -2,
+  },
+  hovered: { backgroundColor: colors.hover },
+  shortLabel: { flexGrow: 1, flexShrink: 1, minWidth: "30%" },
+  longLabel: { flex: 1, gap: 1 },
+  value: { flexShrink: 1, textAlign: "right", fontSize: 15 },
+}));
