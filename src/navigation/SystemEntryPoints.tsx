@@ -1,0 +1,3 @@
+export function SystemEntryPoints(): null {
+  return null;
+}

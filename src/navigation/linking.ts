@@ -1,0 +1,43 @@
+import type { LinkingOptions } from "@react-navigation/native";
+
+import type { RootParamList } from "../types/navigation";
+
+/** The path of each screen, in offhand:// links and in the browser's address bar. A link only opens a screen. */
+export const linking: LinkingOptions<RootParamList> = {
+  prefixes: ["offhand://"],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: {
+          Overview: { path: "", alias: ["today", "capture/:capture"] },
+          Lists: "lists",
+          Projects: "projects",
+          Events: "events",
+          Notes: "notes",
+        },
+      },
+      Week: "week",
+      List: "list/:listId",
+      Starred: "starred",
+      Task: "task/:taskId",
+      IncomingShare: "incoming-share",
+      Event: "event/:eventId",
+      NewEvent: "new-event",
+      Note: { path: "note/:noteId", parse: { isNew: (value) => value === "true" } },
+      Questions: "questions",
+      Question: "question/:questionId",
+      Attachment: "attachment/:attachmentId",
+      Search: "search",
+      Share: "list/:listId/share",
+      Join: "join/:invite?",
+      Settings: "settings",
+      RecentlyDeleted: "settings/recently-deleted",
+      CalendarSettings: "settings/calendar",
+      ImportReminders: "settings/import",
+      Backup: "settings/backup",
+      Privacy: "settings/privacy",
+      NotFound: "*",
+    },
+  },
+};

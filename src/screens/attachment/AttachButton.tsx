@@ -1,0 +1,7 @@
+export function AttachButton(_props: {
+  ownerType: "task" | "note";
+  ownerId: string;
+  variant?: "outlined" | "plain";
+}): null {
+  return null;
+}

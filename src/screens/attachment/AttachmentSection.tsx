@@ -1,0 +1,3 @@
+export function AttachmentSection(_props: { ownerType: "task" | "note"; ownerId: string }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CaptureSheet(): null {
+  return null;
+}

@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+
+import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
+import { formatCount } from "../../domain/formatCount";
+import { useCompletionPrompt } from "../../hooks/useTaskActions";
+
+export function CompleteAllPrompt(): ReactElement | null {
+  const prompt = useCompletionPrompt();
+  if (prompt === null) return null;
+  return (
+    <ConfirmSheet
+      title="Complete all?"
+      message={`“${prompt.title}” still has ${formatCount(prompt.openSubtaskCount, "open subtask")}.`}
+      confirmLabel="Complete all"
+      cancelLabel="Not yet"
+      onConfirm={prompt.confirm}
+      onClose={prompt.cancel}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function SharingSettings(): null {
+  return null;
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from "react";
+
+import { Screen } from "../../components/layout/Screen";
+import { ScreenHeader } from "../../components/layout/ScreenHeader";
+
+export function TaskScreen(): ReactElement {
+  return (
+    <Screen>
+      <ScreenHeader title="Task" />
+    </Screen>
+  );
+}
