@@ -1,0 +1,3 @@
+import type { Simulator } from "../simulator";
+
+export type ControlProps = { simulator: Simulator; closePanel: () => void };

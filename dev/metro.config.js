@@ -1,0 +1,13 @@
+const path = require("node:path");
+
+const { getDefaultConfig } = require("expo/metro-config");
+
+const rootConfig = require("../metro.config");
+
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts = rootConfig.resolver.assetExts;
+// Browser tests write these while the app runs, and each write would trigger a refresh.
+config.resolver.blockList = [...config.resolver.blockList, /\.(light|dark)\.png$/, /[\\/]test-results[\\/]/];
+
+module.exports = config;

@@ -1,0 +1,76 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { createAllDaySchedule } from "../../src/domain/events/eventSchedule";
+import { TODAY } from "../support/createTestAdapters";
+import { createTestDevice } from "../support/createTestDevice";
+import { renderApp } from "../support/renderApp";
+
+test("a new install has nothing due", async () => {
+  await renderApp(await createTestDevice());
+
+  expect(await screen.findByText("Nothing due today")).toBeOnTheScreen();
+});
+
+test("an overdue task says which day it is from", async () => {
+  const device = await createTestDevice();
+  await device.add("task", { title: "Send the lease", dueDate: "2027-01-12" });
+  await renderApp(device);
+
+  expect(
+    await screen.findByRole("button", { name: "Send the lease, From yesterday, Inbox" }),
+  ).toBeOnTheScreen();
+});
+
+test("events show through the sixth day after today", async () => {
+  const device = await createTestDevice();
+  await device.add("event", { title: "Recital", schedule: createAllDaySchedule("2027-01-19") });
+  await device.add("event", { title: "Concert", schedule: createAllDaySchedule("2027-01-20") });
+  await renderApp(device);
+
+  expect(await screen.findByText("Recital")).toBeOnTheScreen();
+  expect(screen.queryByText("Concert")).toBeNull();
+});
+
+test("a favorite list shows its open count", async () => {
+  const device = await createTestDevice();
+  const listId = await device.add("list", { name: "Groceries", isFavorite: true, sortIndex: 0 });
+  await device.add("task", { title: "Eggs", listId });
+  await renderApp(device);
+
+  expect(await screen.findByRole("button", { name: "Groceries, 1 open" })).toBeOnTheScreen();
+});
+
+test("a ticked task stays visible", async () => {
+  const device = await createTestDevice();
+  await device.add("task", { title: "Call the dentist", dueDate: TODAY });
+  const user = await renderApp(device);
+
+  await user.press(await screen.findByRole("checkbox", { name: "Call the dentist" }));
+
+  await waitFor(() =>
+    expect(screen.getByText("Call the dentist")).toHaveStyle({ textDecorationLine: "line-through" }),
+  );
+});
+
+test("Undo reopens a ticked task", async () => {
+  const device = await createTestDevice();
+  const taskId = await device.add("task", { title: "Call the dentist", dueDate: TODAY });
+  const user = await renderApp(device);
+  await user.press(await screen.findByRole("checkbox", { name: "Call the dentist" }));
+
+  await user.press(await screen.findByRole("button", { name: "Undo" }));
+
+  await waitFor(async () => expect(await device.get("task", taskId)).toMatchObject({ status: "open" }));
+});
+
+test("the day rolls over on foreground", async () => {
+  const device = await createTestDevice();
+  await device.add("task", { title: "Buy milk", dueDate: "2027-01-14" });
+  await renderApp(device);
+  await screen.findByText("Nothing due today");
+
+  device.adapters.clock.advanceMinutes(24 * 60);
+  act(() => device.adapters.lifecycle.setVisibility("foreground"));
+
+  expect(await screen.findByText("Buy milk")).toBeOnTheScreen();
+});
