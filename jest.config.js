@@ -1,3 +1,6 @@
+const { readdirSync } = require("node:fs");
+const path = require("node:path");
+
 const UNTRANSPILED_PACKAGES = [
   "react-native",
   "@react-native",
@@ -20,6 +23,9 @@ const transformIgnorePatterns = [
   "/node_modules/@react-native/babel-preset/",
 ];
 
+const MOCK_DIRECTORY = path.join(__dirname, "test/setup/mocks");
+const libraryMocks = readdirSync(MOCK_DIRECTORY).map((fileName) => path.join(MOCK_DIRECTORY, fileName));
+
 const roots = ["<rootDir>/src", "<rootDir>/test"];
 
 function createPhoneProject(platform) {
@@ -29,7 +35,7 @@ function createPhoneProject(platform) {
     roots,
     testMatch: ["**/*.test.tsx"],
     resolver: "react-native-worklets/jest/resolver",
-    setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/setup/libraryMocks.tsx"],
+    setupFiles: ["react-native-gesture-handler/jestSetup", ...libraryMocks],
     setupFilesAfterEnv: ["<rootDir>/test/setup/screenTests.ts"],
     moduleNameMapper: {
       // The compiled copy has no worklet metadata, so every row would log an error.
