@@ -1,52 +1,50 @@
-import moment from "moment";
-
-import { addDays, toCalendarDate } from "../calendarDates";
+import { markKeywordPhrases } from "./clauses/markKeywordPhrases";
+import { buildItems } from "./items/buildItems";
+import { carryDate, draftItem } from "./items/draft";
+import { getListIndex } from "./lists/listIndex";
+import { markListPhrases } from "./lists/markListPhrases";
+import type { Reference } from "./rules/defineRule";
+import { markSchedulePhrases } from "./schedule/markSchedulePhrases";
+import type { SchedulePart } from "./schedule/types";
+import { splitItems } from "./splitting/splitItems";
+import { tokenize } from "./tokens/tokenize";
 import type { CaptureContext, CaptureItem } from "./types";
 
-const CLAUSE = /[^\s,;][^,;\n]*/g;
-const RELATIVE_DAY = /\b(today|tomorrow)\b/i;
-const DAY_RANGE = /\b([a-z]{3,9}) (\d{1,2}) ?(?:to|-|–) ?(\d{1,2})\b/i;
-
-function readSchedule(
-  clause: string,
-  today: string,
-): (Partial<CaptureItem> & { match: RegExpExecArray }) | null {
-  const relativeDay = RELATIVE_DAY.exec(clause);
-  if (relativeDay) return { match: relativeDay, date: addDays(today, /today/i.test(relativeDay[0]) ? 0 : 1) };
-  const range = DAY_RANGE.exec(clause);
-  if (!range) return null;
-  const start = moment.utc(`${today.slice(0, 4)} ${range[1]} ${range[2]}`, "YYYY MMM D");
-  if (!start.isValid()) return null;
-  if (toCalendarDate(start) < today) start.add(1, "year");
-  const date = toCalendarDate(start);
-  const endDate = toCalendarDate(start.date(Number(range[3])));
-  const person = /^(.+) away\b/i.exec(clause)?.[1] ?? null;
-  return { match: range, date, endDate, type: "event", eventKind: person ? "trip" : "other", person };
+function createReference({ referenceDateTime, dateOrder }: CaptureContext): Reference {
+  const minuteOfDay = Number(referenceDateTime.slice(11, 13)) * 60 + Number(referenceDateTime.slice(14, 16));
+  return { today: referenceDateTime.slice(0, 10), minuteOfDay, dateOrder };
 }
 
-/** Turns typed or dictated text into tasks, events and questions. */
+/**
+ * Turns typed or dictated English into tasks, events and questions. It is pure, and its time is linear in the
+ * length of `text`. The stages: tokenize, mark the phrases that carry a field, split into segments, and build
+ * the items of each segment.
+ */
 export function parseCapture(text: string, context: CaptureContext): CaptureItem[] {
-  return [...text.matchAll(CLAUSE)].map(({ 0: clause, index }) => {
-    const { match, ...schedule } = readSchedule(clause, context.referenceDateTime.slice(0, 10)) ?? {};
-    const title = (match ? clause.replace(match[0], "").trim() : "") || clause.trim();
-    const startIndex = index + (match?.index ?? 0);
-    return {
-      type: title.endsWith("?") ? "question" : "task",
-      title: title.charAt(0).toUpperCase() + title.slice(1),
-      notes: "",
-      date: null,
-      endDate: null,
-      time: null,
-      endTime: null,
-      repeat: null,
-      priority: "none",
-      listId: null,
-      eventKind: null,
-      person: null,
-      spans: match ? [{ startIndex, endIndex: startIndex + match[0].length, kind: "date" }] : [],
-      sourceRange: { startIndex: index, endIndex: index + clause.length },
-      ...schedule,
-      ...(context.forcedType && { type: context.forcedType }),
+  const reference = createReference(context);
+  const listIndex = getListIndex(context.lists);
+
+  const tokens = tokenize(text);
+  markListPhrases(tokens, { listIndex, rejectedRanges: context.rejectedRanges ?? [], reference });
+  markSchedulePhrases(tokens, reference);
+  markKeywordPhrases(tokens, reference);
+  const segments = splitItems(tokens, reference, context);
+
+  let openingParts: SchedulePart[] = [];
+  return segments.flatMap((segment, index) => {
+    const draft = draftItem(segment, context, reference);
+    // A date that opens a sentence carries over its tasks, up to the first item with a date of its own.
+    if (!segment.carriedPhrase) {
+      openingParts = draft.parts.filter(({ first }) => first.phrase === segment.leadIn.openingPhrase);
+    } else if (draft.reading.date ?? draft.reading.repeat) {
+      openingParts = [];
+    } else if (draft.type === "task" || draft.reading.clock) {
+      carryDate(draft, openingParts);
+    }
+    const extent = {
+      startIndex: index === 0 ? 0 : segment.first.startIndex,
+      endIndex: segments[index + 1]?.first.startIndex ?? text.length,
     };
+    return buildItems(segment, draft, { text, context, reference, listIndex, extent });
   });
 }

@@ -1,0 +1,170 @@
+import { defineChoice, definePhrases, defineRule, makeOptional, type Reference } from "../rules/defineRule";
+import { isFreeWord, type SchedulePhrase, type Token } from "../tokens/token";
+import { isContentWord, isVerb } from "../tokens/wordClasses";
+
+/** What comes before the first word of an item's title. */
+export type LeadIn = {
+  /** The first word of the title; a boundary when the lead-in is all there is. */
+  head: Token;
+  /** Where a question's title starts: like `head`, but before any date phrase or request. */
+  questionHead: Token;
+  /** Has a phrase such as "remind me to" or "I need to". */
+  hasRequest: boolean;
+  /** Has "question:". */
+  hasQuestionLabel: boolean;
+  openingPhrase: SchedulePhrase | null;
+};
+
+const MAX_STEP_COUNT = 24;
+const ADVERBS = "really|also|still|just|probably|definitely|do|actually|urgently|absolutely|then";
+const NOTE = "reminder|task|note|to-do|todo";
+
+const FILLER = defineChoice([
+  definePhrases(true, [
+    "and|then|also|plus|oh|&|+|so|but|ok|okay|alright|yeah|yep|hey|anyway|anyways|actually|finally|lastly|btw|basically",
+    "please|pls|plz",
+    "all right",
+    "after that",
+    "afterwards|afterward",
+    "as well as",
+    "by the way",
+    "before i forget",
+    "while i'm at it",
+    "while i remember",
+    "one? more|other|last|another thing",
+    "let me think",
+    "let's|lets see",
+    "what else",
+    "you know",
+    "thanks",
+    "that's|thats it|all|everything for? now?",
+  ]),
+  // These are also words of a title: "Right tyre is flat", "First aid kit".
+  defineRule(
+    "discourse marker",
+    ["well|right|now|next|like|yes|hi|hello|wait|sorry|just|<ordinal>"],
+    ({ first, next }) => {
+      if (first.value > 3 || (first.word === "wait" && next.word !== ",")) return null;
+      const isVerbNext =
+        isVerb(next) &&
+        (first.value === 0 || !isContentWord(next.next)) &&
+        next.next.kind === "word" &&
+        next.next.word !== "of";
+      return isVerbNext ||
+        next.phrase ||
+        /^(?:,|so|then|ok|okay|i|we|i've|remind|can|add|need|don't|also|and)$/.test(next.word)
+        ? true
+        : null;
+    },
+  ),
+  defineRule("thank you", ["thank you"], ({ next }) => (next.kind === "word" ? null : true)),
+  defineRule("let me see", ["let me see"], ({ next }) =>
+    /^(?:if|whether|the|what)$/.test(next.word) ? null : true,
+  ),
+]);
+
+const POLITE_OPENING = definePhrases(true, ["can|could|would|will you|u please|also|just?"]);
+
+const REQUEST = defineChoice([
+  defineRule("remind me", [makeOptional(POLITE_OPENING), "remind me|us"], () => true),
+  defineRule(
+    "set a reminder",
+    [makeOptional(POLITE_OPENING), `set|add|create|make up? a|an? new? ${NOTE} for? me?`],
+    (_opening, { next }) =>
+      next.phrase || /^(?:to|about|that|:)$/.test(next.word) || next.previous.word === "for" ? true : null,
+  ),
+  defineRule("can you add", [POLITE_OPENING], (_opening, { next }) =>
+    next.phrase?.kind === "add" ? true : null,
+  ),
+  definePhrases(true, [
+    `i|we? ${ADVERBS}? ${ADVERBS}? need|needs|have|ought|got|want to`,
+    `i'll|we'll|i'm|we're gonna|going? to? ${ADVERBS}? need|have to`,
+    `i've|ive|we've|weve ${ADVERBS}? got to`,
+    `i|we have ${ADVERBS}? got to`,
+    `i|we|i've|ive|we've? ${ADVERBS}? gotta|hafta|wanna`,
+    `i|we ${ADVERBS}? must|should ${ADVERBS}?`,
+    "i|we need|want you to",
+    "i'd|we'd like to",
+    "i|i'd|we|we'd had? better",
+    "i'm|im|we're supposed|meant to",
+    "i|we? don't|dont|mustn't|can't forget",
+    "do|must not forget",
+    "don't|dont let me forget",
+    "remember to|that",
+    "remind to",
+    "make|be sure to",
+    "make sure that? i|we|you",
+    "note to self",
+    "reminder to",
+    `new? ${NOTE} :`,
+    "to do :",
+  ]),
+  defineRule(
+    "intention before a verb",
+    [
+      definePhrases(true, [
+        "i'll|we'll|let's|lets|must|should|gonna",
+        "i|we will",
+        "i'm|im|we're going to",
+        "i'm|im|we're gonna",
+      ]),
+    ],
+    (_intention, { first, next }) =>
+      (isVerb(next) || /^(?:really|probably|also)$/.test(next.word)) &&
+      (first.word !== "should" || !isVerb(next.next))
+        ? true
+        : null,
+  ),
+  defineRule("hedged request", ["i think|guess|suppose"], ({ next }) =>
+    /^(?:i|we|i've|i'll)$/.test(next.word) ? true : null,
+  ),
+]);
+
+const QUESTION_LABEL = defineRule("question label", ["a|one|another|quick? question|q"], ({ next }) =>
+  /^(?:[:,-]|is|are|do|does|did|can|should|will|what|what's|when|where|who|why|how|which)$/.test(next.word)
+    ? true
+    : null,
+);
+
+/** Link a request to its content, also across a date: "remind me tomorrow to call". */
+const REQUEST_LINKS = new Set(["to", "about", "of", "that", "really", "probably"]);
+const PAUSES = new Set([",", ":", "-", "…", "..."]);
+
+export function canStartLeadIn({ key }: Token): boolean {
+  return FILLER.firstKeys.has(key) || REQUEST.firstKeys.has(key) || QUESTION_LABEL.firstKeys.has(key);
+}
+
+/** Skips the connectors, fillers, request phrases and marked phrases from `first`, but not past `end`. */
+export function readLeadIn(first: Token, end: Token, reference: Reference): LeadIn {
+  const leadIn: LeadIn = {
+    head: first,
+    questionHead: first,
+    hasRequest: false,
+    hasQuestionLabel: false,
+    openingPhrase: null,
+  };
+  for (let count = 0; count < MAX_STEP_COUNT && leadIn.head !== end; count += 1) {
+    const token = leadIn.head;
+    const { phrase } = token;
+    if (phrase?.kind === "retraction") break;
+    const request = phrase ? null : REQUEST.match(token, reference);
+    const label = phrase ? null : QUESTION_LABEL.match(token, reference);
+    let next = (phrase ?? request ?? label ?? FILLER.match(token, reference))?.next;
+    if (!next && (PAUSES.has(token.word) || (leadIn.hasRequest && REQUEST_LINKS.has(token.word))))
+      next = token.next;
+    if (
+      !next ||
+      next.startIndex > end.startIndex ||
+      (!phrase && !isFreeWord(next.previous) && next.previous.phrase)
+    )
+      break;
+
+    if (phrase?.kind === "schedule") leadIn.openingPhrase ??= phrase;
+    leadIn.hasRequest ||= request !== null || phrase?.kind === "add";
+    leadIn.hasQuestionLabel ||= label !== null;
+    const staysInQuestion = request !== null || phrase?.kind === "schedule" || phrase?.kind === "priority";
+    if (leadIn.questionHead === token && !staysInQuestion) leadIn.questionHead = next;
+    leadIn.head = next;
+  }
+  return leadIn;
+}

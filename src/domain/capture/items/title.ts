@@ -1,0 +1,85 @@
+import { MAX_TITLE_LENGTH } from "../../limits";
+import type { Token } from "../tokens/token";
+import { defineWords } from "../vocabulary/defineWords";
+import { CONNECTORS, LINKING_VERBS } from "../vocabulary/functionWords";
+
+const SEPARATORS = defineWords(", : - … ... . ; ? ! / @ |");
+const CLOSING_WORDS = defineWords("please pls plz thanks thx okay ok yeah");
+const BRACKETS = new Map([
+  ["(", ")"],
+  ["[", "]"],
+]);
+
+function isSeparator(token: Token): boolean {
+  return SEPARATORS.has(token.word) || token.kind === "stop" || token.kind === "lineBreak";
+}
+
+/** True when `token` has nothing left to link or to introduce, now that it ends the title. */
+function isDangling(token: Token, titleLength: number, isStatement: boolean): boolean {
+  const { word, previous, next } = token;
+  if (isSeparator(token)) return true;
+  if (titleLength === 1) return false;
+  if (CONNECTORS.has(word)) return isStatement || word === "and" || word === "oh";
+  if (!isStatement) return false;
+  if (CLOSING_WORDS.has(word))
+    return word.startsWith("pl") || previous.kind === "mark" || previous.phrase !== null;
+  const isBeforePhrase = next.phrase !== null || next.word === "be" || next.word === "due";
+  return (
+    isBeforePhrase &&
+    (LINKING_VERBS.has(word) || word === "it's" || word === "due" || (word === "will" && next.word === "be"))
+  );
+}
+
+/** Drops the punctuation and the linking words that removing phrases has left without a purpose. */
+export function trimTitleTokens(tokens: readonly Token[], isStatement: boolean): Token[] {
+  const kept: Token[] = [];
+  for (const token of tokens) {
+    const last = kept[kept.length - 1];
+    const followsGap = last !== token.previous;
+    if (token.kind === "lineBreak" || (isSeparator(token) && (!last || (followsGap && isSeparator(last)))))
+      continue;
+    if (last && BRACKETS.get(last.word) === token.word && followsGap) kept.pop();
+    else if (!(isStatement && token.word === "please")) kept.push(token);
+  }
+  for (
+    let last = kept[kept.length - 1];
+    last && isDangling(last, kept.length, isStatement);
+    last = kept[kept.length - 1]
+  ) {
+    kept.pop();
+  }
+  return kept;
+}
+
+function joinTokens(tokens: readonly Token[]): string {
+  let text = "";
+  let previous: Token | null = null;
+  for (const token of tokens) {
+    const isAttached =
+      previous === token.previous
+        ? !token.hasSpaceBefore
+        : /^[,.;:?!)]$/.test(token.word) || previous?.word === "(";
+    text += previous && !isAttached ? ` ${token.text}` : token.text;
+    previous = token;
+  }
+  return /[^ -~]/.test(text) ? text.replace(/\s+/g, " ").normalize("NFC") : text;
+}
+
+function capitalize(text: string): string {
+  // A URL, an email address and a name such as "iPhone" keep their case.
+  if (/^(?:https?:|www\.|[a-z][A-Z]|[\w.+-]{1,64}@)/.test(text)) return text;
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns the title that `tokens` spell, and as notes whatever does not fit in a title. */
+export function formatTitle(tokens: readonly Token[], isQuestion: boolean): { title: string; notes: string } {
+  const text = capitalize(joinTokens(tokens));
+  const ending = isQuestion ? "?" : "";
+  const maxLength = MAX_TITLE_LENGTH - ending.length;
+  if (text.length <= maxLength) return { title: text + ending, notes: "" };
+
+  const spaceIndex = text.lastIndexOf(" ", maxLength);
+  const splitsSurrogatePair = /[\udc00-\udfff]/.test(text.charAt(maxLength));
+  const cutIndex = spaceIndex > 0 ? spaceIndex : maxLength - (splitsSurrogatePair ? 1 : 0);
+  return { title: text.slice(0, cutIndex) + ending, notes: text.slice(cutIndex).trim() };
+}

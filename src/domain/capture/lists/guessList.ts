@@ -1,0 +1,56 @@
+import type { TextRange } from "../../../types/entities";
+import { normalizeText } from "../../normalizeText";
+import { overlapsAny, type Token } from "../tokens/token";
+import { toStem } from "../tokens/wordClasses";
+import type { CaptureContext, CaptureItemType } from "../types";
+import { asksForGroceries } from "./groceries";
+import type { ListIndex } from "./listIndex";
+
+export type ListClues = {
+  type: CaptureItemType;
+  title: string;
+  titleTokens: readonly Token[];
+  verb: Token | null;
+};
+
+/** Returns the list with most words of its name in the title; of several, the one matched first. */
+function findByKeyword(
+  { titleTokens, verb }: ListClues,
+  index: ListIndex,
+  rejectedRanges: readonly TextRange[],
+): string | null {
+  const matchesByListId = new Map<string, { stems: Set<string>; isDistinctive: boolean }>();
+  for (const token of titleTokens) {
+    const stem = toStem(token.word);
+    const entries = index.entriesByKeyword.get(stem);
+    if (!entries || token === verb || overlapsAny({ first: token, next: token.next }, rejectedRanges))
+      continue;
+    for (const { listId, isDistinctive } of entries) {
+      const match = matchesByListId.get(listId) ?? { stems: new Set(), isDistinctive };
+      match.stems.add(stem);
+      match.isDistinctive ||= isDistinctive || match.stems.size > 1;
+      matchesByListId.set(listId, match);
+    }
+  }
+  let best: { listId: string; wordCount: number } | null = null;
+  for (const [listId, { stems, isDistinctive }] of matchesByListId) {
+    if (isDistinctive && stems.size > (best?.wordCount ?? 0)) best = { listId, wordCount: stems.size };
+  }
+  return best?.listId ?? null;
+}
+
+function findByEarlierTitle(title: string, { listIdsByTitle, lists }: CaptureContext): string | null {
+  const listId = listIdsByTitle?.get(normalizeText(title));
+  return listId !== undefined && lists.some(({ id }) => id === listId) ? listId : null;
+}
+
+/** Returns the list for an item that names none, or null for Inbox. */
+export function guessList(clues: ListClues, index: ListIndex, context: CaptureContext): string | null {
+  if (context.lists.length === 0) return null;
+  const listId =
+    findByKeyword(clues, index, context.rejectedRanges ?? []) ?? findByEarlierTitle(clues.title, context);
+  if (listId !== null) return listId;
+  const isGrocery =
+    index.groceryListId !== null && clues.type === "task" && asksForGroceries(clues.titleTokens, clues.verb);
+  return isGrocery ? index.groceryListId : null;
+}

@@ -1,0 +1,77 @@
+import { normalizeText } from "../../normalizeText";
+import type { Token } from "../tokens/token";
+import { toStem } from "../tokens/wordClasses";
+import type { CaptureList } from "../types";
+import { FUNCTION_WORDS } from "../vocabulary/functionWords";
+import { GENERIC_LIST_WORDS, GROCERY_LIST_WORDS } from "../vocabulary/groceries";
+
+export type ListIndex = {
+  /** Keyed by the stem of the name's words run together, so that "#footballclub" matches. */
+  idsByName: ReadonlyMap<string, string>;
+  /** Keyed by the stem of each word of a name. */
+  entriesByKeyword: ReadonlyMap<string, readonly { listId: string; isDistinctive: boolean }[]>;
+  groceryListId: string | null;
+};
+
+const SEPARATORS = /[^0-9a-z'\u00c0-\u1fff\u3040-\ud7ff]+/;
+const NON_LETTERS = /[^0-9a-z\u00c0-\u1fff\u3040-\ud7ff]/g;
+const MAX_NAME_TOKEN_COUNT = 8;
+const GENERIC_STEMS = new Set([...GENERIC_LIST_WORDS].map(toStem));
+const GROCERY_STEMS = new Set([...GROCERY_LIST_WORDS].map(toStem));
+
+/** The parser runs on every keystroke with the same lists. */
+const indexesByLists = new WeakMap<readonly CaptureList[], ListIndex>();
+
+function toNameKey(words: string): string {
+  return toStem(words.replace(NON_LETTERS, ""));
+}
+
+function createListIndex(lists: readonly CaptureList[]): ListIndex {
+  const idsByName = new Map<string, string>();
+  const entriesByKeyword = new Map<string, { listId: string; isDistinctive: boolean }[]>();
+  let groceryListId: string | null = null;
+
+  for (const { id, name } of lists) {
+    const words = normalizeText(name).replace(/’/g, "'").split(SEPARATORS).filter(Boolean);
+    for (const key of [toNameKey(words.join("")), toNameKey(words.join(" ").replace(/ list$/, ""))]) {
+      if (key && !idsByName.has(key)) idsByName.set(key, id);
+    }
+    const stems = new Set(
+      words.filter((word) => !FUNCTION_WORDS.has(word) && !/^\d+$/.test(word)).map(toStem),
+    );
+    for (const stem of stems) {
+      const isDistinctive = stems.size === 1 || !GENERIC_STEMS.has(stem);
+      entriesByKeyword.set(stem, [...(entriesByKeyword.get(stem) ?? []), { listId: id, isDistinctive }]);
+      // "Groceries" is a better home for food than an earlier "Christmas shopping".
+      if (GROCERY_STEMS.has(stem) && (groceryListId === null || (stems.size === 1 && stem !== "shopping")))
+        groceryListId = id;
+    }
+  }
+  return { idsByName, entriesByKeyword, groceryListId };
+}
+
+export function getListIndex(lists: readonly CaptureList[]): ListIndex {
+  const index = indexesByLists.get(lists) ?? createListIndex(lists);
+  indexesByLists.set(lists, index);
+  return index;
+}
+
+/** Returns the list whose whole name starts at `first`, preferring the longest name. */
+export function matchListName(first: Token, index: ListIndex): { listId: string; next: Token } | null {
+  let match = null;
+  let words = "";
+  let token = first;
+  for (
+    let count = 0;
+    count < MAX_NAME_TOKEN_COUNT && (token.kind === "word" || /^[&'-]$/.test(token.word));
+    count += 1
+  ) {
+    words += token.word;
+    const listId = token.kind === "word" ? index.idsByName.get(toNameKey(words)) : undefined;
+    token = token.next;
+    if (listId) match = { listId, next: token };
+  }
+  // Any name for the shopping list means the one that the user has.
+  const isGroceryAlias = !match && first.next.word === "list" && GROCERY_STEMS.has(toStem(first.word));
+  return isGroceryAlias && index.groceryListId ? { listId: index.groceryListId, next: first.next } : match;
+}

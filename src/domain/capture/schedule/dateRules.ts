@@ -1,0 +1,194 @@
+import type { CalendarDate } from "../../../types/entities";
+import { addDays } from "../../calendarDates";
+import { defineChoice, defineLookup, defineRule, type Matcher, type RuleScope } from "../rules/defineRule";
+import { type Token, TOKEN_CLASS } from "../tokens/token";
+import { isSpelledNumber } from "../tokens/wordClasses";
+import { AMBIGUOUS_WEEKDAYS, WEEKDAYS } from "../vocabulary/calendarWords";
+import { NUMBER_LABELS, UNITS } from "../vocabulary/quantityWords";
+import {
+  createRange,
+  findDay,
+  findRange,
+  findUpcomingDay,
+  findWeekday,
+  getDayOfWeek,
+  getMonthEnd,
+  getYear,
+  MONDAY,
+  SATURDAY,
+  SUNDAY,
+} from "./calendar";
+import { DAY, NEXT, WEEK } from "./dayRules";
+import { DATE_OFFSET, DAY_NUMBER, RANGE_WORDS } from "./terminals";
+import type { DayQuery, Reading } from "./types";
+
+const UNSUPPORTED: Reading = { isUnsupported: true };
+const DAY_PREPOSITIONS = new Set(["on", "by", "due", "before", "until", "till", "starting", "from"]);
+const HOLIDAY_ENDINGS = /^(?:christmas|xmas|halloween|valentine'?s?|years?|year's|nye)$/;
+/** Dates that are better known as something else. */
+const IDIOMS = new Set(["24/7", "9/11"]);
+
+function readDay(dayQuery: DayQuery, { first, next, reference }: RuleScope): Reading | null {
+  const hasPreposition = DAY_PREPOSITIONS.has(first.previous.word);
+  const isNumeric = first.key === TOKEN_CLASS.numericDate;
+  if (isNumeric && (UNITS.has(next.word) || NUMBER_LABELS.has(first.previous.word))) return null;
+  if (isNumeric && !hasPreposition && (IDIOMS.has(first.word) || next.word === "of")) return null;
+
+  const date = findUpcomingDay(dayQuery, reference.today);
+  if (!date) return UNSUPPORTED;
+  const isShortForm =
+    first.next === next && (isNumeric ? !dayQuery.year : AMBIGUOUS_WEEKDAYS.has(first.word));
+  return {
+    date,
+    dayQuery,
+    isAmbiguous: (isShortForm && !hasPreposition) || HOLIDAY_ENDINGS.test(next.previous.word),
+  };
+}
+
+/** True when a day number with no month is marked as a day: "on the 15th", "due 1st", but not "take the first". */
+function isMarkedDayNumber({ first, next }: RuleScope): boolean {
+  const number = next.previous;
+  const preposition = first.previous.word;
+  if (next.word === "of" || next.word === "one" || UNITS.has(next.word)) return false;
+  if (number.key === TOKEN_CLASS.number)
+    return first.word === "the" && (preposition === "on" || preposition === "by");
+  if (DAY_PREPOSITIONS.has(preposition)) return preposition !== "from" || first.word === "the";
+  return (
+    first.word === "the" && (!isSpelledNumber(number) || number.value > 3 || /^(?:is|for)$/.test(preposition))
+  );
+}
+
+const BARE_DAY_NUMBER = defineRule("day number", ["the?", DAY_NUMBER], (day): DayQuery => ({ day }));
+const RANGE_END = defineChoice([DAY, BARE_DAY_NUMBER]);
+const RANGE_START = defineChoice([
+  RANGE_END,
+  defineRule("now", ["now"], ({ reference }): DayQuery => ({ date: reference.today })),
+]);
+
+function isOrdinalOrArticle(token: Token): boolean {
+  return token.key === TOKEN_CLASS.ordinal || token.word === "the";
+}
+
+function readRange(start: DayQuery, end: DayQuery, { first, next, reference }: RuleScope): Reading | null {
+  const isBareStart = start.day !== undefined && !start.month;
+  const isBareEnd = end.day !== undefined && !end.month;
+  const last = next.previous;
+  const opening = /^(?:from|between)$/.test(first.word) ? first.next : first;
+  const isNamedStart = opening.key === TOKEN_CLASS.weekday;
+  if (UNITS.has(next.word) && last.key !== TOKEN_CLASS.month && last.key !== TOKEN_CLASS.weekday) return null;
+  // Plain numbers are hours or amounts unless a month makes them days.
+  if (
+    isBareStart &&
+    !isNamedStart &&
+    !end.month &&
+    !(isOrdinalOrArticle(opening) && last.key === TOKEN_CLASS.ordinal)
+  )
+    return null;
+  if (isBareEnd && !start.day && last.key !== TOKEN_CLASS.ordinal) return null;
+
+  const range = findRange(start, end, reference.today);
+  if (!range) return UNSUPPORTED;
+  const isAmbiguous = last.key === TOKEN_CLASS.numericDate || (isBareStart && isBareEnd);
+  return range.endDate === range.date ? { date: range.date } : { ...range, isAmbiguous };
+}
+
+function readWeek(today: CalendarDate, weekCount: number): Reading {
+  const date = getDayOfWeek(today, MONDAY, weekCount);
+  return { date, absence: { date, endDate: addDays(date, SUNDAY - MONDAY) } };
+}
+
+function readWeekend(today: CalendarDate, weekCount: number): Reading {
+  const saturday = getDayOfWeek(today, SATURDAY, weekCount);
+  const date = saturday < today ? today : saturday;
+  return { date, absence: { date, endDate: addDays(saturday, 1) } };
+}
+
+const POSSESSIVE_WEEKDAY = defineLookup(
+  new Map([...WEEKDAYS].map(([name, weekday]) => [`${name}'s`, weekday])),
+);
+const WEEKEND = "weekend|wknd|w/e";
+const STARTING = "starting|beginning|commencing|effective";
+const UNTIL = "until|till|til|untill|through|thru";
+
+const PERIOD = defineChoice<Reading>([
+  defineRule("next week", [`early|all? of? ${NEXT} ${WEEK}`], ({ reference }) =>
+    readWeek(reference.today, 1),
+  ),
+  defineRule("the week after next", [`the? ${WEEK} after next`], ({ reference }) =>
+    readWeek(reference.today, 2),
+  ),
+  defineRule("next month", [`early|all? of? ${NEXT} month`], ({ reference }) => {
+    const date = addDays(getMonthEnd(reference.today), 1);
+    return { date, absence: { date, endDate: getMonthEnd(date) } };
+  }),
+  defineRule("next year", [`early? ${NEXT} year|yr`], ({ reference }) => ({
+    date: `${getYear(reference.today) + 1}-01-01`,
+  })),
+  defineRule("this weekend", [`this coming? ${WEEKEND}`], ({ reference }) => readWeekend(reference.today, 0)),
+  defineRule("at the weekend", [`at|on|over|for|by|during|before|all the? ${WEEKEND}`], ({ reference }) => ({
+    ...readWeekend(reference.today, 0),
+    isAmbiguous: true,
+  })),
+  defineRule("next weekend", [`${NEXT} ${WEEKEND}`], ({ reference }) => readWeekend(reference.today, 1)),
+]);
+
+export const DATE_RULES: Matcher<Reading>[] = [
+  defineRule("one day", [DAY], readDay),
+  defineRule("day of the month", [BARE_DAY_NUMBER], (dayQuery, scope) => {
+    const date = isMarkedDayNumber(scope) ? findDay(dayQuery, scope.reference.today) : null;
+    return date ? { date, dayQuery, isAmbiguous: true } : null;
+  }),
+  defineRule("today's", ["today's"], ({ reference }) => ({ date: reference.today })),
+  defineRule("tomorrow's", ["tomorrow's"], ({ reference }) => ({ date: addDays(reference.today, 1) })),
+  defineRule("Monday's", [POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
+    date: findWeekday(weekday, reference.today, 1),
+  })),
+  PERIOD,
+  defineRule("starting a day", [`${STARTING} on|from?`, RANGE_END], (day, { next, reference }) => {
+    const isPlainNumber = !day.month && next.previous.key === TOKEN_CLASS.number;
+    const date = isPlainNumber ? null : findUpcomingDay(day, reference.today);
+    return date ? { date } : null;
+  }),
+  defineRule("starting a period", [`${STARTING} from?`, PERIOD], (reading) => reading),
+
+  defineRule("range", ["from?", RANGE_START, `${RANGE_WORDS} to?`, RANGE_END], readRange),
+  defineRule("range between", ["between", RANGE_START, "and|&|-", RANGE_END], readRange),
+  defineRule(
+    "from a day for a duration",
+    [`from|${STARTING} on?`, RANGE_END, "for", DATE_OFFSET],
+    (day, duration, { reference }) => createRange(findDay(day, reference.today), duration),
+  ),
+  defineRule(
+    "for a duration from a day",
+    ["for", DATE_OFFSET, `from|${STARTING} on?`, RANGE_END],
+    (duration, day, { reference }) =>
+      duration.count > 1 || duration.unit !== "days"
+        ? createRange(findDay(day, reference.today), duration)
+        : null,
+  ),
+
+  defineRule("until a day", [`up? ${UNTIL}`, RANGE_END], (day, { next, reference: { today } }) => {
+    const isPlainNumber = !day.month && next.previous.key === TOKEN_CLASS.number;
+    const endDate = isPlainNumber ? null : findUpcomingDay(day, today);
+    if (!endDate || endDate < today) return null;
+    return {
+      date: endDate,
+      absence: { date: today, endDate },
+      isAmbiguous: day.day !== undefined && !day.month,
+    };
+  }),
+  defineRule("for a duration", ["for the? next?", DATE_OFFSET], (duration) =>
+    duration.count > 0 ? { duration } : null,
+  ),
+  defineRule("this week", [`for? all|the? rest? of? this|the ${WEEK}`], ({ reference: { today } }) => ({
+    absence: { date: today, endDate: getDayOfWeek(today, SUNDAY, 0) },
+  })),
+  defineRule(
+    "the week of a day",
+    [`the? ${WEEK} of|commencing|beginning|starting`, RANGE_END],
+    (day, { reference }) => {
+      const date = findDay(day, reference.today);
+      return date ? { date, absence: { date, endDate: getDayOfWeek(date, SUNDAY, 0) } } : null;
+    },
+  ),
+];

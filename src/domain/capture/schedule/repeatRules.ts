@@ -1,0 +1,209 @@
+import type { RepeatFrequency } from "../../../types/entities";
+import {
+  defineChoice,
+  defineLookup,
+  definePhrases,
+  defineRule,
+  makeOptional,
+  type Matcher,
+} from "../rules/defineRule";
+import { TOKEN_CLASS } from "../tokens/token";
+import { defineValues } from "../vocabulary/defineWords";
+import { FRIDAY, getMonthEnd, MONDAY, SATURDAY } from "./calendar";
+import { CALENDAR_DAY, DAY, POSITION } from "./dayRules";
+import {
+  DAY_NUMBER,
+  DAY_PART,
+  MONTH,
+  NUMBER,
+  ORDINAL,
+  PLURAL_WEEKDAY,
+  RANGE_WORDS,
+  TIME_UNIT,
+  WEEKDAY,
+} from "./terminals";
+import type { Reading } from "./types";
+
+const EVERY = "every|each";
+const UNSUPPORTED: Reading = { isUnsupported: true };
+const LIST_SEPARATORS = new Set([",", "and", "&", "/", "+"]);
+const MAX_LISTED_DAY_COUNT = 7;
+
+const ANY_WEEKDAY = defineChoice([WEEKDAY, PLURAL_WEEKDAY]);
+
+/** "Monday", "Mon/Wed", "Mondays, Wednesdays and Fridays". */
+const WEEKDAY_LIST: Matcher<number[]> = {
+  ...ANY_WEEKDAY,
+  match(first, reference) {
+    const weekdays = new Set<number>();
+    let next = first;
+    for (let token = first; ANY_WEEKDAY.match(token, reference) && !weekdays.has(token.value);) {
+      weekdays.add(token.value);
+      next = token.next;
+      token = LIST_SEPARATORS.has(next.word) ? next.next : next;
+      if (token.word === "and") token = token.next;
+      if (token.word === "every" && weekdays.size < MAX_LISTED_DAY_COUNT) token = token.next;
+    }
+    return weekdays.size > 0 ? { value: [...weekdays], next } : null;
+  },
+};
+
+function readWeekdays(repeat: RepeatFrequency, weekdays: number[]): Reading {
+  const isWorkWeek = weekdays.length === FRIDAY && weekdays.every((weekday) => weekday <= FRIDAY);
+  if (isWorkWeek && repeat === "weekly") return { repeat: "weekdays" };
+  return { repeat, repeatDays: weekdays.map((weekday) => ({ weekday })) };
+}
+
+function readWeekdayRange(first: number, last: number): Reading {
+  return first === MONDAY && last === FRIDAY ? { repeat: "weekdays" } : UNSUPPORTED;
+}
+
+const FREQUENCY_BY_INTERVAL = new Map<string, RepeatFrequency>([
+  ["1 days", "daily"],
+  ["7 days", "weekly"],
+  ["14 days", "biweekly"],
+  ["1 weeks", "weekly"],
+  ["2 weeks", "biweekly"],
+  ["1 fortnights", "biweekly"],
+  ["1 months", "monthly"],
+  ["12 months", "yearly"],
+  ["1 years", "yearly"],
+]);
+
+function readInterval(count: number, unit: string): Reading {
+  const repeat = FREQUENCY_BY_INTERVAL.get(`${count} ${unit}`);
+  return repeat ? { repeat } : UNSUPPORTED;
+}
+
+const INTERVAL_COUNT = defineChoice([
+  NUMBER,
+  ORDINAL,
+  definePhrases(1, ["single"]),
+  definePhrases(2, ["other|alternate", "couple of?"]),
+  definePhrases(3, ["few"]),
+]);
+
+const FREQUENCY_ADVERB = defineLookup(
+  defineValues<RepeatFrequency>([
+    ["daily everyday", "daily"],
+    ["weekly", "weekly"],
+    ["biweekly bi-weekly fortnightly", "biweekly"],
+    ["monthly", "monthly"],
+    ["yearly annually", "yearly"],
+  ]),
+);
+
+const FREQUENCY = defineChoice<Reading>([
+  defineRule("every interval", [`once? ${EVERY}`, makeOptional(INTERVAL_COUNT), TIME_UNIT], (count, unit) =>
+    readInterval(count ?? 1, unit),
+  ),
+  defineRule("once an interval", ["once a|an|per", TIME_UNIT], (unit) => readInterval(1, unit)),
+  defineRule("adverb", ["once?", FREQUENCY_ADVERB], (repeat) => ({ repeat, isAmbiguous: true })),
+  defineRule("on a regular basis", ["on a", FREQUENCY_ADVERB, "basis"], (repeat) => ({ repeat })),
+]);
+
+const EACH_MONTH = definePhrases(true, [`of? ${EVERY} month`]);
+
+export const REPEAT_RULES: Matcher<Reading>[] = [
+  FREQUENCY,
+  defineRule("every morning", [`${EVERY} single?`, DAY_PART], (dayPart) => ({ repeat: "daily", dayPart })),
+  definePhrases({ repeat: "daily", dayPart: "night", isAmbiguous: true }, ["nightly"]),
+  definePhrases({ repeat: "weekdays" }, [
+    `${EVERY} weekday|workday`,
+    `${EVERY} week|work|working|business day`,
+  ]),
+  definePhrases({ repeat: "weekdays", isAmbiguous: true }, ["weekdays|workdays"]),
+  defineRule("weekday mornings", ["weekday", DAY_PART], (dayPart, { next }) =>
+    next.previous.word.endsWith("s") ? { repeat: "weekdays", dayPart } : null,
+  ),
+  defineRule(
+    "every Monday to Friday",
+    [`${EVERY} day|week? from?`, ANY_WEEKDAY, RANGE_WORDS, ANY_WEEKDAY],
+    readWeekdayRange,
+  ),
+  defineRule("Mondays to Fridays", [PLURAL_WEEKDAY, RANGE_WORDS, ANY_WEEKDAY], readWeekdayRange),
+  defineRule(
+    "Monday to Friday every week",
+    [WEEKDAY, RANGE_WORDS, WEEKDAY, `${EVERY} week|day`],
+    readWeekdayRange,
+  ),
+  definePhrases(readWeekdays("weekly", [SATURDAY]), [`${EVERY} weekend`, "on|at weekends"]),
+  definePhrases(readWeekdays("biweekly", [SATURDAY]), ["every other weekend"]),
+
+  defineRule("every weekday named", [`${EVERY} single?`, WEEKDAY_LIST], (weekdays) =>
+    readWeekdays("weekly", weekdays),
+  ),
+  defineRule("plural weekdays", [WEEKDAY_LIST], (weekdays, { first, next }) => {
+    const isPlural =
+      first.key === TOKEN_CLASS.pluralWeekday || next.previous.key === TOKEN_CLASS.pluralWeekday;
+    // "Tuesdays with Morrie" is a title.
+    if (
+      !isPlural ||
+      (first.previous.word !== "on" &&
+        next.word === "with" &&
+        /ing$|^(?:read|buy|watch)$/.test(first.previous.word))
+    )
+      return null;
+    return { ...readWeekdays("weekly", weekdays), isAmbiguous: first.previous.word !== "on" };
+  }),
+  defineRule("Tuesday afternoons", [WEEKDAY_LIST, DAY_PART], (weekdays, dayPart, { next }) =>
+    next.previous.word.endsWith("s") ? { ...readWeekdays("weekly", weekdays), dayPart } : null,
+  ),
+  defineRule("every other weekday named", ["every", INTERVAL_COUNT, WEEKDAY_LIST], (count, weekdays) =>
+    count === 2 ? readWeekdays("biweekly", weekdays) : UNSUPPORTED,
+  ),
+  defineRule("alternate weekdays", ["alternate|alternating", WEEKDAY_LIST], (weekdays) =>
+    readWeekdays("biweekly", weekdays),
+  ),
+  defineRule("weekly on weekdays", [FREQUENCY, ",? on?", WEEKDAY_LIST], ({ repeat }, weekdays) =>
+    repeat === "weekly" || repeat === "biweekly" ? readWeekdays(repeat, weekdays) : null,
+  ),
+  defineRule("weekdays weekly", [WEEKDAY_LIST, FREQUENCY], (weekdays, { repeat }) =>
+    repeat === "weekly" || repeat === "biweekly" ? readWeekdays(repeat, weekdays) : null,
+  ),
+
+  defineRule("day of every month", ["the?", DAY_NUMBER, "day?", EACH_MONTH], (day, _marker, { first }) =>
+    first.key === TOKEN_CLASS.number && first.next.word !== "of"
+      ? null
+      : { repeat: "monthly", repeatDays: [{ day }] },
+  ),
+  defineRule(
+    "every 15th",
+    [EVERY, ORDINAL, makeOptional(definePhrases(true, ["of the|each|every month"]))],
+    (day) => (day <= 31 ? { repeat: "monthly", repeatDays: [{ day }], isAmbiguous: true } : null),
+  ),
+  defineRule("start of every month", ["the? start|beginning", EACH_MONTH], () => ({
+    repeat: "monthly",
+    repeatDays: [{ day: 1 }],
+  })),
+  defineRule("end of every month", ["the? end|last day?", EACH_MONTH], (_marker, { reference }) => ({
+    repeat: "monthly",
+    repeatDays: [{ date: getMonthEnd(reference.today) }],
+  })),
+  defineRule("every date", [EVERY, defineChoice([CALENDAR_DAY, DAY])], (day) =>
+    day.month && !day.year ? { repeat: "yearly", repeatDays: [day] } : null,
+  ),
+
+  // Rules that the app cannot store. They match so that no part of them is read as a date or as another repeat.
+  defineRule("nth weekday of every month", ["every|the?", POSITION, WEEKDAY, EACH_MONTH], () => UNSUPPORTED),
+  defineRule(
+    "every nth weekday of the month",
+    ["every", POSITION, WEEKDAY, "of|in the|a month"],
+    () => UNSUPPORTED,
+  ),
+  defineRule("every last weekday", ["every last", WEEKDAY], () => UNSUPPORTED),
+  defineRule("monthly on the nth weekday", [FREQUENCY, "on the", POSITION, WEEKDAY], () => UNSUPPORTED),
+  defineRule(
+    "two days of every month",
+    ["the?", DAY_NUMBER, "and|& the?", DAY_NUMBER, EACH_MONTH],
+    () => UNSUPPORTED,
+  ),
+  defineRule(
+    "several times an interval",
+    ["twice|thrice|times|x a|an|per|every|each", TIME_UNIT],
+    () => UNSUPPORTED,
+  ),
+  defineRule("several times daily", ["twice|thrice|times|x|2x|3x|4x", FREQUENCY_ADVERB], () => UNSUPPORTED),
+  defineRule("every named month", [EVERY, MONTH], () => UNSUPPORTED),
+  definePhrases(UNSUPPORTED, [`${EVERY} quarter`, "every other morning|evening|night"]),
+];

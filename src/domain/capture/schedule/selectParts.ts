@@ -1,0 +1,108 @@
+import type { TextRange } from "../../../types/entities";
+import { overlapsAny, type SchedulePhrase, type Token, TOKEN_CLASS, type TokenRange } from "../tokens/token";
+import { LINKING_VERBS } from "../vocabulary/functionWords";
+import { RESCHEDULING_VERBS } from "../vocabulary/verbs";
+import type { Reading, SchedulePart } from "./types";
+
+export type Selection = {
+  parts: SchedulePart[];
+  /** Corrected parts and the markers that corrected them. */
+  discardedRanges: TokenRange[];
+};
+
+export type SelectionOptions = {
+  /** The first word of the item's title. */
+  head: Token;
+  /** The item's imperative verb. */
+  verb: Token | null;
+  rejectedRanges: readonly TextRange[];
+};
+
+/** True when two readings can describe one item, because they say different things or agree. */
+export function canCombine(left: Reading, right: Reading): boolean {
+  const hasTwoDates = (left.date ?? left.absence) && (right.date ?? right.absence);
+  if (hasTwoDates && !(left.date === right.date && (left.dayPart ?? right.dayPart))) return false;
+  return !(left.clock && right.clock) && !(left.dayPart && right.dayPart) && !(left.repeat && right.repeat);
+}
+
+/** Of two dates the one that says when to act wins; a higher rank is likelier to say that. */
+function rankPhrase({ first, parts }: SchedulePhrase, head: Token): number {
+  if (first.startIndex < head.startIndex) return 5;
+  if (/^(?:by|due|before)$/.test(first.word)) return 4;
+  if (/^(?:for|to|from|until|till)$/.test(first.word)) return 0;
+  if (/^(?:today|tomorrow|tmrw|tmr|tonight|in)$/.test(first.word)) return 3;
+  return parts.some(({ reading }) => reading.endDate) ? 1 : 2;
+}
+
+/** True when the phrase is part of what the verb does: "move it to Friday", "tell Sam the party is on Friday". */
+function belongsToObject({ first, parts }: SchedulePhrase, verb: Token | null): boolean {
+  if (!verb) return false;
+  if (LINKING_VERBS.has(first.previous.word) && first.word !== "due") return true;
+  if (!RESCHEDULING_VERBS.has(verb.word)) return false;
+  return (
+    first.word === "to" ||
+    (first.word === "from" && parts.some(({ reading }) => reading.endDate ?? reading.endClock))
+  );
+}
+
+function areListedTogether(left: SchedulePhrase | undefined, right: SchedulePhrase | undefined): boolean {
+  if (!left?.parts[0]?.reading.date || !right?.parts[0]?.reading.date || right.isCorrection) return false;
+  const gap = left.next;
+  if (gap === right.first) return gap.key === TOKEN_CLASS.weekday && gap.previous.key === TOKEN_CLASS.weekday;
+  return gap.next === right.first && /^(?:or|and|&|\/)$/.test(gap.word);
+}
+
+/** True for each day of "Monday or Tuesday", where picking one would be a guess. */
+function isListedDay(phrase: SchedulePhrase, previous?: SchedulePhrase, next?: SchedulePhrase): boolean {
+  return areListedTogether(previous, phrase) || areListedTogether(phrase, next);
+}
+
+/** "At 2pm, make that 3" keeps the pm. */
+function inheritMeridiem(part: SchedulePart, replacedParts: SchedulePart[]): SchedulePart {
+  const { clock } = part.reading;
+  const oldClock = replacedParts.find(({ reading }) => reading.clock)?.reading.clock;
+  if (!clock || clock.isExact || !oldClock?.isExact) return part;
+  const morningHour = clock.hour % 12;
+  const hour = Math.abs(morningHour - oldClock.hour) <= 6 ? morningHour : morningHour + 12;
+  return { ...part, reading: { ...part.reading, clock: { hour, minute: clock.minute, isExact: true } } };
+}
+
+function applyCorrection(selection: Selection, correction: SchedulePhrase, newParts: SchedulePart[]): void {
+  const replacedParts = selection.parts.filter((old) =>
+    newParts.some(({ reading }) => !canCombine(old.reading, reading)),
+  );
+  selection.parts = [
+    ...selection.parts.filter((part) => !replacedParts.includes(part)),
+    ...newParts.map((part) => inheritMeridiem(part, replacedParts)),
+  ];
+  selection.discardedRanges.push(...replacedParts, correction);
+}
+
+/** Picks the parts that make up an item's schedule. The words of every other part stay in its title. */
+export function selectParts(
+  phrases: SchedulePhrase[],
+  { head, verb, rejectedRanges }: SelectionOptions,
+): Selection {
+  const selection: Selection = { parts: [], discardedRanges: [] };
+  const candidates = phrases.filter(
+    (phrase, index) =>
+      !phrase.isCorrection &&
+      !belongsToObject(phrase, verb) &&
+      !isListedDay(phrase, phrases[index - 1], phrases[index + 1]),
+  );
+  if (candidates.length > 1)
+    candidates.sort((left, right) => rankPhrase(right, head) - rankPhrase(left, head));
+
+  for (const phrase of candidates) {
+    const parts = phrase.parts.filter((part) => !overlapsAny(part, rejectedRanges));
+    const isCompatible = parts.every(({ reading }) =>
+      selection.parts.every((part) => canCombine(part.reading, reading)),
+    );
+    if (isCompatible) selection.parts.push(...parts);
+  }
+  for (const phrase of phrases) {
+    if (phrase.isCorrection && !overlapsAny(phrase, rejectedRanges))
+      applyCorrection(selection, phrase, phrase.parts);
+  }
+  return selection;
+}

@@ -1,0 +1,58 @@
+import { hasInversion, isQuestionWord, startsQuestion } from "../clauses/questions";
+import type { Token } from "../tokens/token";
+import { isKnownPerson, isPerson, startsObject } from "../tokens/wordClasses";
+import { AUXILIARIES, SUBJECT_PRONOUNS } from "../vocabulary/functionWords";
+import { INQUIRY_VERBS } from "../vocabulary/verbs";
+import type { Clause } from "./clause";
+import { isExplicit, type Link } from "./link";
+
+const RELATIVE_PRONOUNS = /^(?:who|who's|which|whose)$/;
+const ANTECEDENTS = /^(?:guy|man|woman|lady|person|people|one|ones|someone|anyone|everyone|company)$/;
+
+function startsWithQuestionWord(clause: Clause, head: Token, link: Link): boolean {
+  const { previous } = head;
+  if (head.next.kind !== "word") return false;
+  // "Ask when it opens and how much it costs".
+  if (isExplicit(link)) {
+    if (link === "comma" && head.word === "which" && AUXILIARIES.has(head.next.word)) return false;
+    return (
+      !clause.isEmbedding ||
+      link === "connector" ||
+      (hasInversion(head) && clause.isQuestion) ||
+      (hasInversion(head) && SUBJECT_PRONOUNS.has(head.next.next.word))
+    );
+  }
+  if (link === "phrase") return hasInversion(head) || head.word === "who" || head.word === "what";
+  if (clause.isEmbedding || INQUIRY_VERBS.has(previous.word)) return false;
+  if (
+    RELATIVE_PRONOUNS.test(head.word) &&
+    (ANTECEDENTS.test(previous.word) || (head.word === "which" && AUXILIARIES.has(head.next.word)))
+  )
+    return false;
+  return hasInversion(head) || (head.word === "who" && !isKnownPerson(previous));
+}
+
+function startsWithAuxiliary(clause: Clause, head: Token, link: Link): boolean {
+  const subject = head.next;
+  if (clause.awaitsAuxiliary) return false;
+  if (isExplicit(link)) return true;
+  // "It" can also be an object: "the shop that has it".
+  if (SUBJECT_PRONOUNS.has(subject.word) && subject.word !== "it")
+    return subject.word !== "there" || !clause.isEmbedding;
+  if (link === "none" && (clause.isEmbedding || clause.awaitsVerb)) return false;
+  const hasSubject =
+    subject.word === "it" || isPerson(subject) || (startsObject(subject) && !/^an?$/.test(subject.word));
+  if (/^(?:does|did|should|shall)$/.test(head.word)) return hasSubject || link === "phrase";
+  // Without a verb so far, "is" belongs to the clause: "the party is my treat".
+  return hasSubject && (clause.verb !== null || clause.isQuestion || link === "phrase");
+}
+
+/** True when a question starts a new item at `head`. */
+export function startsWithQuestion(clause: Clause, head: Token, link: Link): boolean {
+  if (!startsQuestion(head)) return false;
+  if (clause.isQuestion && clause.wordCount < 2) return false;
+  if (isQuestionWord(head)) return startsWithQuestionWord(clause, head, link);
+  return AUXILIARIES.has(head.word)
+    ? startsWithAuxiliary(clause, head, link)
+    : link !== "none" || !clause.isEmbedding;
+}

@@ -1,0 +1,60 @@
+import { CARDINALS, MONTHS, NUMBER_SUFFIXES, ORDINALS, WEEKDAYS } from "../vocabulary/calendarWords";
+import { TOKEN_CLASS } from "./token";
+
+export type Piece = { word: string; key: string | null };
+
+const MAX_COMPOUND_LENGTH = 32;
+const FULL_NUMERIC_DATE = /^(?:\d{4}([-/.])\d\d?\1\d\d?|\d\d?([-/.])\d\d?\2(?:\d{4}|\d\d))$/;
+/** Groups: numeric date, clock, ordinal, decimal, number. Letters and separators have no group. */
+const PIECE =
+  /(\d\d?\/\d\d?(?:\/\d{4}|\/\d\d)?(?!\d))|(\d\d?[:.h]\d\d(?::\d\d)?(?!\d))|(\d\d?(?:st|nd|rd|th))|(\d+\.\d+)|(\d+(?:\.(?=[ap]m))?)|[ap]\.m|[a-z']+|[-/.]/y;
+const PIECE_CLASSES = [
+  TOKEN_CLASS.numericDate,
+  TOKEN_CLASS.clock,
+  TOKEN_CLASS.ordinal,
+  TOKEN_CLASS.decimal,
+  TOKEN_CLASS.number,
+];
+const SEPARATORS = "-/.";
+const STANDALONE_WORDS = new Set(["noon", "midnight", "ish", "today", "tomorrow", "quarter", "quarters"]);
+/** "1-1" is a meeting, not a range. */
+const ONE_TO_ONE = "1-1";
+
+function isScheduleWord(word: string): boolean {
+  return (
+    MONTHS.has(word) ||
+    WEEKDAYS.has(word) ||
+    CARDINALS.has(word) ||
+    ORDINALS.has(word) ||
+    STANDALONE_WORDS.has(word)
+  );
+}
+
+function isValidPiece({ word, key }: Piece, previous: Piece | undefined): boolean {
+  if (key !== null || SEPARATORS.includes(word) || isScheduleWord(word)) return true;
+  return previous !== undefined && previous.key !== null && NUMBER_SUFFIXES.has(word);
+}
+
+/**
+ * Splits a word such as "3:30pm", "feb13" or "mon-fri" into the pieces that rules match. Returns null when any
+ * piece is not part of a schedule ("30-day", "a4", a phone number), so that the word stays whole.
+ */
+export function splitCompound(word: string): Piece[] | null {
+  if (word.length > MAX_COMPOUND_LENGTH || word === ONE_TO_ONE) return null;
+  if (FULL_NUMERIC_DATE.test(word)) return [{ word, key: TOKEN_CLASS.numericDate }];
+
+  const pieces: Piece[] = [];
+  let numberCount = 0;
+  PIECE.lastIndex = 0;
+  while (PIECE.lastIndex < word.length) {
+    const match = PIECE.exec(word);
+    if (!match) return null;
+    const piece = { word: match[0], key: PIECE_CLASSES[match.indexOf(match[0], 1) - 1] ?? null };
+    if (!isValidPiece(piece, pieces[pieces.length - 1])) return null;
+    if (piece.key !== null) numberCount += 1;
+    pieces.push(piece);
+  }
+  const isCode =
+    numberCount > 2 || (numberCount === 2 && /^[\d.]+\/|\/[\d.]{3,}$/.test(word) && !word.includes("-"));
+  return isCode ? null : pieces;
+}

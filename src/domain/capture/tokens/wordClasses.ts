@@ -1,0 +1,114 @@
+import { DETERMINERS, FUNCTION_WORDS, OBJECT_PRONOUNS, PARTICLES } from "../vocabulary/functionWords";
+import { OCCASIONS } from "../vocabulary/occasions";
+import { GIVEN_NAMES, PERSON_NOUNS } from "../vocabulary/people";
+import { COMMON_VERBS, NOUN_LIKE_VERBS, PLAIN_VERBS } from "../vocabulary/verbs";
+import { isFreeWord, type Token, TOKEN_CLASS } from "./token";
+
+const VERBS = new Set([...PLAIN_VERBS, ...COMMON_VERBS, ...NOUN_LIKE_VERBS]);
+const DERIVED_VERB = /^(?:re|un|de|pre)-?(.{3,})$|^.{4,}(?:ize|ify)$/;
+/** Look like a prefix and a verb, and are nouns. */
+const UNDERIVED_NOUNS = new Set([
+  "recover",
+  "resource",
+  "resort",
+  "retail",
+  "detail",
+  "demo",
+  "depot",
+  "denote",
+  "preview",
+]);
+const CAPITALIZED = /^[A-ZÀ-Þ](?![A-Z])/;
+const MAX_TERM_WORD_COUNT = 4;
+
+/** True for "Sam" and "I", and false for "SAM", whose capitals say nothing about it. */
+export function isCapitalized(token: Token): boolean {
+  return CAPITALIZED.test(token.text);
+}
+
+export function isNumeric(token: Token): boolean {
+  return (
+    token.key === TOKEN_CLASS.number || token.key === TOKEN_CLASS.ordinal || /^[$£€]?\d/.test(token.word)
+  );
+}
+
+export function isSpelledNumber(token: Token): boolean {
+  return (token.key === TOKEN_CLASS.number || token.key === TOKEN_CLASS.ordinal) && token.word >= "a";
+}
+
+export function isPossessive(token: Token): boolean {
+  return token.word.endsWith("'s") && !FUNCTION_WORDS.has(token.word);
+}
+
+export function removePossessive(word: string): string {
+  return word.endsWith("'s") ? word.slice(0, -2) : word;
+}
+
+/** Returns a form that a word shares with its plural and its possessive. */
+export function toStem(word: string): string {
+  const singular = word.endsWith("s") ? word.replace(/'s$|([^s])s$/, "$1") : word;
+  if (singular.endsWith("y")) return `${singular.slice(0, -1)}i`;
+  return singular.endsWith("e") ? singular.replace(/(i|o|x|ch|sh|ss)e$/, "$1") : singular;
+}
+
+export function isPlural(token: Token): boolean {
+  return /[^su'i]s$/.test(token.word) && !FUNCTION_WORDS.has(token.word);
+}
+
+/** True for a listed verb, and for one derived from it ("regrout") or by a verb suffix ("alphabetize"). */
+export function isVerb({ word }: Token): boolean {
+  if (VERBS.has(word)) return true;
+  const match = DERIVED_VERB.exec(word);
+  return match !== null && (match[1] === undefined || VERBS.has(match[1])) && !UNDERIVED_NOUNS.has(word);
+}
+
+export function isContentWord(token: Token): boolean {
+  return isFreeWord(token) && !FUNCTION_WORDS.has(token.word);
+}
+
+/** True for a relative, a role or a common given name, possessive or not. */
+export function isKnownPerson(token: Token): boolean {
+  const word = removePossessive(token.word);
+  return PERSON_NOUNS.has(word) || GIVEN_NAMES.has(word);
+}
+
+export function isPerson(token: Token): boolean {
+  return (
+    isFreeWord(token) && (isKnownPerson(token) || (isCapitalized(token) && !FUNCTION_WORDS.has(token.word)))
+  );
+}
+
+/** True when `token` can only begin a noun phrase, so the word before it is likely a verb. */
+export function startsObject(token: Token): boolean {
+  return (
+    isFreeWord(token) &&
+    (DETERMINERS.has(token.word) || OBJECT_PRONOUNS.has(token.word) || isPossessive(token))
+  );
+}
+
+/** Returns the token after the longest of `terms` that starts at `first`, or null when none does. */
+export function matchTerm(first: Token, terms: ReadonlySet<string>): Token | null {
+  let next: Token | null = null;
+  let term = first.word;
+  let token = first;
+  for (let wordCount = 1; wordCount <= MAX_TERM_WORD_COUNT && token.kind === "word"; wordCount += 1) {
+    token = token.next;
+    if (terms.has(term)) next = token;
+    term = `${term} ${token.word}`;
+  }
+  return next;
+}
+
+/**
+ * True when `token` looks like the noun that the number or date before it describes, and not like the rest of
+ * the sentence or the start of another item.
+ */
+export function isDescribedNoun(token: Token): boolean {
+  if (!isContentWord(token) || token.key !== token.word || token.word.startsWith("#")) return false;
+  if (PLAIN_VERBS.has(token.word) || isKnownPerson(token) || isPossessive(token)) return false;
+  const { next } = token;
+  if (isVerb(token) && isFreeWord(next) && (PARTICLES.has(next.word) || isPerson(next))) return false;
+  if (COMMON_VERBS.has(token.word) && (isContentWord(next) || next.word === "to")) return false;
+  if (OCCASIONS.has(token.word) && next.word === "with") return false;
+  return !startsObject(next) && !/^(?:is|are|turns|away|off)$/.test(next.word);
+}
