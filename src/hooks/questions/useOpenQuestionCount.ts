@@ -1,0 +1,6 @@
+import { useGetOpenQuestionCountQuery } from "../../store/queries/questions";
+
+/** Returns the number of unanswered questions; 0 while it loads. */
+export function useOpenQuestionCount(): number {
+  return useGetOpenQuestionCountQuery().data ?? 0;
+}
