@@ -113,12 +113,22 @@ function namesOccasion(nounPhrase: readonly Token[]): boolean {
     if (
       isTermEnd ||
       OCCASIONS.has(token.word) ||
-      (SHARED_ACTIVITIES.has(token.word) && /^(?:with|w\/)$/.test(token.next.word))
+      (SHARED_ACTIVITIES.has(token.word) && token.next.word === "with")
     )
       return true;
     if (!/^[A-Z\d#]/.test(token.text) && !isKnownPerson(token) && !isNumeric(token)) return false;
   }
   return false;
+}
+
+/** "Eli has a haircut", "the kids have swim practice". */
+function attendsOccasion(words: readonly Token[]): boolean {
+  const verbIndex = words.findIndex(({ word }) => /^(?:has|have|having|got)$/.test(word));
+  return (
+    verbIndex > 0 &&
+    words[verbIndex + 1]?.word !== "to" &&
+    namesOccasion(readNounPhrase(words.slice(verbIndex + 1)))
+  );
 }
 
 function isPersonal(subject: readonly Token[]): boolean {
@@ -166,7 +176,7 @@ function readStay(words: readonly Token[]): EventReading | null {
       word === "in" || (word === "to" && /^(?:going|flying|heading)$/.test(previous.word)),
   );
   const place = words[index + 1];
-  const subject = index > 0 && place ? readSubject(words, index) : null;
+  const subject = index >= 0 && place ? readSubject(words, index) : null;
   if (!subject || !place || !isPersonal(subject) || /^(?:town|hospital|the|charge|for)$/.test(place.word))
     return null;
   const isPerson =
@@ -198,6 +208,6 @@ export function readEvent(titleTokens: readonly Token[], mayLastDays: boolean): 
       ? null
       : (readAbsenceState(words) ?? readAbsenceNoun(nounPhrase));
   if (absence) return absence;
-  if (isOccasion) return { kind: "other", person: null };
+  if (isOccasion || attendsOccasion(words)) return { kind: "other", person: null };
   return mayLastDays ? readStay(words) : null;
 }

@@ -50,7 +50,7 @@ export function isImperative(token: Token): boolean {
     return word === "chip" || word === "max" ? /^(?:in|out)$/.test(next.word) : false;
   }
   if (SHARED_ACTIVITIES.has(word) && next.word === "with") return false;
-  if (OCCASIONS.has(word) && (!isFreeWord(next) || /^(?:at|with|in|vs|against|for)$/.test(next.word)))
+  if (OCCASIONS.has(word) && (!isFreeWord(next) || /^(?:at|@|with|in|vs|against|for)$/.test(next.word)))
     return false;
   if (MODIFIED_OCCASIONS.has(next.word) && !ARRANGING_VERBS.has(word) && !isContentWord(next.next))
     return false;

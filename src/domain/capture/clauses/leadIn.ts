@@ -23,6 +23,7 @@ const FILLER = defineChoice([
   definePhrases(true, [
     "and|then|also|plus|oh|&|+|so|but|ok|okay|alright|yeah|yep|hey|anyway|anyways|actually|finally|lastly|btw|basically",
     "please|pls|plz",
+    "em|ehm|aye|righto",
     "all right",
     "after that",
     "afterwards|afterward",
@@ -44,7 +45,8 @@ const FILLER = defineChoice([
     "discourse marker",
     ["well|right|now|next|like|yes|hi|hello|wait|sorry|just|<ordinal>"],
     ({ first, next }) => {
-      if (first.value > 3 || (first.word === "wait" && next.word !== ",")) return null;
+      if (first.value > 3 || /^\d/.test(first.word) || (first.word === "wait" && next.word !== ","))
+        return null;
       const isVerbNext =
         isVerb(next) &&
         (first.value === 0 || !isContentWord(next.next)) &&
@@ -73,6 +75,14 @@ const REQUEST = defineChoice([
     (_opening, { next }) =>
       next.phrase || /^(?:to|about|that|:)$/.test(next.word) || next.previous.word === "for" ? true : null,
   ),
+  defineRule(
+    "set a daily reminder",
+    [makeOptional(POLITE_OPENING), "set|add|create|make up? a|an"],
+    (_opening, { next }) => (next.phrase?.next.word === "reminder" ? true : null),
+  ),
+  defineRule("reminder after a phrase", ["reminder to|for|about"], ({ first }) =>
+    isContentWord(first.previous) ? null : true,
+  ),
   defineRule("can you add", [POLITE_OPENING], (_opening, { next }) =>
     next.phrase?.kind === "add" ? true : null,
   ),
@@ -95,7 +105,7 @@ const REQUEST = defineChoice([
     "make|be sure to",
     "make sure that? i|we|you",
     "note to self",
-    "reminder to",
+
     `new? ${NOTE} :`,
     "to do :",
   ]),

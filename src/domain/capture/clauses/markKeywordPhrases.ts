@@ -9,7 +9,6 @@ import {
 } from "../rules/defineRule";
 import { markPhrase, type Token, type TokenRange } from "../tokens/token";
 import { isContentWord, isDescribedNoun } from "../tokens/wordClasses";
-import { NUMBER_LABELS } from "../vocabulary/quantityWords";
 
 type Keyword = Priority | "retraction";
 
@@ -49,7 +48,7 @@ function isInsideTitle({ first, next }: TokenRange): boolean {
   if (previous.phrase) return isDescribedNoun(next);
   if (
     /^(?:not|isn't|the|an|my|any|all|if|is|are|for|to|of|how)$/.test(previous.word) ||
-    (NUMBER_LABELS.has(previous.word) && /^p\d/.test(first.word))
+    (/^(?:level|room|lot|gate|platform|parking|form)$/.test(previous.word) && /^p\d/.test(first.word))
   )
     return true;
   const opensItem = previous.kind !== "word";

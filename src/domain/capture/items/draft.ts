@@ -2,7 +2,8 @@ import type { TextRange } from "../../../types/entities";
 import { type EventReading, isAbsence, readEvent } from "../clauses/events";
 import type { Reference } from "../rules/defineRule";
 import { createRange } from "../schedule/calendar";
-import { canCombine, selectParts } from "../schedule/selectParts";
+import { canCombine, mergeReadings } from "../schedule/readings";
+import { selectParts } from "../schedule/selectParts";
 import type { Reading, SchedulePart } from "../schedule/types";
 import type { Segment } from "../splitting/splitItems";
 import { EVENT_INTRODUCTION } from "../splitting/statementStarts";
@@ -62,12 +63,6 @@ function readWords(segment: Segment, rejectedRanges: readonly TextRange[]): Word
   }
   words.list ??= segment.leadIn.head.listScope;
   return words;
-}
-
-function mergeReadings(parts: readonly SchedulePart[]): Reading {
-  const reading: Reading = {};
-  for (const part of parts) Object.assign(reading, part.reading);
-  return reading;
 }
 
 /** Returns the tokens from `start` on, and the unused phrases before it, less those in `removedRanges`. */

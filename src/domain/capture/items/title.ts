@@ -41,6 +41,9 @@ export function trimTitleTokens(tokens: readonly Token[], isStatement: boolean):
     if (last && BRACKETS.get(last.word) === token.word && followsGap) kept.pop();
     else if (!(isStatement && token.word === "please")) kept.push(token);
   }
+  const endsWithRequest =
+    kept.length > 2 && kept[kept.length - 2]?.word === "remind" && kept[kept.length - 1]?.word === "me";
+  if (isStatement && endsWithRequest && kept[kept.length - 3]?.word !== "to") kept.length -= 2;
   for (
     let last = kept[kept.length - 1];
     last && isDangling(last, kept.length, isStatement);

@@ -1,7 +1,13 @@
 import { isFreeWord, type Token } from "../tokens/token";
 import { isContentWord, isPlural, startsObject, toStem } from "../tokens/wordClasses";
 import { PREPOSITIONS } from "../vocabulary/functionWords";
-import { GROCERIES, GROCERY_HEADS, GROCERY_MODIFIERS, STANDALONE_GROCERIES } from "../vocabulary/groceries";
+import {
+  GROCERIES,
+  GROCERY_HEADS,
+  GROCERY_MODIFIERS,
+  NON_GROCERY_MODIFIERS,
+  STANDALONE_GROCERIES,
+} from "../vocabulary/groceries";
 import { SHOPPING_VERBS } from "../vocabulary/verbs";
 
 const MAX_TERM_WORD_COUNT = 3;
@@ -31,7 +37,7 @@ export function startsNextGrocery(token: Token): boolean {
 
 /** True when a grocery is the head of the noun phrase at `token`: "oat milk", but not "coffee table". */
 function isGroceryHead(token: Token, titleEnd: Token | undefined): boolean {
-  const next = matchGrocery(token);
+  const next = NON_GROCERY_MODIFIERS.has(token.previous.word) ? null : matchGrocery(token);
   return (
     next !== null &&
     (next === titleEnd ||

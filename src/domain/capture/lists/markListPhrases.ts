@@ -11,6 +11,7 @@ import {
 import { isContentWord, isDescribedNoun, isVerb } from "../tokens/wordClasses";
 import { defineWords } from "../vocabulary/defineWords";
 import { CONNECTORS, DETERMINERS } from "../vocabulary/functionWords";
+import { matchGrocery } from "./groceries";
 import { type ListIndex, matchListName } from "./listIndex";
 
 export type ListOptions = {
@@ -116,6 +117,15 @@ function isScopeOver({ phrase, reach }: Scope, token: Token): boolean {
   return reach === "line" || (token.previous.kind === "lineBreak" && token.previous !== phrase.next);
 }
 
+/** Makes entries of the things before or after the tag in "tofu, rice #groceries". Returns the scope after it. */
+function scopeGroceries(phrase: ListPhrase): Scope | null {
+  if (isSentenceBoundary(phrase.first.previous)) return { phrase, reach: "sentence" };
+  let first = phrase.first;
+  while (!isSentenceBoundary(first.previous) && !first.previous.phrase) first = first.previous;
+  if (matchGrocery(first) ?? (!isVerb(first) && isContentWord(first))) setScope(first, phrase.first, phrase);
+  return null;
+}
+
 function readListPhrase(token: Token, addVerb: Token | null, options: ListOptions): ListPhrase | null {
   const { word } = token;
   if (PREPOSITIONS.has(word)) return readDestination(token, addVerb, options);
@@ -154,6 +164,14 @@ export function markListPhrases(range: TokenRange, options: ListOptions): void {
         setScope(addVerb, token, phrase);
       }
       addVerb = null;
+    }
+    if (
+      token.kind === "word" &&
+      !token.previous.listScope &&
+      phrase.listId !== null &&
+      phrase.listId === options.listIndex.groceryListId
+    ) {
+      scope = scopeGroceries(phrase) ?? scope;
     }
   }
 }

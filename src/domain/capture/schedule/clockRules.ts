@@ -63,11 +63,11 @@ const DIGITS = defineChoice<SpokenClock>([
   defineTerminal([TOKEN_CLASS.number], readNumberToken),
   defineRule("hour and minutes", [HOUR, NUMBER], (hour, minute, { first, next }) =>
     (minute >= 10 || next.previous.word.startsWith("0")) &&
-    isSpelledNumber(first) === isSpelledNumber(next.previous)
+    (isSpelledNumber(next.previous) || !isSpelledNumber(first))
       ? createClock(hour, minute, "possible")
       : null,
   ),
-  defineRule("hour oh minutes", [HOUR, "oh|o", NUMBER], (hour, minute) =>
+  defineRule("hour oh minutes", [HOUR, "oh|o|zero", NUMBER], (hour, minute) =>
     minute < 10 ? createClock(hour, minute, "possible") : null,
   ),
 ]);
@@ -81,6 +81,18 @@ const NAMED_CLOCK = defineChoice<SpokenClock>([
   definePhrases({ hour: 23, minute: 59, isExact: true, certainty: "likely" }, ["midnight"]),
 ]);
 
+/** "Ten to four" is a range unless "at" precedes it; "twenty to four" cannot be one. */
+function isMinutesToHour(count: number, first: Token): boolean {
+  const preposition = first.previous.word;
+  if (count % 5 !== 0 || count > 25 || preposition === "from") return false;
+  if (preposition === "at" && isSpelledNumber(first)) return true;
+  const hour = first.next.next;
+  return (
+    count > NOON_HOUR &&
+    (preposition === "at" || hour.key !== TOKEN_CLASS.number || /^[ap]\.?m$/.test(hour.next.word))
+  );
+}
+
 /** Minutes after the hour; negative before it. */
 const MINUTE_OFFSET = defineChoice<number>([
   definePhrases(30, ["half past|after?"]),
@@ -92,10 +104,7 @@ const MINUTE_OFFSET = defineChoice<number>([
   defineRule("minutes to", [NUMBER, "minute|minutes|min|mins to|till|til|before"], (count) =>
     count < 60 ? -count : null,
   ),
-  // Without "at", "ten to four" is a range.
-  defineRule("at ten to", [NUMBER, "to"], (count, { first }) =>
-    first.previous.word === "at" && [5, 10, 20, 25].includes(count) && isSpelledNumber(first) ? -count : null,
-  ),
+  defineRule("ten to", [NUMBER, "to"], (count, { first }) => (isMinutesToHour(count, first) ? -count : null)),
 ]);
 
 const MERIDIEM = defineChoice<"am" | "pm">([
@@ -105,12 +114,14 @@ const MERIDIEM = defineChoice<"am" | "pm">([
       ["pm p.m pmish", "pm"],
     ] as const),
   ),
-  definePhrases("am", ["a m"]),
-  definePhrases("pm", ["p m"]),
+  definePhrases("am", ["a m", "in the am|a.m"]),
+  definePhrases("pm", ["p m", "in the pm|p.m"]),
   // "4a" is more often an apartment than a time, and "50p" a price.
   defineTerminal(["a", "p"], ({ word, hasSpaceBefore, previous }) => {
     const isMarked =
-      previous.key === TOKEN_CLASS.clock || /^(?:at|@|from|to|-|by|until)$/.test(previous.previous.word);
+      previous.key === TOKEN_CLASS.clock ||
+      previous.previous.key === TOKEN_CLASS.weekday ||
+      /^(?:at|@|from|to|-|by|until|today|tomorrow|tmrw|tmr)$/.test(previous.previous.word);
     if (hasSpaceBefore || (word === "a" && !isMarked)) return null;
     return word === "a" ? "am" : "pm";
   }),

@@ -2,7 +2,7 @@ import type { CalendarDate } from "../../../types/entities";
 import { addDays } from "../../calendarDates";
 import { defineChoice, defineLookup, defineRule, type Matcher, type RuleScope } from "../rules/defineRule";
 import { type Token, TOKEN_CLASS } from "../tokens/token";
-import { isSpelledNumber } from "../tokens/wordClasses";
+import { isSpelledNumber, isVerb } from "../tokens/wordClasses";
 import { AMBIGUOUS_WEEKDAYS, WEEKDAYS } from "../vocabulary/calendarWords";
 import { NUMBER_LABELS, UNITS } from "../vocabulary/quantityWords";
 import {
@@ -32,7 +32,10 @@ function readDay(dayQuery: DayQuery, { first, next, reference }: RuleScope): Rea
   const hasPreposition = DAY_PREPOSITIONS.has(first.previous.word);
   const isNumeric = first.key === TOKEN_CLASS.numericDate;
   if (isNumeric && (UNITS.has(next.word) || NUMBER_LABELS.has(first.previous.word))) return null;
-  if (isNumeric && !hasPreposition && (IDIOMS.has(first.word) || next.word === "of")) return null;
+  // No date follows "in" or "with", unless that is a verb's particle: "hand in 6/8".
+  const isAmount =
+    /^(?:in|with|into)$/.test(first.previous.word) && !isVerb(first.previous.previous) && !dayQuery.year;
+  if (isNumeric && !hasPreposition && (IDIOMS.has(first.word) || next.word === "of" || isAmount)) return null;
 
   const date = findUpcomingDay(dayQuery, reference.today);
   if (!date) return UNSUPPORTED;
@@ -49,7 +52,13 @@ function readDay(dayQuery: DayQuery, { first, next, reference }: RuleScope): Rea
 function isMarkedDayNumber({ first, next }: RuleScope): boolean {
   const number = next.previous;
   const preposition = first.previous.word;
-  if (next.word === "of" || next.word === "one" || UNITS.has(next.word)) return false;
+  if (
+    next.word === "of" ||
+    next.word === "one" ||
+    (next.key === TOKEN_CLASS.weekday && isSpelledNumber(number)) ||
+    UNITS.has(next.word)
+  )
+    return false;
   if (number.key === TOKEN_CLASS.number)
     return first.word === "the" && (preposition === "on" || preposition === "by");
   if (DAY_PREPOSITIONS.has(preposition)) return preposition !== "from" || first.word === "the";
@@ -94,7 +103,7 @@ function readRange(start: DayQuery, end: DayQuery, { first, next, reference }: R
 
 function readWeek(today: CalendarDate, weekCount: number): Reading {
   const date = getDayOfWeek(today, MONDAY, weekCount);
-  return { date, absence: { date, endDate: addDays(date, SUNDAY - MONDAY) } };
+  return { date, weekStart: date, absence: { date, endDate: addDays(date, SUNDAY - MONDAY) } };
 }
 
 function readWeekend(today: CalendarDate, weekCount: number): Reading {

@@ -10,11 +10,11 @@ import {
   type Reference,
 } from "../rules/defineRule";
 import { type Token, TOKEN_CLASS } from "../tokens/token";
+import { isContentWord } from "../tokens/wordClasses";
 import { NUMBER_LABELS } from "../vocabulary/quantityWords";
 import {
   addOffset,
   createDate,
-  findDay,
   findUpcomingDay,
   findWeekday,
   findWeekdayOfMonth,
@@ -25,13 +25,15 @@ import {
   getYear,
   MONDAY,
 } from "./calendar";
-import { DATE_OFFSET, DAY_NUMBER, MONTH, ORDINAL, WEEKDAY, YEAR } from "./terminals";
+import { DATE_OFFSET, DAY_NUMBER, MONTH, NUMBER, ORDINAL, PLURAL_WEEKDAY, WEEKDAY, YEAR } from "./terminals";
 import type { DayQuery } from "./types";
 
 export const TOMORROW = "tomorrow|tmrw|tmr|tmw|tmrow|tomoz|tomorow|tommorow|tommorrow|2moro|2morrow";
 export const NEXT = "next|nxt";
 export const WEEK = "week|wk";
 
+/** A number before a month is its year only when it is close to this year. */
+const MAX_LEADING_YEAR_DISTANCE = 5;
 const LAST_POSITION = -1;
 const MAX_WEEKDAY_POSITION = 4;
 
@@ -39,13 +41,13 @@ function toQuery(date: CalendarDate | null): DayQuery | null {
   return date ? { date } : null;
 }
 
-function readNumericDate({ word }: Token, { dateOrder }: Reference): DayQuery | null {
+function readNumericDate(word: string, { dateOrder }: Reference): DayQuery | null {
   const [first = 0, second = 0, third] = word.split(/[-/.]/).map(Number);
   if (first > 999)
     return second >= 1 && second <= 12 && third ? { year: first, month: second, day: third } : null;
   const isMonthFirst = dateOrder === "MDY" ? first <= 12 : second > 12;
   const [month, day] = isMonthFirst ? [first, second] : [second, first];
-  if (month < 1 || month > 12 || day < 1 || day > 31) return null;
+  if (!(month >= 1 && month <= 12 && day >= 1 && day <= 31)) return null;
   if (third === undefined) return { month, day };
   const year = third < 100 ? 2000 + third : third;
   return year >= 1900 && year < 2200 ? { year, month, day } : null;
@@ -62,21 +64,31 @@ function isFalseDayAndMonth(first: Token, next: Token, reference: Reference): bo
 
 /** A day of a named month. */
 export const CALENDAR_DAY = defineChoice<DayQuery>([
-  defineTerminal([TOKEN_CLASS.numericDate], readNumericDate),
+  defineTerminal([TOKEN_CLASS.numericDate], ({ word }, reference) => readNumericDate(word, reference)),
+  defineRule("month then day", [MONTH, "-|/? the?", DAY_NUMBER, makeOptional(YEAR)], (month, day, year) => ({
+    month,
+    day,
+    year,
+  })),
   defineRule(
-    "month then day",
-    [MONTH, "-|/|.? the?", DAY_NUMBER, makeOptional(YEAR)],
-    (month, day, year) => ({
-      month,
-      day,
-      year,
-    }),
+    "year, month and day",
+    [NUMBER, ",|-|/?", MONTH, "-|/?", DAY_NUMBER],
+    (year, month, day, { reference }) =>
+      Math.abs(year - getYear(reference.today)) <= MAX_LEADING_YEAR_DISTANCE ? { year, month, day } : null,
+  ),
+  defineRule(
+    "hyphenated month and day",
+    [NUMBER, "-", NUMBER],
+    (_first, _second, { first, next, reference }) =>
+      first.previous.word === "on" && !isContentWord(next)
+        ? readNumericDate(`${first.word}/${next.previous.word}`, reference)
+        : null,
   ),
   defineRule(
     "day then month",
-    ["the?", DAY_NUMBER, "of|-|/?", MONTH, makeOptional(YEAR)],
+    ["the?", DAY_NUMBER, "of|-|/|.?", MONTH, makeOptional(YEAR)],
     (day, month, year, { first, next, reference }) =>
-      isFalseDayAndMonth(first, next, reference) ? null : { month, day, year },
+      isFalseDayAndMonth(first, next, reference) || first.next.kind === "stop" ? null : { month, day, year },
   ),
 ]);
 
@@ -85,12 +97,16 @@ function getMonthStart(today: CalendarDate, monthCount: number): CalendarDate {
 }
 
 /** The first days of the months that a phrase may mean, nearest first. */
-const MONTH_STARTS = defineChoice<CalendarDate[]>([
+const RELATIVE_MONTH_STARTS = defineChoice<CalendarDate[]>([
   defineRule("this month", ["the|this? current? month"], ({ reference: { today } }) => [
     getMonthStart(today, 0),
     getMonthStart(today, 1),
   ]),
   defineRule("next month", [`the? ${NEXT} month`], ({ reference }) => [getMonthStart(reference.today, 1)]),
+]);
+
+const MONTH_STARTS = defineChoice<CalendarDate[]>([
+  RELATIVE_MONTH_STARTS,
   defineRule("named month", [MONTH, makeOptional(YEAR)], (month, year, { reference: { today } }) =>
     (year ? [year] : [getYear(today), getYear(today) + 1]).flatMap(
       (each) => createDate(each, month, 1) ?? [],
@@ -106,6 +122,13 @@ function findInMonths(
 ): DayQuery | null {
   const dates = monthStarts.flatMap((monthStart) => pickDay(monthStart) ?? []);
   return toQuery(dates.find((date) => date >= today) ?? dates[0] ?? null);
+}
+
+function findDayInMonths(day: number, monthStarts: CalendarDate[], today: CalendarDate): DayQuery | null {
+  const date = findInMonths(monthStarts, today, (start) =>
+    createDate(getYear(start), getMonth(start), day),
+  )?.date;
+  return date ? { year: getYear(date), month: getMonth(date), day } : null;
 }
 
 export const POSITION = defineChoice([ORDINAL, definePhrases(LAST_POSITION, ["last|final"])]);
@@ -130,9 +153,13 @@ const WEEKDAY_RULES: Matcher<DayQuery>[] = [
   defineRule("this week on a weekday", [`this ${WEEK} ,? on?`, WEEKDAY], (weekday, { reference }) => ({
     date: findWeekday(weekday, reference.today),
   })),
-  defineRule("next weekday", [`the|this? ${NEXT} ${WEEK}? on?`, WEEKDAY], (weekday, { reference }) => ({
-    date: getDayOfWeek(reference.today, weekday, 1),
-  })),
+  defineRule(
+    "next weekday",
+    [`the|this? ${NEXT}|following ${WEEK}? on?`, WEEKDAY],
+    (weekday, { reference }) => ({
+      date: getDayOfWeek(reference.today, weekday, 1),
+    }),
+  ),
   defineRule("weekday next week", [WEEKDAY, `of? the? ${NEXT} ${WEEK}`], (weekday, { reference }) => ({
     date: getDayOfWeek(reference.today, weekday, 1),
   })),
@@ -177,18 +204,26 @@ const PERIOD_RULES: Matcher<DayQuery>[] = [
   defineRule("end of the year", ["the? end of? the|this? year"], () => ({ month: 12, day: 31 })),
   defineRule("EOY", ["eoy"], () => ({ month: 12, day: 31 })),
   defineRule(
-    "day of a month",
-    ["the?", DAY_NUMBER, "day? of", MONTH_STARTS],
-    (day, monthStarts, { next, reference }) =>
-      // CALENDAR_DAY reads "3rd of March 2028"; this rule is for "of next month" and "day of March".
-      next.previous.word === "month" || next.previous.previous.previous.word === "day"
-        ? findInMonths(monthStarts, reference.today, (start) =>
-            createDate(getYear(start), getMonth(start), day),
-          )
-        : null,
+    "nth day of a month",
+    ["the?", ORDINAL, "day of|in", MONTH_STARTS],
+    (day, monthStarts, { reference }) => findDayInMonths(day, monthStarts, reference.today),
   ),
-  defineRule("next month on a day", [`${NEXT} month on the`, DAY_NUMBER], (day, { reference }) =>
-    toQuery(findDay({ day }, getMonthStart(reference.today, 1))),
+  defineRule(
+    "day of this or next month",
+    ["the?", DAY_NUMBER, "of?", RELATIVE_MONTH_STARTS],
+    (day, monthStarts, { first, reference }) => {
+      // "Buy 2 next month" has a count, and "4 to 22 this month" a day.
+      const isCount =
+        first.key === TOKEN_CLASS.number &&
+        first.next.word !== "of" &&
+        first.previous.previous.key !== TOKEN_CLASS.number;
+      return isCount ? null : findDayInMonths(day, monthStarts, reference.today);
+    },
+  ),
+  defineRule(
+    "this or next month on a day",
+    [RELATIVE_MONTH_STARTS, "on? the?", ORDINAL],
+    (monthStarts, day, { reference }) => findDayInMonths(day, monthStarts, reference.today),
   ),
   defineRule(
     "last day of a month",
@@ -238,7 +273,7 @@ const ANCHOR_DATE = defineChoice([
   defineRule("named day", [defineChoice([NAMED_DAY, FIXED_HOLIDAY])], (day, { reference }) =>
     findUpcomingDay(day, reference.today),
   ),
-  defineRule("now", ["now"], ({ reference }) => reference.today),
+  defineRule("now", ["right? now"], ({ reference }) => reference.today),
 ]);
 
 const OFFSET_RULES: Matcher<DayQuery>[] = [
@@ -248,6 +283,17 @@ const OFFSET_RULES: Matcher<DayQuery>[] = [
     (offset, { reference }) => ({
       date: addOffset(reference.today, offset),
     }),
+  ),
+  defineRule("days later", [DATE_OFFSET, "later|hence"], (offset, { reference }) => ({
+    date: addOffset(reference.today, offset),
+  })),
+  defineRule(
+    "weekdays from now",
+    [NUMBER, PLURAL_WEEKDAY, "from now|today"],
+    (count, weekday, { reference }) =>
+      count >= 1 && count <= 52
+        ? { date: addOffset(findWeekday(weekday, reference.today, 1), { count: count - 1, unit: "weeks" }) }
+        : null,
   ),
   defineRule("days after a day", ["in?", DATE_OFFSET, "from|after", ANCHOR_DATE], (offset, date, { first }) =>
     // "For 3 days from Friday" is a range.

@@ -4,19 +4,20 @@ import { markCorrections } from "./corrections";
 import { DATE_RULES } from "./dateRules";
 import { includePrepositions } from "./prepositions";
 import { REPEAT_RULES } from "./repeatRules";
-import { canCombine } from "./selectParts";
+import { canCombine } from "./readings";
+import { joinTimedRange } from "./timedRanges";
 import { TIME_AFTER_DATE, TIME_RULES } from "./timeRules";
 import { describesNoun, isAttribute, isTitleWording } from "./titleWording";
 import type { Reading, SchedulePart } from "./types";
 
 const READING = defineChoice([...REPEAT_RULES, ...DATE_RULES, ...TIME_RULES]);
 const CLOCK_SUFFIX = definePhrases(true, [
-  "sharp|ish",
+  "sharp|ish|approximately|approx|exactly",
   "-? ish",
   "on the dot",
   "or so",
   "at the latest",
-  "est|edt|pst|pdt|cst|cdt|gmt|bst|utc",
+  "est|edt|pst|pdt|cst|cdt|mst|mdt|et|pt|ct|gmt|bst|utc|cet|cest|ist|aest|aedt",
 ]);
 const DATE_SUFFIX = definePhrases(true, ["at the latest", "all day"]);
 
@@ -81,6 +82,17 @@ function groupParts(parts: SchedulePart[]): SchedulePhrase[] {
   return phrases;
 }
 
+function joinRanges(phrases: SchedulePhrase[]): SchedulePhrase[] {
+  const joined: SchedulePhrase[] = [];
+  for (const phrase of phrases) {
+    const previous = joined[joined.length - 1];
+    const range = previous && joinTimedRange(previous, phrase);
+    if (range) joined.pop();
+    joined.push(range ?? phrase);
+  }
+  return joined;
+}
+
 /** Drops a last part that turns out to describe the next word, as in "tomorrow weekly report". */
 function trimAmbiguousPart(phrase: SchedulePhrase): void {
   const last = phrase.parts[phrase.parts.length - 1];
@@ -93,7 +105,7 @@ function trimAmbiguousPart(phrase: SchedulePhrase): void {
 
 /** Marks the date, time and repeat phrases in `range` on their tokens. Adjacent parts make one phrase. */
 export function markSchedulePhrases(range: TokenRange, reference: Reference): void {
-  const candidates = groupParts(findParts(range, reference));
+  const candidates = joinRanges(groupParts(findParts(range, reference)));
   // All are marked first, because each is judged by whether free words surround it.
   candidates.forEach(markPhrase);
   const phrases = candidates.filter((phrase) => {

@@ -48,6 +48,9 @@ export function includePrepositions(first: Token, reading: Reading): Token {
   }
   const { previous } = start;
   const twoBefore = previous.previous;
+  if (previous.phrase) return start;
+  if (previous.word === "in" && start.word === "between") return previous;
+  if (previous.word === "day" && twoBefore.word === "all") return twoBefore;
   if (previous.word === "than" && twoBefore.word === "later" && twoBefore.previous.word === "no")
     return twoBefore.previous;
   if (previous.word === "or" && twoBefore.word === "on" && !twoBefore.phrase) return twoBefore;

@@ -21,7 +21,7 @@ const DEFAULT_HOURS: Record<DayPart, number> = { morning: 9, afternoon: 14, even
 /** Without am or pm, earlier hours are afternoon hours. */
 const FIRST_MORNING_HOUR = 7;
 /** "Tonight at 1" is after midnight, and "dinner at 1" is not. */
-const FIRST_NIGHT_HOUR = 5;
+const FIRST_NIGHT_HOUR = 4;
 
 function inferDayPart(titleTokens: readonly Token[]): DayPart | undefined {
   if (titleTokens.some(({ word }) => MORNING_WORDS.has(word))) return "morning";
@@ -44,7 +44,7 @@ function resolveStartMinute(
   const { clock, endClock, date, repeat } = reading;
   if (!clock) return reading.dayPart ? DEFAULT_HOURS[reading.dayPart] * HOUR : null;
   const morningMinute = (clock.hour % 12) * HOUR + clock.minute;
-  const isAfterMidnight = reading.dayPart === "night" && date && morningMinute < FIRST_NIGHT_HOUR * HOUR;
+  const isAfterMidnight = reading.dayPart === "night" && morningMinute < FIRST_NIGHT_HOUR * HOUR;
   if (isAfterMidnight && clock.hour <= 12) return morningMinute === 0 ? DAY - 1 : DAY + morningMinute;
   if (clock.isExact) return clock.hour * HOUR + clock.minute;
   if (endClock?.isExact) return resolveAgainstEnd(morningMinute, endClock);
@@ -75,7 +75,7 @@ function findFirstOccurrences(
   earliestDate: CalendarDate,
 ): CalendarDate[] {
   const startDate = (dayQuery && !dayQuery.date ? findDay(dayQuery, earliestDate) : date) ?? earliestDate;
-  if (repeatDays) return repeatDays.flatMap((day) => findDay(day, startDate) ?? []).sort();
+  if (repeatDays) return repeatDays.flatMap((day) => findDay(day, startDate) ?? []);
   return [
     repeat === "weekdays" && getWeekday(startDate) > FRIDAY ? findWeekday(MONDAY, startDate) : startDate,
   ];
@@ -88,8 +88,12 @@ export function resolveSchedules(
   reference: Reference,
 ): Schedule[] {
   const startMinute = resolveStartMinute(reading, titleTokens, reference);
+  // On a later day, the end does not have to follow the start's time of day.
+  const earliestEndMinute = reading.endDate && reading.endClock?.isExact ? 0 : startMinute;
   const endMinute =
-    reading.endClock && startMinute !== null ? resolveEndMinute(reading.endClock, startMinute) : null;
+    reading.endClock && earliestEndMinute !== null
+      ? resolveEndMinute(reading.endClock, earliestEndMinute)
+      : null;
   const times = { time: formatMinute(startMinute), endTime: formatMinute(endMinute) };
   const findEarliestDate = (): CalendarDate =>
     startMinute !== null && startMinute <= reference.minuteOfDay

@@ -2,7 +2,8 @@ import type { TextRange } from "../../../types/entities";
 import { overlapsAny, type SchedulePhrase, type Token, TOKEN_CLASS, type TokenRange } from "../tokens/token";
 import { LINKING_VERBS } from "../vocabulary/functionWords";
 import { RESCHEDULING_VERBS } from "../vocabulary/verbs";
-import type { Reading, SchedulePart } from "./types";
+import { canCombine } from "./readings";
+import type { SchedulePart } from "./types";
 
 export type Selection = {
   parts: SchedulePart[];
@@ -17,13 +18,6 @@ export type SelectionOptions = {
   verb: Token | null;
   rejectedRanges: readonly TextRange[];
 };
-
-/** True when two readings can describe one item, because they say different things or agree. */
-export function canCombine(left: Reading, right: Reading): boolean {
-  const hasTwoDates = (left.date ?? left.absence) && (right.date ?? right.absence);
-  if (hasTwoDates && !(left.date === right.date && (left.dayPart ?? right.dayPart))) return false;
-  return !(left.clock && right.clock) && !(left.dayPart && right.dayPart) && !(left.repeat && right.repeat);
-}
 
 /** Of two dates the one that says when to act wins; a higher rank is likelier to say that. */
 function rankPhrase({ first, parts }: SchedulePhrase, head: Token): number {

@@ -44,6 +44,13 @@ export const YEAR = defineChoice([
   defineRule("year in digits", [",|-|/? of|in?", NUMBER], (year, { next }) =>
     year >= 1900 && year < 2100 && !followsOtherNumber(next) ? year : null,
   ),
+  defineRule("two digits, joined", ["-|/", NUMBER], (year, { first }) => {
+    // The year of "31-Oct-28", and not the end of "Oct 3-28".
+    const isJoined =
+      first.previous.key === TOKEN_CLASS.month && !first.previous.hasSpaceBefore && !first.hasSpaceBefore;
+    return isJoined && year < 100 ? 2000 + year : null;
+  }),
+  defineRule("apostrophe and two digits", ["'", NUMBER], (year) => (year < 100 ? 2000 + year : null)),
   defineRule("twenty twenty-eight", [",|of?", NUMBER, NUMBER], (century, year, { next }) =>
     century === 20 && year >= 20 && year < 100 && isSpelledNumber(next.previous) ? 2000 + year : null,
   ),
@@ -93,6 +100,9 @@ export const MINUTE_COUNT = defineChoice([
   defineRule("fraction of an hour", [FRACTION, `of? an? ${HOURS}`], (count) => toMinutes(count)),
   defineRule("hours and minutes", [COUNT, `${HOURS} and?`, NUMBER, MINUTES], (hours, minutes) =>
     minutes < MINUTES_PER_HOUR ? toMinutes(hours) + minutes : null,
+  ),
+  defineTerminal([TOKEN_CLASS.clock], ({ word, value }) =>
+    word.includes("h") ? toMinutes(value) + Number(word.slice(-2)) : null,
   ),
   defineRule("half an hour", [`a? half a|an? ${HOURS}`], () => toMinutes(0.5)),
   defineRule("a half-hour", ["a? half-hour"], () => toMinutes(0.5)),

@@ -42,7 +42,12 @@ const TONIGHT = "tonight|tonite|2nite|tn";
 function isQuantity(next: Token): boolean {
   if (UNITS.has(next.word))
     return !/^(?:each|class|drive|try|place|hand|round)$/.test(next.word) || next.next.kind !== "word";
-  if (next.word === "of" || (next.word === "-" && !next.hasSpaceBefore)) return true;
+  if (
+    (next.kind === "word" && !next.hasSpaceBefore) ||
+    next.word === "of" ||
+    (next.word === "-" && !next.hasSpaceBefore)
+  )
+    return true;
   if (!isContentWord(next) || isKnownPerson(next)) return false;
   return (
     isPlural(next) ||
@@ -93,19 +98,16 @@ function readClock(clock: SpokenClock, scope: RuleScope): Reading | null {
   // With no preposition, only the words after it can make a number a time: "8 tonight", "3 in the morning".
   if (CLOCK_DAY_PART.match(next, reference) && next.word === "in") return { clock };
   const isUnlikelyHour =
-    clock.certainty === "number" &&
-    (clock.hour < MIN_UNMARKED_HOUR ||
-      (first.word.length > 2 && !isSpelledNumber(first)) ||
-      first.previous.word === "for");
+    clock.certainty === "number" && (clock.hour < MIN_UNMARKED_HOUR || first.previous.word === "for");
   if (isUnlikelyHour) return null;
   if (TODAY_PART.match(next, reference)) return { clock };
   const day = next.word === "on" && clock.certainty === "possible" ? next.next : next;
   const isDayNext =
-    clock.certainty === "possible" ? DAY.match(day, reference) !== null : day.word === "tomorrow";
+    clock.certainty === "possible"
+      ? DAY.match(day, reference) !== null
+      : day.word === "tomorrow" && clock.minute === 0;
   if (isDayNext) return { clock };
-  return clock.certainty === "possible" && isSpelledNumber(first) && clock.minute % 15 === 0
-    ? { clock, isAmbiguous: true }
-    : null;
+  return clock.certainty === "possible" && !/^\d/.test(first.word) ? { clock, isAmbiguous: true } : null;
 }
 
 function isValidRange(clock: SpokenClock, endClock: SpokenClock, { first, next }: RuleScope): boolean {
@@ -182,7 +184,7 @@ export const TIME_RULES: Matcher<Reading>[] = [
   ),
   defineRule(
     "minutes from now",
-    ["in?", MINUTE_COUNT, definePhrases(true, ["from now", "later"])],
+    ["in?", MINUTE_COUNT, definePhrases(true, ["from right? now", "later|hence"])],
     (minuteCount, _marker, { reference }) => readMinutesFromNow(minuteCount, reference),
   ),
   TODAY_PART,

@@ -1,5 +1,12 @@
 import { isSentenceBoundary, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
-import { isContentWord, isDescribedNoun, isPossessive, isVerb } from "../tokens/wordClasses";
+import {
+  isCapitalized,
+  isContentWord,
+  isDescribedNoun,
+  isPossessive,
+  isSpelledNumber,
+  isVerb,
+} from "../tokens/wordClasses";
 import {
   AMBIGUOUS_WEEKDAYS,
   DATE_QUALIFIERS,
@@ -10,6 +17,7 @@ import {
 import { defineWords } from "../vocabulary/defineWords";
 import { PREPOSITIONS } from "../vocabulary/functionWords";
 import { OCCASIONS } from "../vocabulary/occasions";
+import { HONORIFICS } from "../vocabulary/people";
 import { SCHEDULING_VERBS } from "../vocabulary/verbs";
 import type { SchedulePart } from "./types";
 
@@ -54,11 +62,18 @@ export function isAttribute({ first, next, parts }: SchedulePhrase): boolean {
 
 /** True for "schedule a 4pm meeting" and "remind me about my Monday class", whose attribute dates the item. */
 function datesOwnOccasion({ first, next }: SchedulePhrase): boolean {
-  const occasion = [next, next.next].find(({ word }) => OCCASIONS.has(word) || word === "call");
+  const occasion = [next, next.next].find(
+    ({ word }) => OCCASIONS.has(word) || /^(?:call|reminder|alarm|alert)$/.test(word),
+  );
   if (!occasion || isContentWord(occasion.next)) return false;
   let before: Token = NOUN_MARKERS.has(first.previous.word) ? first.previous.previous : first.previous;
   if (/^(?:about|of|for)$/.test(before.word)) before = before.previous;
-  if (isSentenceBoundary(before) || before.phrase?.kind === "list" || before.phrase?.kind === "add")
+  if (
+    isSentenceBoundary(before) ||
+    before.phrase?.kind === "list" ||
+    before.phrase?.kind === "add" ||
+    (before.phrase !== null && before.next.word === "about")
+  )
     return true;
   return SCHEDULING_VERBS.has(before.word) || SCHEDULING_WORDS.has(before.word);
 }
@@ -79,11 +94,17 @@ function isMention({ first, parts }: SchedulePhrase): boolean {
   const before = first.previous;
   const reading = parts[0]?.reading;
   if (!reading?.date || before.phrase) return false;
+  if (HONORIFICS.has(before.word) && isCapitalized(first) && AMBIGUOUS_WEEKDAYS.has(first.word)) return true;
   if (first.word === "from")
     return (
       RECORD_NOUNS.has(before.word) && !reading.endDate && !/^(?:call|meeting|lecture)$/.test(before.word)
     );
-  if (first.key === TOKEN_CLASS.weekday && WEEKDAY_EPITHETS.has(before.word)) return true;
+  if (
+    first.key === TOKEN_CLASS.weekday &&
+    (WEEKDAY_EPITHETS.has(before.word) ||
+      (before.key === TOKEN_CLASS.ordinal && before.value > 1 && isSpelledNumber(before)))
+  )
+    return true;
   return (
     DATE_QUALIFIERS.has(before.word) &&
     !PREPOSITIONS.has(first.word) &&

@@ -32,6 +32,8 @@ export type Reading = {
   dayQuery?: DayQuery;
   /** What the phrase means for an absence: "next week" is Monday to Sunday. */
   absence?: DateRange;
+  /** The Monday of "next week", within which a weekday elsewhere in the item falls. */
+  weekStart?: CalendarDate;
   /** How long an absence lasts: "for two weeks". */
   duration?: DateOffset;
   clock?: Clock;

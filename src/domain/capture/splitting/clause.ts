@@ -14,7 +14,14 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from "../vocabulary/functionWords";
-import { REPORTING_VERBS, STATIVE_VERBS } from "../vocabulary/verbs";
+import {
+  FREQUENT_VERBS,
+  NOUN_LIKE_VERBS,
+  PLAIN_VERBS,
+  PRODUCT_NOUNS,
+  REPORTING_VERBS,
+  STATIVE_VERBS,
+} from "../vocabulary/verbs";
 
 /** What is known of the item that the splitter is reading. */
 export type Clause = {
@@ -55,6 +62,15 @@ export function addPhrase(clause: Clause, phrase: SchedulePhrase): void {
   clause.hasTime ||= hasTime(phrase);
 }
 
+/** True for the "pipe" of "pipe clips", which could be a verb outside a list of things. */
+function mayBeModifier(verb: Token): boolean {
+  const isClearVerb = PLAIN_VERBS.has(verb.word) || FREQUENT_VERBS.has(verb.word);
+  return (
+    (!isClearVerb && PRODUCT_NOUNS.has(verb.next.word)) ||
+    (NOUN_LIKE_VERBS.has(verb.word) && isContentWord(verb.next))
+  );
+}
+
 export function openClause({ head, hasRequest, hasQuestionLabel, openingPhrase }: LeadIn): Clause {
   const isQuestion = hasQuestionLabel || (!hasRequest && startsQuestion(head));
   const isInfinitive = hasRequest && head.previous.word === "to" && isContentWord(head);
@@ -67,7 +83,7 @@ export function openClause({ head, hasRequest, hasQuestionLabel, openingPhrase }
     head,
     verb,
     isQuestion,
-    isEntry: head.listScope !== null && !verb && !isQuestion,
+    isEntry: head.listScope !== null && !isQuestion && (!verb || mayBeModifier(verb)),
     awaitsMainClause: !isQuestion && INTRODUCTIONS.test(head.word),
     awaitsAuxiliary: isQuestion && isQuestionWord(head),
     awaitsVerb: isQuestion,
@@ -105,7 +121,9 @@ function updateQuestion(clause: Clause, token: Token): void {
   const isMainVerb =
     clause.wordCount >= 2 &&
     followsSubject &&
-    (isVerb(token) || STATIVE_VERBS.has(word) || SUBJECT_PRONOUNS.has(token.previous.word));
+    ((isVerb(token) && !NOUN_LIKE_VERBS.has(word)) ||
+      STATIVE_VERBS.has(word) ||
+      SUBJECT_PRONOUNS.has(token.previous.word));
   if (isLinking || (isMainVerb && !clause.awaitsAuxiliary) || (clause.head.word === "who" && /s$/.test(word)))
     clause.awaitsVerb = false;
 }

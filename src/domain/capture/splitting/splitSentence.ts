@@ -2,7 +2,7 @@ import { canStartLeadIn, type LeadIn, readLeadIn } from "../clauses/leadIn";
 import { startsNextGrocery } from "../lists/groceries";
 import type { Reference } from "../rules/defineRule";
 import { isFreeWord, isQuestionMark, listTokens, type Token, type TokenRange } from "../tokens/token";
-import { isNumeric, isPossessive, matchTerm } from "../tokens/wordClasses";
+import { isContentWord, isNumeric, isPlural, isPossessive, matchTerm } from "../tokens/wordClasses";
 import { defineWords } from "../vocabulary/defineWords";
 import {
   CONNECTORS,
@@ -11,7 +11,7 @@ import {
   PARTICLES,
   PREPOSITIONS,
 } from "../vocabulary/functionWords";
-import { FIXED_PAIRS } from "../vocabulary/groceries";
+import { FIXED_PAIRS, PLURAL_MODIFIERS } from "../vocabulary/groceries";
 import { addPhrase, addWord, type Clause, hasDate, openClause } from "./clause";
 import { isExplicit, type Link } from "./link";
 import { startsWithQuestion } from "./questionStarts";
@@ -42,6 +42,8 @@ function readLink(token: Token): Link {
 /** True when an item could end with the word before `token`. */
 function canEndBefore(clause: Clause, token: Token, link: Link): boolean {
   const { previous } = token;
+  // A dash after a noun phrase follows a topic: "Client notes - type up".
+  if (token.word === "-" && !clause.verb && !clause.isQuestion && !clause.hasDate) return false;
   if (previous.phrase?.kind === "schedule" && previous.phrase.isAttribute) return false;
   if (link === "phrase") return clause.hasObject || clause.hasDate || clause.hasTime;
   const isFinalWord =
@@ -72,9 +74,23 @@ function isFixedPair(and: Token): boolean {
   );
 }
 
-function startsEntry(clause: Clause, token: Token, link: Link, hasCommas: boolean): boolean {
-  if (link === "none") return !hasCommas && token === clause.groceryEnd && startsNextGrocery(token);
-  return isExplicit(link) && token.word !== "-";
+/** A plural is the last word of its noun phrase. */
+function followsPlural(token: Token): boolean {
+  const { previous } = token;
+  return (
+    isPlural(previous) && !PLURAL_MODIFIERS.has(previous.word) && isContentWord(token) && !isNumeric(token)
+  );
+}
+
+function startsEntry(clause: Clause, token: Token, link: Link, sentence: Sentence): boolean {
+  const isUnderHeading = token.listScope?.next.kind === "lineBreak";
+  if (link === "and" && isUnderHeading && !sentence.hasCommas) return token === clause.groceryEnd;
+  if (link !== "none") return isExplicit(link) && token.word !== "-";
+  // Dictation leaves out the commas of "milk, eggs and bread". Lines under a heading are separated already.
+  if (sentence.hasCommas || isUnderHeading) return false;
+  if (token === clause.groceryEnd)
+    return startsNextGrocery(token) || (sentence.hasAnd && followsPlural(token));
+  return sentence.hasAnd && followsPlural(token);
 }
 
 /** True when the phrase after a link is an afterthought to the item before it: "call Sam, tomorrow, and …". */
@@ -108,7 +124,7 @@ function startsItem(clause: Clause, leadIn: LeadIn, link: Link, reference: Refer
   );
 }
 
-type Sentence = TokenRange & { hasCommas: boolean; isAsked: boolean };
+type Sentence = TokenRange & { hasCommas: boolean; hasAnd: boolean; isAsked: boolean };
 
 /** Returns the lead-in of the item that starts at `token`, or null when `clause` goes on. */
 function findItemStart(
@@ -120,7 +136,7 @@ function findItemStart(
   const link = readLink(token);
   if (clause.wordCount === 0 || (token.kind === "mark" && !isExplicit(link) && !token.phrase)) return null;
   if (isAfterthought(clause, token, link) || (link === "and" && isFixedPair(token))) return null;
-  const isNextEntry = clause.isEntry && startsEntry(clause, token, link, sentence.hasCommas);
+  const isNextEntry = clause.isEntry && startsEntry(clause, token, link, sentence);
   if (!isNextEntry && !token.phrase && !canEndBefore(clause, token, link)) return null;
 
   const leadIn = readLeadIn(token, sentence.next, reference);
@@ -150,12 +166,11 @@ function consumeToken(clause: Clause, token: Token): Token {
 
 /** Splits one sentence wherever a new item starts. */
 export function splitSentence(range: TokenRange, reference: Reference): Piece[] {
+  const entryTokens = listTokens(range).filter(({ listScope }) => listScope);
   const sentence: Sentence = {
     ...range,
-    hasCommas:
-      range.next.previous.listScope !== null || range.first.listScope !== null
-        ? listTokens(range).some(isComma)
-        : false,
+    hasCommas: entryTokens.some(isComma),
+    hasAnd: entryTokens.some(({ word }) => word === "and"),
     isAsked: isQuestionMark(range.next),
   };
   const pieces: Piece[] = [];

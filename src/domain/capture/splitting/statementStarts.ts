@@ -80,7 +80,8 @@ function startsUnlinkedEvent(clause: Clause, head: Token): boolean {
     PREPOSITIONS.has(head.previous.previous.word) ||
     isPossessive(head.previous);
   const isMeal = /^(?:lunch|dinner|brunch|coffee|drinks)$/.test(head.word);
-  return isOccasion && !isObject && (!isMeal || head.next.word === "with");
+  const isComplete = clause.verb !== null || clause.isQuestion || clause.hasDate;
+  return isOccasion && isComplete && !isObject && (!isMeal || head.next.word === "with");
 }
 
 function startsLinkedStatement(clause: Clause, head: Token, link: Link): boolean {

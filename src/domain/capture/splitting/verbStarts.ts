@@ -98,7 +98,20 @@ export function startsWithVerb(clause: Clause, head: Token, link: Link): boolean
   if (continuesClause(clause, head, link)) return false;
   if (clause.isQuestion && clause.awaitsVerb) return false;
 
-  if (link === "none") return !clause.isEmbedding && isUnmistakableVerb(head);
+  if (link === "none") {
+    // In a noun phrase, a verb before a bare noun is one more modifier: "book fair volunteer forms".
+    const isInNounPhrase =
+      !clause.verb &&
+      !clause.isQuestion &&
+      !clause.hasDate &&
+      isContentWord(head.next) &&
+      !isPerson(head.next);
+    return (
+      !clause.isEmbedding &&
+      (!isInNounPhrase || matchGrocery(head.previous) !== null || /^(?:buy|get|pay)$/.test(head.word)) &&
+      isUnmistakableVerb(head)
+    );
+  }
   const { next } = head;
   if (!isFreeWord(next) || next.word === "and") {
     const isJoinedToVerb =

@@ -29,6 +29,8 @@ function hasAbbreviationStop(token: Token): boolean {
   const following = token.next.next;
   if (token.next.hasSpaceBefore || following.kind === "edge" || following.kind === "lineBreak") return false;
   if (PREFIX_ABBREVIATIONS.has(token.word)) return true;
+  if (/^[ap]$/.test(token.word) && following.word === "m") return true;
+  if (token.word === "m" && /^[ap]$/.test(token.previous.word)) return !isCapitalized(following);
   if (token.word === "no") return isNumeric(following);
   if (OTHER_ABBREVIATIONS.has(token.word)) return !isCapitalized(following) || isCalendarName(following);
   if (isCalendarName(token) && token.word.length <= MAX_CALENDAR_ABBREVIATION_LENGTH) {

@@ -15,6 +15,8 @@ const PIECE_CLASSES = [
   TOKEN_CLASS.decimal,
   TOKEN_CLASS.number,
 ];
+/** "120/80", "30/4.85": two numbers that PIECE did not take for a date. */
+const RATIO = /^[\d./]+$/;
 const SEPARATORS = "-/.";
 const STANDALONE_WORDS = new Set(["noon", "midnight", "ish", "today", "tomorrow", "quarter", "quarters"]);
 /** "1-1" is a meeting, not a range. */
@@ -54,7 +56,6 @@ export function splitCompound(word: string): Piece[] | null {
     if (piece.key !== null) numberCount += 1;
     pieces.push(piece);
   }
-  const isCode =
-    numberCount > 2 || (numberCount === 2 && /^[\d.]+\/|\/[\d.]{3,}$/.test(word) && !word.includes("-"));
+  const isCode = numberCount > 2 || (numberCount === 2 && RATIO.test(word));
   return isCode ? null : pieces;
 }

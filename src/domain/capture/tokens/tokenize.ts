@@ -3,6 +3,7 @@ import { CARDINALS, MONTHS, ORDINALS, PLURAL_WEEKDAYS, WEEKDAYS } from "../vocab
 import { joinTokens } from "./joinTokens";
 import { splitCompound } from "./splitCompound";
 import { type Token, TOKEN_CLASS } from "./token";
+import { isNumeric } from "./wordClasses";
 
 /** Letters and digits of every script, with combining accents; no punctuation, symbols or emoji. */
 const LETTER = String.raw`0-9A-Za-z\u00aa\u00ba\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\u3040-\ud7ff\uf900-\ufdff\uff10-\uff19\uff21-\uff5a`;
@@ -12,7 +13,7 @@ const SPACE = String.raw`\s\u200b\u200e\u200f\u2060`;
 const LINE_BREAK = String.raw`\r\n?|[\n\u2028\u2029]`;
 const QUOTATION = String.raw`["“„][^"“”\r\n]{1,300}["”“]`;
 const URL = String.raw`(?:[Hh]ttps?://|HTTPS?://|www\.)\S*[^\s.,;:!?)]`;
-const JOINER = String.raw`[${HYPHEN}'’‘./@_&+\u00ad]|:(?=\d)|,(?=\d{3})`;
+const JOINER = String.raw`[${HYPHEN}'’‘./@_&+\u00ad]|:(?=\d)|,(?=\d{3}(?!\d))`;
 const WORD = String.raw`[Ww]/(?![Oo]\b)|[#$£€]?[${LETTER}]+(?:(?:${JOINER})[${LETTER}]+)*(?:["”″](?=\s))?`;
 const STOP = String.raw`[.;。；]+|[?？][?!]*|!+\?[?!]*|!(?!!)`;
 const MARK = String.raw`!+|[\ud800-\udfff\u2600-\u27bf\ufe0f\u200d]+|[^${SPACE}]`;
@@ -98,6 +99,13 @@ function appendToken(
 
 function appendWord(edge: Token, text: string, startIndex: number): void {
   const lowerCase = text.toLowerCase();
+  if (
+    lowerCase === "w/" ||
+    (lowerCase === "w" && edge.previous.endIndex < startIndex && !isNumeric(edge.previous))
+  ) {
+    appendToken(edge, "word", text, "with", startIndex);
+    return;
+  }
   if (PLAIN_WORD.test(lowerCase)) {
     appendToken(edge, "word", text, lowerCase, startIndex);
     return;

@@ -107,6 +107,7 @@ export function isDescribedNoun(token: Token): boolean {
   if (!isContentWord(token) || token.key !== token.word || token.word.startsWith("#")) return false;
   if (PLAIN_VERBS.has(token.word) || isKnownPerson(token) || isPossessive(token)) return false;
   const { next } = token;
+  if (next.word === "priority" || /^(?:p[123]|urgent)$/.test(token.word)) return false;
   if (isVerb(token) && isFreeWord(next) && (PARTICLES.has(next.word) || isPerson(next))) return false;
   if (COMMON_VERBS.has(token.word) && (isContentWord(next) || next.word === "to")) return false;
   if (OCCASIONS.has(token.word) && next.word === "with") return false;

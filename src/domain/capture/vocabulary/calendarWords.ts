@@ -79,7 +79,7 @@ export const EVENING_WORDS = defineWords(`
   evening bed bedtime karaoke quiz gala banquet prom disco fireworks opera nightcap takeaway`);
 
 /** In a title, these make an hour without am or pm a morning hour. */
-export const MORNING_WORDS = defineWords("breakfast brunch wake alarm morning sunrise");
+export const MORNING_WORDS = defineWords("breakfast brunch wake morning sunrise");
 
 /** After a day's name, these make it part of a noun phrase: "Sunday roast". */
 export const DAY_COMPOUND_HEADS = defineWords(`

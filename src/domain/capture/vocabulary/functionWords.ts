@@ -23,7 +23,7 @@ export const ANAPHORIC_PRONOUNS = defineWords("it them him her 'em em");
 export const PREPOSITIONS = defineWords(`
   about above across after against along among around as at before behind below beside between by during except for
   from in inside into near of on onto outside over past per re regarding since than through thru till til to toward
-  towards under until via vs versus with within without w/ w/o`);
+  towards under until via vs versus with within without w/o`);
 
 /** Follow a verb in a phrasal verb: "pick up", "drop off". */
 export const PARTICLES = defineWords("up off out down back away over in on through round around together");

@@ -35,7 +35,19 @@ export const GROCERIES = defineTerms(`
   oven cleaner, cleaning spray, cleaning supply, air freshener, sponge, scourer, wipe, battery, light bulb, lightbulb,
   shampoo, conditioner, shower gel, body wash, deodorant, toothpaste, toothbrush, floss, mouthwash, razor, razor blade,
   shaving cream, lotion, sunscreen, sanitizer, cotton bud, cotton wool, q-tip, tampon, plasters, band-aid, diaper, nappy,
-  baby food, baby formula, formula, cat food, dog food, pet food, cat litter, kitty litter, dog treat, kibble`);
+  baby food, baby formula, formula, cat food, dog food, pet food, cat litter, kitty litter, dog treat, kibble, porridge oats, rolled oats, rasher, gammon, black pudding, soda bread, rye bread, cornbread,
+  flatbread, focaccia, roti, chapati, wonton, dumpling, taco, tortilla chip, taco shell, duck, veal, venison, oxtail, lobster,
+  mussel, clam, scallop, trout, halibut, pollock, kipper, bratwurst, pastrami, lunch meat, jerky, camembert, gruyere,
+  provolone, stilton, queso, lard, shortening, molasses, treacle, agave, stevia, sweetener, gelatin, sprinkles, icing,
+  frosting, pudding, sorbet, gelato, lolly, brownie, cupcake, digestive, shortbread, oatcake, rice cake, weetabix, cheerios,
+  oreo, barley, bulgur, polenta, semolina, cornmeal, grits, masa, dal, orzo, fusilli, rigatoni, linguine, ravioli,
+  tortellini, udon, seaweed, nori, sauerkraut, gherkin, caper, horseradish, wasabi, harissa, gochujang, tamari, marinara,
+  bouillon, chicken stock, beef stock, vegetable stock, veg stock, cardamom, clove, saffron, cayenne, garam masala,
+  peppercorn, tarragon, lemongrass, watercress, rocket, collards, spud, butternut, sweet potato, guava, lychee,
+  persimmon, honeydew, currant, hazelnut, macadamia, chia, flaxseed, espresso, matcha, chai, gatorade, pepsi, sprite,
+  energy drink, ginger ale, ale, tequila, bourbon, sherry, oj,  tin foil, tinfoil, wax paper, dishcloth,
+  dish cloth, rubber glove, stain remover, descaler, firelighter, matches, face wash, moisturizer, moisturiser, hand wash,
+  sun cream, sanitary pad, cotton pad, cotton ball, baby wipe, wet wipe, bog roll, tp, vegemite, bovril, milo, capsicum, silverbeet, tim tam, weet-bix, hobnob, branston`);
 
 /** Join the singular grocery before them into one product: "apple juice", "chicken thighs". */
 export const GROCERY_HEADS = defineWords(`
@@ -72,3 +84,13 @@ export const GROCERY_LIST_WORDS = defineWords("grocery shopping supermarket");
 export const GENERIC_LIST_WORDS = defineWords(`
   list stuff thing item task todo to-do project job plan planning idea note misc general other club team group new old
   big little side day week year spring summer autumn fall winter trip`);
+
+/** Make the grocery word after them something else: "engine oil", "car battery". */
+export const NON_GROCERY_MODIFIERS = defineWords(`
+  heating engine motor hydraulic chain gear brake fuel car van truck bike tractor laptop phone camera drill watch road rock
+  pool seed wood bark paint wedding gift bubble shrink guitar computer hose duct pipe wall roof`);
+
+/** Plurals that describe the noun after them, so no entry ends there: "sports socks". */
+export const PLURAL_MODIFIERS = defineWords(`
+  sports kids sales arts crafts savings benefits brussels christmas xmas mens womens ladies boys girls childrens operations
+  accounts materials drinks electronics news physics maths series parts lens swiss`);

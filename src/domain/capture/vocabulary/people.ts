@@ -40,3 +40,5 @@ export const IMPERSONAL_NOUNS = defineWords(`
   office team beach ski skiing camping road work business field day days week weekend half term annual long short big
   time morning afternoon night water power heating heat gas electric electricity internet wifi lights oven alarm
   sprinklers car van truck boiler game match meeting class everyone nobody`);
+
+export const HONORIFICS = defineWords("dr mr mrs ms miss mx prof professor");

@@ -20,7 +20,15 @@ export const PLAIN_VERBS = defineWords(`
   rsvp sanitise sanitize save scrub see sell send settle sew sharpen shred soak solve speak sterilise sterilize straighten
   submit subscribe suggest summarise summarize sweep take teach tell thank thaw throw tidy tighten transcribe translate
   troubleshoot unblock unclog uninstall unload unlock unpack unplug unsubscribe upload validate verify volunteer warn
-  wear weigh winterize wipe withdraw write`);
+  wear weigh winterize wipe withdraw write 
+  accompany achieve acquire adapt align allow apologise appraise audition authorise automate avoid blanch brainstorm broil
+  certify cleanse commission compute conduct construct contribute cull curate deduct define degrease demolish describe
+  detach diagnose dictate digitise dilute dismiss dissolve embroider encourage encrypt engrave enjoy enlarge enlist evict
+  excavate expand expedite fasten fertilise finalise flatten formalise fumigate furnish identify illustrate incubate induct
+  initiate inject instruct interpret irrigate itemise knead lengthen liaise loosen maintain moisturise nurture observe
+  onboard offboard optimise overseed persuade prioritise procure promote propagate protect provide pursue recalibrate
+  recommend reinforce relocate renovate retouch revoke sedate select shorten simmer sift soften stabilise steep
+  strengthen supervise suspend synthesise terminate titrate transpose triage unwrap upholster utilise wean whisk widen`);
 
 /** Also nouns or adjectives, but verbs at the start of a clause. */
 export const COMMON_VERBS = defineWords(`
@@ -40,7 +48,12 @@ export const COMMON_VERBS = defineWords(`
   shoot shop shovel show shut sign sit sketch skim slack snap sort source sow spend split spread stack stain stamp start stay
   stick stir stock stop store strain stream stretch strip study supply swap swing switch sync tag tackle talk taste tear
   test text tick tie tip top toss touch tow track trade transfer transplant trap treat trial trim try tune turn tweak type
-  update upgrade use vacuum vaccinate venmo view visit vote wake walk warm wash watch weed whatsapp wind wire wish wrap`);
+  update upgrade use vacuum vaccinate venmo view visit vote wake walk warm wash watch weed whatsapp wind wire wish wrap 
+  bind bolt broadcast bundle clamp clone comp crate crochet dial dip dock drench gut highlight
+  inventory lookup muck mute overhaul paste peg price-match proof
+  punch rank recap relay render rig rub sample scope score scout setup shear shortlist signup skip
+  smooth solder spot spruce steam-clean step survey tally tap tend thin thread tuck unfollow
+  vent weld whip worm deep-clean dry-clean hand-wash jet-wash power-wash pressure-wash follow-up`);
 
 /** As often a thing or a modifier as a verb: "water the ferns", but "water bottles" and "work party". */
 export const NOUN_LIKE_VERBS = defineWords(`
