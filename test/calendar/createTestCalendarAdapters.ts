@@ -1,3 +1,6 @@
+import { createSimulatedCalendarStore } from "../../dev/calendar/simulatedCalendarStore";
+import { createSimulatedReminderStore } from "../../dev/calendar/simulatedReminderStore";
+
 export function createTestCalendarAdapters() {
-  return {};
+  return { calendarStore: createSimulatedCalendarStore(), reminderStore: createSimulatedReminderStore() };
 }

@@ -1,0 +1,119 @@
+import {
+  findEventId,
+  getEntryTimeKey,
+  getEventContent,
+  getEventTimeKey,
+  toEventContent,
+  toSchedule,
+} from "./entryContent";
+import type { CalendarEntry, EntryContent } from "../../types/adapters/calendar";
+import type { CalendarLink, EventContent } from "../../types/calendar";
+import type { EntityFields } from "../../types/changes";
+import type { CalendarDate, CalendarEvent, Instant } from "../../types/entities";
+
+/** When this many entries or more are all missing, the account was reset or is still loading. */
+const MIN_RESET_ENTRY_COUNT = 3;
+
+type EventFields = Partial<EntityFields<"event">>;
+
+export type PullInput = {
+  /** Deleted events too. */
+  events: CalendarEvent[];
+  links: CalendarLink[];
+  /** The Offhand calendar's occurrences within `range`, earliest first. */
+  entries: CalendarEntry[];
+  range: { startDate: CalendarDate; endDate: CalendarDate };
+  now: Instant;
+};
+
+export type PullPlan = {
+  updates: { eventId: string; fields: EventFields }[];
+  /** Entries without an event. `eventId` is set when another install wrote the entry. */
+  additions: { eventId: string | null; link: CalendarLink }[];
+  savedLinks: CalendarLink[];
+  removedEntryIds: string[];
+};
+
+function getEntryContent({ title, timing, recurrence }: CalendarEntry): EntryContent {
+  return { title, timing, recurrence };
+}
+
+function createLink(entry: CalendarEntry): CalendarLink {
+  return { entryId: entry.id, eventContent: toEventContent(entry), entryContent: getEntryContent(entry) };
+}
+
+export function isEventEdited(event: CalendarEvent, { eventContent }: CalendarLink): boolean {
+  const content = getEventContent(event);
+  return content.title !== eventContent.title || getEventTimeKey(content) !== getEventTimeKey(eventContent);
+}
+
+/** Merges the title and the time separately. Where both sides changed one, the app's value is kept. */
+function pullEdits(plan: PullPlan, event: CalendarEvent, link: CalendarLink, entry: CalendarEntry): void {
+  const isRenamed = entry.title !== link.entryContent.title;
+  const isMoved = getEntryTimeKey(entry) !== getEntryTimeKey(link.entryContent);
+  if (!isRenamed && !isMoved && entry.id === link.entryId && entry.id === event.calendarEventId) return;
+
+  const current = getEventContent(event);
+  const pulled = toEventContent(entry);
+  const eventContent: EventContent = { ...link.eventContent };
+  const fields: EventFields = { calendarEventId: entry.id };
+  if (isRenamed && current.title === eventContent.title) {
+    fields.title = eventContent.title = pulled.title;
+  }
+  if (isMoved && getEventTimeKey(current) === getEventTimeKey(eventContent)) {
+    fields.schedule = eventContent.schedule = pulled.schedule;
+    eventContent.isYearly = pulled.isYearly;
+    if (pulled.isYearly !== current.isYearly) fields.kind = pulled.isYearly ? "birthday" : "other";
+  }
+  const entryContent = isMoved ? getEntryContent(entry) : { ...link.entryContent, title: entry.title };
+  plan.updates.push({ eventId: event.id, fields });
+  plan.savedLinks.push({ entryId: entry.id, eventContent, entryContent });
+}
+
+function isExpectedInRange({ entryContent }: CalendarLink, range: PullInput["range"]): boolean {
+  const { startDate, endDate } = toSchedule(entryContent.timing);
+  return startDate < range.endDate && (entryContent.recurrence === "yearly" || endDate > range.startDate);
+}
+
+function indexFirstOccurrences(entries: CalendarEntry[]): Map<string, CalendarEntry> {
+  return new Map([...entries].reverse().map((entry) => [entry.id, entry]));
+}
+
+/** Decides how the events and links follow what was added, edited and deleted in the calendar. */
+export function planPull({ events, links, entries, range, now }: PullInput): PullPlan {
+  const plan: PullPlan = { updates: [], additions: [], savedLinks: [], removedEntryIds: [] };
+  const entriesById = indexFirstOccurrences(entries);
+  const linksByEntryId = new Map(links.map((link) => [link.entryId, link]));
+  const unlinkedEntries = [...entriesById.values()].filter(
+    (entry) => !linksByEntryId.has(entry.id) && entry.recurrence !== "other",
+  );
+  const unlinkedEntriesByEventId = new Map(unlinkedEntries.map((entry) => [findEventId(entry.notes), entry]));
+  const isReset =
+    entries.length === 0 &&
+    links.filter((link) => isExpectedInRange(link, range)).length >= MIN_RESET_ENTRY_COUNT;
+
+  for (const event of events) {
+    const link = linksByEntryId.get(event.calendarEventId ?? "");
+    const entry = (link && entriesById.get(link.entryId)) ?? unlinkedEntriesByEventId.get(event.id);
+    unlinkedEntriesByEventId.delete(event.id);
+    if (entry !== undefined) {
+      if (link && link.entryId !== entry.id) plan.removedEntryIds.push(link.entryId);
+      if (entry.recurrence !== "other") pullEdits(plan, event, link ?? createLink(entry), entry);
+    } else if (link && isExpectedInRange(link, range)) {
+      const keepsEvent = isReset || event.deletedAt !== null || isEventEdited(event, link);
+      plan.removedEntryIds.push(link.entryId);
+      plan.updates.push({
+        eventId: event.id,
+        fields: { calendarEventId: null, ...(!keepsEvent && { deletedAt: now }) },
+      });
+    }
+  }
+
+  for (const entry of unlinkedEntries) {
+    const eventId = findEventId(entry.notes);
+    if (eventId === null || unlinkedEntriesByEventId.get(eventId) === entry) {
+      plan.additions.push({ eventId, link: createLink(entry) });
+    }
+  }
+  return plan;
+}

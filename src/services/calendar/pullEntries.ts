@@ -1,0 +1,52 @@
+import { selectSyncRecords, writeCalendarLinks } from "../../database/calendar/calendarLinks";
+import { stampChanges } from "../../database/hybridClockState";
+import { planPull, type PullPlan } from "../../domain/calendar/planPull";
+import { addDays, getLocalDate, toLocalInstant } from "../../domain/calendarDates";
+import { createChange } from "../../domain/changes";
+import { stampAsDefaults } from "../../domain/defaultTimestamps";
+import { createEntityChange } from "../../domain/newEntities";
+import type { CalendarStore } from "../../types/adapters/calendar";
+import type { Change } from "../../types/changes";
+import type { CommandContext, Core } from "../core";
+
+// Together they stay within the four years that iOS searches at once.
+const PAST_DAY_COUNT = 365;
+const FUTURE_DAY_COUNT = 3 * 365;
+
+function createAddedEvent({ eventId, link }: PullPlan["additions"][number], context: CommandContext): Change {
+  const { title, schedule, isYearly } = link.eventContent;
+  return createEntityChange(
+    "event",
+    eventId ?? context.createId(),
+    { title, schedule, kind: isYearly ? "birthday" : "other", calendarEventId: link.entryId },
+    context.now,
+  );
+}
+
+/** Applies to the app's events what was added, edited and deleted in the calendar `calendarId`. */
+export async function pullEntries(core: Core, store: CalendarStore, calendarId: string): Promise<void> {
+  const today = getLocalDate(core.adapters.clock.getNow());
+  const range = { startDate: addDays(today, -PAST_DAY_COUNT), endDate: addDays(today, FUTURE_DAY_COUNT) };
+  const entries = await store.listEntries(
+    [calendarId],
+    toLocalInstant(range.startDate),
+    toLocalInstant(range.endDate),
+  );
+
+  await core.mergeChanges("local", async (context) => {
+    const { transaction, now } = context;
+    const plan = planPull({
+      ...(await selectSyncRecords(transaction)),
+      entries,
+      range,
+      now: now.toISOString(),
+    });
+    const savedLinks = [...plan.savedLinks, ...plan.additions.map(({ link }) => link)];
+    await writeCalendarLinks(transaction, savedLinks, plan.removedEntryIds);
+
+    const updates = plan.updates.map(({ eventId, fields }) => createChange("event", eventId, fields));
+    // An entry is only a partial copy, so the full event from a backup or a shared list must win over it.
+    const additions = plan.additions.map((addition) => stampAsDefaults(createAddedEvent(addition, context)));
+    return [...(await stampChanges(transaction, updates, now)), ...additions];
+  });
+}

@@ -1,0 +1,20 @@
+import type { EntryContent } from "./adapters/calendar";
+import type { EventSchedule } from "./entities";
+
+/** An occurrence in one of the user's other calendars. It is read-only and never stored. */
+export type ExternalEvent = {
+  /** Unique per occurrence. */
+  id: string;
+  title: string;
+  schedule: EventSchedule;
+  calendarName: string;
+};
+
+/** The part of an event that a calendar entry represents. */
+export type EventContent = { title: string; schedule: EventSchedule; isYearly: boolean };
+
+/**
+ * Both sides of a synced event as of the last sync. Each side is compared only with its own snapshot, so
+ * neither a lossy conversion nor a change of time zone looks like an edit.
+ */
+export type CalendarLink = { entryId: string; eventContent: EventContent; entryContent: EntryContent };
