@@ -1,0 +1,17 @@
+import { createEntityChange } from "./newEntities";
+import { notesSchema, parseText, splitTitleOverflow } from "./textFields";
+import type { Change } from "../types/changes";
+import type { NoteBlock } from "../types/entities";
+
+type Context = { now: Date; createId: () => string };
+
+/** Returns the changes that create one task per line. A ticked line becomes a completed task. */
+export function createTasksFromLines(lines: NoteBlock[], listId: string, context: Context): Change[] {
+  const { now, createId } = context;
+  return lines.map(({ text, checked }) => {
+    const { title, notes } = splitTitleOverflow(text.replace(/\s+/g, " ").trim());
+    const completion = checked ? ({ status: "done", completedAt: now.toISOString() } as const) : {};
+    const fields = { listId, title, notes: parseText(notesSchema, notes), ...completion };
+    return createEntityChange("task", createId(), fields, now);
+  });
+}
