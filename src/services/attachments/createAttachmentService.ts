@@ -1,5 +1,51 @@
+import { createFileCleanup, type FileCleanup } from "./fileCleanup";
+import {
+  type AttachJob,
+  type AttachOutcome,
+  createPendingAttachments,
+  type PendingAttachments,
+} from "./pendingAttachments";
+import { storeFile } from "./storeFile";
+import { storeScan } from "./storeScan";
+import { addExtension, normalizeFileName } from "../../domain/attachments/fileNames";
+import type { PageImage, SourceFile } from "../../types/adapters/attachments";
+import type { AttachmentOwner } from "../../types/attachments";
 import type { Core, Service } from "../core";
 
-export function createAttachmentService(_core: Core): Service {
-  return {};
+/** Both attach methods reject with a UserFacingError that names the cause, and then leave nothing behind. */
+export type AttachmentService = Service &
+  FileCleanup & {
+    attachFile: (owner: AttachmentOwner, source: SourceFile) => Promise<AttachOutcome>;
+    /** `images` are results of preparePage. The caller releases them. */
+    attachScan: (owner: AttachmentOwner, name: string, images: PageImage[]) => Promise<AttachOutcome>;
+    pending: Omit<PendingAttachments, "enqueue">;
+  };
+
+export function createAttachmentService(core: Core): AttachmentService {
+  const cleanup = createFileCleanup(core);
+  const { enqueue, ...pending } = createPendingAttachments();
+
+  function startJob(
+    { ownerId }: AttachmentOwner,
+    fileName: string,
+    work: (job: AttachJob) => Promise<void>,
+  ): Promise<AttachOutcome> {
+    return enqueue({ id: core.adapters.createId(), ownerId, fileName }, (job) =>
+      cleanup.protectFiles(() => work(job)),
+    );
+  }
+
+  return {
+    ...cleanup,
+    pending,
+    onForeground: cleanup.removeOrphanedFiles,
+    attachFile: (owner, source) => {
+      const name = normalizeFileName(source.name);
+      return startJob(owner, name, (job) => storeFile(core, job, owner, { ...source, name }));
+    },
+    attachScan: (owner, name, images) => {
+      const fileName = normalizeFileName(addExtension(name, ".pdf"));
+      return startJob(owner, fileName, (job) => storeScan(core, job, owner, { fileName, images }));
+    },
+  };
 }

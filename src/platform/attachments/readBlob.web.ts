@@ -1,0 +1,4 @@
+/** Returns the content behind an object URL. */
+export async function readBlob(uri: string): Promise<Blob> {
+  return (await fetch(uri)).blob();
+}

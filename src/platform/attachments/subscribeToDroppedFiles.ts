@@ -1,0 +1,3 @@
+import type { AttachmentAdapters } from "../../types/adapters/attachments";
+
+export const subscribeToDroppedFiles: AttachmentAdapters["subscribeToDroppedFiles"] = null;
