@@ -37,7 +37,7 @@ const importZones = [
 ];
 
 export default typescript.config(
-  { ignores: ["dist", "ios", "android", "public/vendor", "test-results", ".cache", "**/.expo"] },
+  { ignores: ["dist", "ios", "android", "**/public/vendor", "test-results", ".cache", "**/.expo"] },
   javascript.configs.recommended,
   typescript.configs.recommendedTypeChecked,
   {

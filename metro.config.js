@@ -1,5 +1,9 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
+const { copyRecognitionAssets } = require("./scripts/copyRecognitionAssets");
+
+copyRecognitionAssets(__dirname);
+
 const config = getDefaultConfig(__dirname);
 
 // The web build of expo-sqlite loads SQLite as WebAssembly.

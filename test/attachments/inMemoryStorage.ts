@@ -50,7 +50,9 @@ export function createInMemoryStorage() {
     setFull: (isFull: boolean) => void (state.isFull = isFull),
     /** Returns the text of a source or of a stored file. */
     readText: (uri: string) =>
-      Buffer.from(requireBytes(sources.get(uri) ?? files.get(uri.replace(STORED_URI_PREFIX, "")), uri)).toString(),
+      Buffer.from(
+        requireBytes(sources.get(uri) ?? files.get(uri.replace(STORED_URI_PREFIX, "")), uri),
+      ).toString(),
     /** Creates a file outside the attachment directory, and returns it as a picker would. */
     addSource(name: string, content: string | Uint8Array, mimeType: string | null = null) {
       const bytes = new Uint8Array(Buffer.from(content));

@@ -37,7 +37,10 @@ export function subscribeToDroppedFiles({ onDragChange, onFiles }: FileDropListe
     event.stopPropagation();
   }
 
-  function addDragListener(type: `drag${"enter" | "over" | "leave"}` | "drop", handle: (event: DragEvent) => void): void {
+  function addDragListener(
+    type: `drag${"enter" | "over" | "leave"}` | "drop",
+    handle: (event: DragEvent) => void,
+  ): void {
     const handleFileDrag = (event: DragEvent): void => {
       if (hasType(event.dataTransfer, "Files")) handle(event);
     };

@@ -37,9 +37,7 @@ export type AttachmentStorage = {
 };
 
 export type PickResult =
-  | { status: "picked"; files: SourceFile[] }
-  | { status: "canceled" }
-  | { status: "cameraDenied" };
+  { status: "picked"; files: SourceFile[] } | { status: "canceled" } | { status: "cameraDenied" };
 
 export type Picker = () => Promise<PickResult>;
 
