@@ -1,3 +1,1 @@
-export function createTestSystemAdapters() {
-  return {};
-}
+export { createSimulatedSystem as createTestSystemAdapters } from "../../dev/system/simulatedSystem";
