@@ -11,7 +11,7 @@ const ALLOWED_IMPORTS = {
   types: [],
   theme: [],
   domain: [],
-  platform: [],
+  platform: ["widgets"],
   database: ["domain"],
   services: ["database", "domain"],
   store: ["services", "database", "domain"],

@@ -12,6 +12,7 @@ const UNTRANSPILED_PACKAGES = [
   "@shopify/flash-list",
   "@reduxjs",
   "@noble",
+  "cookie",
   "immer",
   "react-redux",
   "uuid",

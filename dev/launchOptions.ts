@@ -1,5 +1,5 @@
 const STORAGE_KEY = "launchOptions";
-const OPTION_NAMES = ["profile", "now", "controls"];
+const OPTION_NAMES = ["profile", "now", "controls", "sharingUrl"];
 
 export type LaunchOptions = {
   /** `?profile=empty` starts as a new install does. Each profile has a database of its own. */
@@ -8,6 +8,8 @@ export type LaunchOptions = {
   startTime: Date;
   /** `?controls=hidden` hides the button that opens the simulator. */
   showsControls: boolean;
+  /** `?sharingUrl=` overrides the sharing server's address; `none` starts as a build without one. */
+  sharingUrl: string | null;
 };
 
 /** Reads the options from the URL. They last for the tab's session, since navigation rewrites the URL. */
@@ -25,5 +27,6 @@ export function readLaunchOptions(): LaunchOptions {
     profile: options.get("profile") === "empty" ? "empty" : "sample",
     startTime: new Date(options.get("now") ?? Date.now()),
     showsControls: options.get("controls") !== "hidden",
+    sharingUrl: options.get("sharingUrl"),
   };
 }
