@@ -1,12 +1,10 @@
 import { useCallback } from "react";
 import { useDispatch } from "react-redux";
 
-import { useFeedback } from "./useFeedback";
+import { SAVE_FAILED_MESSAGE, useFeedback } from "./useFeedback";
 import { useRuntime } from "./useRuntime";
 import type { Command } from "../services/core";
 import { showToast } from "../store/feedbackSlice";
-
-const SAVE_FAILED_MESSAGE = "That couldn’t be saved. Check your free storage and try again.";
 
 /**
  * Resolves to whether `command` was saved, and never rejects: a failure is shown as a toast.

@@ -1,4 +1,11 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, type RefObject } from "react";
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useEffect,
+  useState,
+} from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView, ScrollView } from "react-native-gesture-handler";
 
@@ -10,7 +17,7 @@ import { IconButton } from "../base/IconButton";
 import { Text } from "../base/Text";
 
 /** Android shows the keyboard only once the modal's window has taken focus. */
-const ANDROID_FOCUS_DELAY_MS = 150;
+const FOCUS_DELAY_MS = Platform.OS === "android" ? 150 : 0;
 
 type Props = PropsWithChildren<{
   title: string;
@@ -26,15 +33,16 @@ type Props = PropsWithChildren<{
 /** A bottom sheet on a phone and a centered dialog on a large screen. Render it only while it is open. */
 export function Sheet({ title, header, footer, initialFocusRef, onClose, children }: Props): ReactElement {
   const Frame = useIsWide() ? DialogFrame : BottomSheetFrame;
+  const [isShown, setIsShown] = useState(false);
 
-  function focusInitialInput(): void {
-    if (Platform.OS === "android")
-      setTimeout(() => initialFocusRef?.current?.focus(), ANDROID_FOCUS_DELAY_MS);
-    else initialFocusRef?.current?.focus();
-  }
+  useEffect(() => {
+    if (!isShown || !initialFocusRef) return;
+    const timer = setTimeout(() => initialFocusRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isShown, initialFocusRef]);
 
   return (
-    <ModalLayer label={title} onShow={focusInitialInput} onRequestClose={onClose}>
+    <ModalLayer label={title} onShow={() => setIsShown(true)} onRequestClose={onClose}>
       <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
         <Frame onClose={onClose}>
           <View style={styles.header}>{header ?? <SheetTitle title={title} onClose={onClose} />}</View>

@@ -1,18 +1,34 @@
-import type { CaptureItemType } from "../../domain/capture/types";
+import { useMemo } from "react";
+import { useDispatch } from "react-redux";
 
-export type DictationTrigger = "hold" | "tap";
+import type { CaptureRowType } from "../../domain/captureDraft/draft";
+import { captureActions, type DictationTrigger } from "../../store/captureSlice";
+import { useFeedback } from "../useFeedback";
+import { useStoreSelector } from "../useRuntime";
 
 type CaptureLauncher = {
   isOpen: boolean;
   /** `text` is added to the draft. */
-  openCapture: (options?: { text?: string; type?: CaptureItemType | "note" }) => void;
+  openCapture: (options?: { text?: string; type?: CaptureRowType }) => void;
   startDictation: (trigger: DictationTrigger) => void;
   /** Ends a dictation that a hold started. */
   releaseHold: () => void;
 };
 
-const launcher = { isOpen: false, openCapture: () => {}, startDictation: () => {}, releaseHold: () => {} };
-
 export function useCaptureLauncher(): CaptureLauncher {
-  return launcher;
+  const isOpen = useStoreSelector((state) => state.capture.view !== "closed");
+  const dispatch = useDispatch();
+  const { playHaptic } = useFeedback();
+  const actions = useMemo<Omit<CaptureLauncher, "isOpen">>(
+    () => ({
+      openCapture: ({ text, type } = {}) => dispatch(captureActions.openTyping({ text, type })),
+      startDictation: (trigger) => {
+        playHaptic("hold");
+        dispatch(captureActions.startDictation(trigger));
+      },
+      releaseHold: () => dispatch(captureActions.stopDictation("hold")),
+    }),
+    [dispatch, playHaptic],
+  );
+  return { isOpen, ...actions };
 }

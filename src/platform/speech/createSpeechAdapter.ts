@@ -28,7 +28,10 @@ async function findOnDeviceLocale(languageTag: string): Promise<string | null> {
 
 function startRecognition(locale: string, hints: string[], listener: SpeechListener): SpeechSession {
   let failure: SpeechFailure | null = null;
+  let markStarted: () => void;
+  const started = new Promise<void>((resolve) => (markStarted = resolve));
   const subscriptions = [
+    ExpoSpeechRecognitionModule.addListener("start", () => markStarted()),
     ExpoSpeechRecognitionModule.addListener("result", ({ results, isFinal }) => {
       if (results[0]) listener.onPhrase(results[0].transcript, isFinal);
     }),
@@ -52,7 +55,8 @@ function startRecognition(locale: string, hints: string[], listener: SpeechListe
     contextualStrings: hints,
     volumeChangeEventOptions: { enabled: true, intervalMillis: 100 },
   });
-  return { stop: () => ExpoSpeechRecognitionModule.stop() };
+  // A stop that arrives while the recognizer is being created is ignored, and the microphone would stay on.
+  return { stop: () => void started.then(() => ExpoSpeechRecognitionModule.stop()) };
 }
 
 /** On-device recognition needs the microphone permission only. */

@@ -1,0 +1,8 @@
+import { selectListIdsByTitle } from "../../database/queries/earlierTitles";
+import { api, defineSqlQuery } from "../api";
+
+export const { useGetListIdsByTitleQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    getListIdsByTitle: build.query(defineSqlQuery(["task"], selectListIdsByTitle)),
+  }),
+});
