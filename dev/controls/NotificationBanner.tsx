@@ -31,16 +31,20 @@ export function NotificationBanner({
             <Button
               variant="link"
               label="Done"
-              onPress={() => notifications.respond(notification, "complete")}
+              onPress={() => void notifications.respond(notification, "complete")}
             />
             <Button
               variant="link"
               label="Remind me in 1 hour"
-              onPress={() => notifications.respond(notification, "snooze")}
+              onPress={() => void notifications.respond(notification, "snooze")}
             />
           </>
         )}
-        <Button variant="link" label="Open" onPress={() => notifications.respond(notification, "open")} />
+        <Button
+          variant="link"
+          label="Open"
+          onPress={() => void notifications.respond(notification, "open")}
+        />
         <Button variant="link" label="Dismiss" onPress={() => void notifications.dismiss(notification.id)} />
       </View>
     </Card>

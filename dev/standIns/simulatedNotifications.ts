@@ -1,5 +1,4 @@
 import { createObservableState, type ObservableState } from "./observableState";
-import { createEmitter } from "../../src/services/createEmitter";
 import type { Clock, PermissionStatus } from "../../src/types/adapters/device";
 import type {
   LocalNotification,
@@ -20,7 +19,7 @@ export type SimulatedNotifications = NotificationAdapter &
     /** Presents every scheduled notification whose time has come. */
     deliverDue: () => void;
     /** Acts as the user who taps `notification` or one of its buttons. */
-    respond: (notification: LocalNotification, action: NotificationAction) => void;
+    respond: (notification: LocalNotification, action: NotificationAction) => Promise<void>;
   };
 
 function omitId<Notification extends LocalNotification>(
@@ -37,7 +36,7 @@ export function createSimulatedNotifications(clock: Clock): SimulatedNotificatio
     presented: [],
   });
   const { getState, setState } = state;
-  const responses = createEmitter<NotificationResponse>();
+  let responseListener: ((response: NotificationResponse) => Promise<void>) | null = null;
 
   function present(notification: LocalNotification): void {
     if (getState().permission !== "granted") return;
@@ -66,16 +65,19 @@ export function createSimulatedNotifications(clock: Clock): SimulatedNotificatio
     present: async (notification) => present(notification),
     listPresented: async () => getState().presented,
     dismiss: async (id) => dismiss(id),
-    subscribeToResponses: responses.subscribe,
+    subscribeToResponses: (listener) => {
+      responseListener = listener;
+      return () => (responseListener = null);
+    },
     deliverDue: () => {
       for (const notification of getState().scheduled.filter(({ fireAt }) => fireAt <= clock.getNow())) {
         cancel(notification.id);
         present(notification);
       }
     },
-    respond: ({ id, target }, action) => {
+    respond: async ({ id, target }, action) => {
       dismiss(id);
-      responses.emit({ notificationId: id, target, action });
+      await responseListener?.({ notificationId: id, target, action });
     },
   };
 }

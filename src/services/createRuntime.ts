@@ -84,6 +84,15 @@ export function createRuntime(adapters: Adapters): Runtime {
   const runForegroundHooks = createHookRunner("onForeground");
   const reconcile = createHookRunner("reconcile");
 
+  // Android starts the app for a notification's button with no screen, so this cannot wait for start.
+  const unsubscribeFromResponses = adapters.notifications.subscribeToResponses((response) =>
+    services.reminders
+      .handleResponse(response)
+      .then(reconcile, (error) =>
+        adapters.logError(`The notification action "${response.action}" failed.`, error),
+      ),
+  );
+
   function handleForeground(): void {
     void runForegroundHooks();
     void reconcile();
@@ -104,6 +113,7 @@ export function createRuntime(adapters: Adapters): Runtime {
   function stop(): void {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     subscriptions = [];
+    unsubscribeFromResponses();
     Object.values<Service>(services).forEach((service) => service.stop?.());
   }
 

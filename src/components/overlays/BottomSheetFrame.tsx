@@ -12,7 +12,7 @@ const HANDLE_HEIGHT = 28;
 function Handle(): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.handle}>
+    <View testID="sheet-handle" style={styles.handle}>
       <View style={styles.grabber} />
     </View>
   );

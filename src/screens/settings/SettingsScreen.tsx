@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { DataSettings } from "./DataSettings";
+import { NotificationPermissionBanner } from "./NotificationPermissionBanner";
 import { SharingSettings } from "./SharingSettings";
 import { Icon } from "../../components/base/Icon";
 import { Card } from "../../components/layout/Card";
@@ -28,6 +29,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
     <Screen>
       <ScreenHeader title="Settings" />
       <ScreenScrollView>
+        <NotificationPermissionBanner />
         <Section title="Appearance">
           <ChoiceRows
             label="Appearance"

@@ -1,5 +1,78 @@
-import type { Core, Service } from "../core";
+import { createChange } from "../../domain/changes";
+import type { Unsubscribe } from "../../types/adapters/device";
+import type { NotificationResponse, NotificationTarget } from "../../types/adapters/notifications";
+import type { AppliedChange, Change } from "../../types/changes";
+import { coalesceCalls } from "../coalesceCalls";
+import { writeChanges } from "../commands/entityCommands";
+import type { Commit, Core, Service } from "../core";
+import { reconcileReminders } from "./reconcileReminders";
+import { applyReminderAction } from "./reminderCommands";
 
-export function createReminderService(_core: Core): Service {
-  return {};
+const HAS_ASKED_KEY = "hasAskedForNotifications";
+
+export type ReminderService = Service & {
+  requestPermission: () => Promise<void>;
+  handleResponse: (response: NotificationResponse) => Promise<void>;
+  /** `listener` also gets the target of a tap that came before it subscribed, such as the one that launched the app. */
+  subscribeToOpenedTargets: (listener: (target: NotificationTarget) => void) => Unsubscribe;
+};
+
+function addsReminder(change: AppliedChange): boolean {
+  if (change.entityType === "event") return Boolean(change.fields.schedule?.startTime);
+  return change.entityType === "task" && Boolean(change.fields.dueDate);
+}
+
+/** A snooze stays on this device, so another member's move cannot have ended it. */
+function endSnoozeIfMoved(change: AppliedChange): Change[] {
+  if (change.entityType !== "task" || change.current.snoozedUntil === null) return [];
+  const { previous, current } = change;
+  const isMoved = previous?.dueDate !== current.dueDate || previous.dueTime !== current.dueTime;
+  return isMoved ? [createChange("task", change.entityId, { snoozedUntil: null })] : [];
+}
+
+export function createReminderService(core: Core): ReminderService {
+  const { notifications, keyValueStore, logError } = core.adapters;
+  const reconcile = coalesceCalls(() => reconcileReminders(core));
+  let pendingTarget: NotificationTarget | null = null;
+  let openTarget: ((target: NotificationTarget) => void) | null = null;
+
+  async function requestPermission(): Promise<void> {
+    await notifications.requestPermission();
+    await keyValueStore.setItem(HAS_ASKED_KEY, "true");
+    core.invalidations.emit(["reminders"]);
+    await reconcile();
+  }
+
+  const requestPermissionOnce = coalesceCalls(async () => {
+    if ((await keyValueStore.getItem(HAS_ASKED_KEY)) === null) await requestPermission();
+  });
+
+  async function handleCommit({ origin, changes }: Commit): Promise<void> {
+    const snoozeChanges = origin === "remote" ? changes.flatMap(endSnoozeIfMoved) : [];
+    if (snoozeChanges.length > 0) await core.executeCommand(writeChanges(snoozeChanges));
+    if (origin === "local" && changes.some(addsReminder)) await requestPermissionOnce();
+  }
+
+  const unsubscribe = core.commits.subscribe((commit) => {
+    handleCommit(commit).catch((error) => logError("Reminders could not follow a commit.", error));
+  });
+
+  return {
+    reconcile,
+    // The permission may have changed in the system's settings.
+    onForeground: async () => core.invalidations.emit(["reminders"]),
+    stop: unsubscribe,
+    requestPermission,
+    handleResponse: async (response) => {
+      if (response.action !== "open") await core.executeCommand(applyReminderAction(response));
+      else if (openTarget) openTarget(response.target);
+      else pendingTarget = response.target;
+    },
+    subscribeToOpenedTargets: (listener) => {
+      openTarget = listener;
+      if (pendingTarget) listener(pendingTarget);
+      pendingTarget = null;
+      return () => (openTarget = null);
+    },
+  };
 }

@@ -12,7 +12,11 @@ export type LocalNotification = {
   target: NotificationTarget;
 };
 
-export type ScheduledNotification = LocalNotification & { fireAt: Date };
+export type ScheduledNotification = LocalNotification & {
+  fireAt: Date;
+  /** True when the local time of `fireAt` matters, and not its instant. */
+  followsTimeZone: boolean;
+};
 
 export type NotificationResponse = {
   notificationId: string;
@@ -30,6 +34,9 @@ export type NotificationAdapter = {
   present: (notification: LocalNotification) => Promise<void>;
   listPresented: () => Promise<Pick<LocalNotification, "id" | "target">[]>;
   dismiss: (notificationId: string) => Promise<void>;
-  /** Also delivers the response that launched the app. A response may arrive more than once. */
-  subscribeToResponses: (listener: (response: NotificationResponse) => void) => Unsubscribe;
+  /**
+   * Call it while the bundle loads: it also delivers the response that launched the app, in the foreground
+   * or in the background, where the app runs until `listener` settles. A response may arrive more than once.
+   */
+  subscribeToResponses: (listener: (response: NotificationResponse) => Promise<void>) => Unsubscribe;
 };

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "../../components/base/Banner";
+import { useNotificationPermission } from "../../hooks/useNotifications";
+import { useOpenSystemSettings } from "../../hooks/useOpenSystemSettings";
+
+export function NotificationPermissionBanner(): ReactElement | null {
+  const { status, request } = useNotificationPermission();
+  const settingsAction = useOpenSystemSettings();
+  if (status === "undetermined") {
+    return (
+      <Banner
+        tone="primary"
+        icon="notifications-outline"
+        title="Get a reminder when something is due"
+        message="At its time, or at 9 in the morning."
+        action={{ label: "Turn on reminders", onPress: request }}
+      />
+    );
+  }
+  if (status !== "denied") return null;
+  return (
+    <Banner
+      icon="notifications-off-outline"
+      title="Notifications are off"
+      message={`Due dates still show, but Offhand can’t remind you. Allow notifications in ${settingsAction ? "Settings" : "your browser’s site settings"}.`}
+      action={settingsAction}
+    />
+  );
+}
