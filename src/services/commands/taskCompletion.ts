@@ -38,7 +38,8 @@ async function isUneditedSuccessor(reader: SqlReader, task: Task): Promise<boole
   return [...timestampsById.values()].every((timestamps) => new Set(Object.values(timestamps)).size === 1);
 }
 
-async function createReopenChanges(reader: SqlReader, task: Task): Promise<Change[]> {
+/** Returns the changes that reopen `task` and discard its next instance, unless somebody has edited that. */
+export async function createReopenChanges(reader: SqlReader, task: Task): Promise<Change[]> {
   const successor = await selectEntity(reader, "task", getSuccessorId(task.id));
   if (successor === null || task.parentTaskId !== null || !(await isUneditedSuccessor(reader, task))) {
     return [markTaskOpen(task)];

@@ -4,6 +4,23 @@ import { createChange } from "../../domain/changes";
 import { editTaskSchedule, type TaskScheduleEdit } from "../../domain/tasks/taskSchedule";
 import type { Command } from "../core";
 import { requireEntity } from "./entityCommands";
+import { createReopenChanges } from "./taskCompletion";
+import { createEntityChange } from "../../domain/newEntities";
+import { parseText, titleSchema } from "../../domain/textFields";
+import { UserFacingError } from "../../domain/UserFacingError";
+
+/** Adds an open subtask, which reopens a completed parent. */
+export function addSubtask(parentTaskId: string, title: string): Command {
+  return async ({ transaction, now, createId }) => {
+    const parent = await requireEntity(transaction, "task", parentTaskId);
+    if (parent.parentTaskId !== null) throw new UserFacingError("A subtask can’t have subtasks of its own.");
+    const fields = { title: parseText(titleSchema, title), listId: parent.listId, parentTaskId };
+    return [
+      createEntityChange("task", createId(), fields, now),
+      ...(parent.status === "done" ? await createReopenChanges(transaction, parent) : []),
+    ];
+  };
+}
 
 /** Changes a task's date, time or repeat, and ends its snooze. Writes only the fields that differ. */
 export function rescheduleTask(taskId: string, edit: TaskScheduleEdit): Command {

@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+
+import { EditListSheet } from "./EditListSheet";
+import type { MenuAction } from "../../components/overlays/ActionSheet";
+import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
+import { INBOX_ID } from "../../domain/newEntities";
+import { useListActions } from "../../hooks/lists/useListActions";
+import { useLists } from "../../hooks/useLists";
+import type { List } from "../../types/entities";
+
+type ListMenu = {
+  /** Returns Edit, Share, `extraActions` and Delete. Inbox has only `extraActions`. */
+  getActions: (list: List, extraActions: MenuAction[]) => MenuAction[];
+  /** The sheet that an action opened. The screen renders it, since an edit can remove the list's row. */
+  sheet: ReactElement | null;
+};
+
+export function useListMenu(onDelete?: () => void): ListMenu {
+  const navigation = useNavigation();
+  const { deleteList } = useListActions();
+  const [openSheet, setOpenSheet] = useState<{ purpose: "edit" | "delete"; listId: string } | null>(null);
+  const sheetList = useLists().find((list) => list.id === openSheet?.listId);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  function runDeletion(list: List): void {
+    onDelete?.();
+    void deleteList(list);
+  }
+
+  function getActions(list: List, extraActions: MenuAction[]): MenuAction[] {
+    if (list.id === INBOX_ID) return extraActions;
+    const listId = list.id;
+    return [
+      { label: `Edit ${list.kind}`, icon: "create-outline", onPress: () => setOpenSheet({ purpose: "edit", listId }) },
+      { label: "Share", icon: "person-add-outline", onPress: () => navigation.navigate("Share", { listId }) },
+      ...extraActions,
+      {
+        label: `Delete ${list.kind}`,
+        icon: "trash-outline",
+        isDestructive: true,
+        onPress: () => (list.sharedId === null ? runDeletion(list) : setOpenSheet({ purpose: "delete", listId })),
+      },
+    ];
+  }
+
+  function renderSheet(list: List): ReactElement {
+    if (openSheet?.purpose === "edit") return <EditListSheet list={list} onClose={closeSheet} />;
+    return (
+      <ConfirmSheet
+        title={`Delete this shared ${list.kind}?`}
+        message={`“${list.name}” is shared with other people. You can restore it from Recently deleted for 30 days.`}
+        confirmLabel="Delete"
+        isDestructive
+        onConfirm={() => runDeletion(list)}
+        onClose={closeSheet}
+      />
+    );
+  }
+
+  return { getActions, sheet: sheetList ? renderSheet(sheetList) : null };
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Checkbox } from "../../components/base/Checkbox";
+import { FieldError } from "../../components/inputs/FieldError";
+import { TextInput } from "../../components/inputs/TextInput";
+import { notesSchema, titleSchema } from "../../domain/textFields";
+import { useTaskEditor } from "../../hooks/tasks/useTaskEditor";
+import { useAutosavedText } from "../../hooks/useAutosavedText";
+import { useTaskActions } from "../../hooks/useTaskActions";
+import { createThemedStyles, sizes, spacing } from "../../theme";
+import type { TaskSummary } from "../../types/summaries";
+
+const CHECKBOX_SIZE = 26;
+
+/** A task's checkbox, title and notes, saved as they are typed. */
+export function TaskTexts({ task }: { task: TaskSummary }): ReactElement {
+  const styles = useStyles();
+  const { toggleTask } = useTaskActions();
+  const { updateFields } = useTaskEditor(task.id);
+  const title = useAutosavedText(task.title, titleSchema, (text) => updateFields({ title: text }));
+  const notes = useAutosavedText(task.notes, notesSchema, (text) => updateFields({ notes: text }));
+  const isDone = task.status === "done";
+  return (
+    <View style={styles.row}>
+      <Checkbox label="Completed" size={CHECKBOX_SIZE} isChecked={isDone} onToggle={() => toggleTask(task)} />
+      <View style={styles.texts}>
+        <TextInput
+          {...title.inputProps}
+          label="Title"
+          placeholder="Title"
+          variant="title"
+          multiline
+          scrollEnabled={false}
+          maxFontSizeMultiplier={1.5}
+          enterKeyHint="done"
+          submitBehavior="blurAndSubmit"
+          // react-native-web does not read submitBehavior.
+          blurOnSubmit
+          style={[styles.title, isDone && styles.doneTitle]}
+        />
+        <FieldError message={title.error} />
+        <TextInput {...notes.inputProps} label="Notes" placeholder="Add notes" multiline scrollEnabled={false} style={styles.notes} />
+        <FieldError message={notes.error} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // The box, not its larger touch target, lines up with the screen's margin.
+  row: { flexDirection: "row", gap: spacing.xs, marginLeft: (CHECKBOX_SIZE - sizes.touchTarget) / 2 },
+  texts: { flex: 1 },
+  title: { paddingTop: spacing.sm },
+  doneTitle: { color: colors.textSecondary, textDecorationLine: "line-through" },
+  notes: { minHeight: sizes.touchTarget, paddingTop: spacing.sm, color: colors.textSecondary },
+}));
