@@ -49,7 +49,15 @@ export function AddRow({ label, text, error, onChangeText, onSubmit }: Props): R
           blurOnSubmit={false}
           style={[styles.input, text === "" && styles.placeholder]}
         />
-        {text !== "" && <IconButton label="Save" icon="arrow-up-circle" variant="plain" color="primary" onPress={submitAndFocus} />}
+        {text !== "" && (
+          <IconButton
+            label="Save"
+            icon="arrow-up-circle"
+            variant="plain"
+            color="primary"
+            onPress={submitAndFocus}
+          />
+        )}
       </View>
       {error !== null && (
         <View style={styles.error}>

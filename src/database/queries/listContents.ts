@@ -1,4 +1,9 @@
-import { selectEventSummaries, selectListSummaries, selectQuestionSummaries, selectTaskSummaries } from "./summaries";
+import {
+  selectEventSummaries,
+  selectListSummaries,
+  selectQuestionSummaries,
+  selectTaskSummaries,
+} from "./summaries";
 import { IS_DONE_TASK, IS_OPEN_TASK, PRIORITY_ORDER } from "./tasks";
 import { compareEventStarts, getOccurrenceFrom } from "../../domain/events/occurrences";
 import type { CalendarDate } from "../../types/entities";
@@ -22,10 +27,16 @@ export type ListContents = {
 };
 
 /** Returns null when the list does not exist or is deleted. */
-export async function selectListContents(reader: SqlReader, { listId, today }: ListOnDate): Promise<ListContents | null> {
+export async function selectListContents(
+  reader: SqlReader,
+  { listId, today }: ListOnDate,
+): Promise<ListContents | null> {
   const [list] = await selectListSummaries(reader, "WHERE id = ? AND deletedAt IS NULL", [listId]);
   if (!list) return null;
-  const events = await selectEventSummaries(reader, `WHERE ${IS_EVENT_IN_LIST} AND NOT ${IS_PAST_EVENT}`, [listId, today]);
+  const events = await selectEventSummaries(reader, `WHERE ${IS_EVENT_IN_LIST} AND NOT ${IS_PAST_EVENT}`, [
+    listId,
+    today,
+  ]);
   const [pastEvents] = await reader.selectRows<{ rowCount: number }>(
     `SELECT count(*) AS rowCount FROM events WHERE ${IS_EVENT_IN_LIST} AND ${IS_PAST_EVENT}`,
     [listId, today],
@@ -45,7 +56,11 @@ export async function selectListContents(reader: SqlReader, { listId, today }: L
 }
 
 /** Returns a list's open top-level tasks by priority, then by due date. */
-export function selectOpenListTasks(reader: SqlReader, listId: string, page: PageRange): Promise<TaskSummary[]> {
+export function selectOpenListTasks(
+  reader: SqlReader,
+  listId: string,
+  page: PageRange,
+): Promise<TaskSummary[]> {
   return selectTaskSummaries(
     reader,
     `WHERE ${IS_TOP_LEVEL_IN_LIST} AND ${IS_OPEN_TASK} ORDER BY ${PRIORITY_ORDER} LIMIT ? OFFSET ?`,
@@ -54,7 +69,11 @@ export function selectOpenListTasks(reader: SqlReader, listId: string, page: Pag
 }
 
 /** Returns a list's completed top-level tasks, latest first. */
-export function selectDoneListTasks(reader: SqlReader, listId: string, page: PageRange): Promise<TaskSummary[]> {
+export function selectDoneListTasks(
+  reader: SqlReader,
+  listId: string,
+  page: PageRange,
+): Promise<TaskSummary[]> {
   return selectTaskSummaries(
     reader,
     `WHERE ${IS_TOP_LEVEL_IN_LIST} AND ${IS_DONE_TASK} ORDER BY tasks.completedAt DESC, tasks.rowid DESC LIMIT ? OFFSET ?`,
@@ -63,7 +82,11 @@ export function selectDoneListTasks(reader: SqlReader, listId: string, page: Pag
 }
 
 /** Returns a list's past events, latest first. */
-export function selectPastListEvents(reader: SqlReader, { listId, today }: ListOnDate, page: PageRange): Promise<EventSummary[]> {
+export function selectPastListEvents(
+  reader: SqlReader,
+  { listId, today }: ListOnDate,
+  page: PageRange,
+): Promise<EventSummary[]> {
   return selectEventSummaries(
     reader,
     `WHERE ${IS_EVENT_IN_LIST} AND ${IS_PAST_EVENT} ORDER BY events.endDate DESC, events.rowid DESC LIMIT ?3 OFFSET ?4`,

@@ -11,7 +11,8 @@ export const IS_DONE_TASK = "tasks.status = 'done' AND tasks.deletedAt IS NULL";
 export const PRIORITY_ORDER = "priorityRank, dueKey, tasks.createdAt, tasks.rowid";
 
 const IS_STARRED_TASK = `tasks.isFavorite = 1 AND ${IS_OPEN_TASK}`;
-const SUBTASK_CLAUSES = "WHERE tasks.parentTaskId = ? AND tasks.deletedAt IS NULL ORDER BY tasks.createdAt, tasks.rowid";
+const SUBTASK_CLAUSES =
+  "WHERE tasks.parentTaskId = ? AND tasks.deletedAt IS NULL ORDER BY tasks.createdAt, tasks.rowid";
 
 export type TaskDetail = { task: TaskSummary; parent: Task | null; subtasks: TaskSummary[] };
 
@@ -21,7 +22,9 @@ export function selectSubtasks(reader: SqlReader, parentTaskId: string): Promise
 
 /** Returns null when the task does not exist or is deleted. */
 export async function selectTaskDetail(reader: SqlReader, taskId: string): Promise<TaskDetail | null> {
-  const [task] = await selectTaskSummaries(reader, "WHERE tasks.id = ? AND tasks.deletedAt IS NULL", [taskId]);
+  const [task] = await selectTaskSummaries(reader, "WHERE tasks.id = ? AND tasks.deletedAt IS NULL", [
+    taskId,
+  ]);
   if (!task) return null;
   return {
     task,
@@ -32,10 +35,15 @@ export async function selectTaskDetail(reader: SqlReader, taskId: string): Promi
 
 /** Returns the open starred tasks by priority, then by due date. */
 export function selectStarredTasks(reader: SqlReader, page: PageRange): Promise<TaskSummary[]> {
-  return selectTaskSummaries(reader, `WHERE ${IS_STARRED_TASK} ORDER BY ${PRIORITY_ORDER} LIMIT ? OFFSET ?`, [page.limit, page.offset]);
+  return selectTaskSummaries(reader, `WHERE ${IS_STARRED_TASK} ORDER BY ${PRIORITY_ORDER} LIMIT ? OFFSET ?`, [
+    page.limit,
+    page.offset,
+  ]);
 }
 
 export async function selectStarredTaskCount(reader: SqlReader): Promise<number> {
-  const [row] = await reader.selectRows<{ rowCount: number }>(`SELECT count(*) AS rowCount FROM tasks WHERE ${IS_STARRED_TASK}`);
+  const [row] = await reader.selectRows<{ rowCount: number }>(
+    `SELECT count(*) AS rowCount FROM tasks WHERE ${IS_STARRED_TASK}`,
+  );
   return row?.rowCount ?? 0;
 }

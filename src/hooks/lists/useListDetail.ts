@@ -34,8 +34,14 @@ export function useListDetail(listId: string, today: CalendarDate): ListDetailQu
   const contents = useGetListContentsQuery({ listId, today });
   const openTasks = usePagedRows(useGetOpenListTasksInfiniteQuery(listId));
   const doneTasks = usePagedRows(useGetDoneListTasksInfiniteQuery(listId, { skip: !showsDoneTasks }));
-  const pastEvents = usePagedRows(useGetPastListEventsInfiniteQuery({ listId, today }, { skip: !showsPastEvents }));
-  const pagedQueries = [openTasks, ...(showsDoneTasks ? [doneTasks] : []), ...(showsPastEvents ? [pastEvents] : [])];
+  const pastEvents = usePagedRows(
+    useGetPastListEventsInfiniteQuery({ listId, today }, { skip: !showsPastEvents }),
+  );
+  const pagedQueries = [
+    openTasks,
+    ...(showsDoneTasks ? [doneTasks] : []),
+    ...(showsPastEvents ? [pastEvents] : []),
+  ];
   const queries = [contents, ...pagedQueries];
 
   function combineData(): ListDetail | null | undefined {

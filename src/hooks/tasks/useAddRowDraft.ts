@@ -2,7 +2,12 @@ import { useRef, useState } from "react";
 
 import { findTextError, type TextSchema } from "../../domain/textFields";
 
-type AddRowDraft = { text: string; error: string | null; onChangeText: (text: string) => void; onSubmit: () => void };
+type AddRowDraft = {
+  text: string;
+  error: string | null;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+};
 
 /**
  * Holds the text of an AddRow outside the row, which a virtualized list can unmount.

@@ -7,7 +7,9 @@ export { type TaskDetail, useGetTaskDetailQuery } from "../../store/queries/task
 
 /** Each action resolves to whether it was saved. */
 type TaskEditor = {
-  updateFields: (fields: Partial<Pick<Task, "title" | "notes" | "priority" | "isFavorite">>) => Promise<boolean>;
+  updateFields: (
+    fields: Partial<Pick<Task, "title" | "notes" | "priority" | "isFavorite">>,
+  ) => Promise<boolean>;
   moveToList: (listId: string) => Promise<boolean>;
   addSubtask: (title: string) => Promise<boolean>;
 };

@@ -14,7 +14,9 @@ export function ListHeading({ list }: { list: ListSummary }): ReactElement {
   const isProject = list.kind === "project";
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="display">{list.name}</Text>
+      <Text role="heading" variant="display">
+        {list.name}
+      </Text>
       {(isProject || list.sharedId !== null) && (
         <View style={styles.status}>
           <ShareStatus list={list} />
@@ -33,5 +35,11 @@ export function ListHeading({ list }: { list: ListSummary }): ReactElement {
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm, paddingBottom: spacing.xs },
-  status: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between", columnGap: spacing.md },
+  status: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+  },
 });

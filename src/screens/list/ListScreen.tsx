@@ -23,15 +23,33 @@ function ListHeaderActions({ list }: { list: List }): ReactElement {
   const menu = useListMenu(() => navigation.goBack());
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const listId = list.id;
-  const addEventAction: MenuAction = { label: "Add an event", icon: "calendar-outline", onPress: () => navigation.navigate("NewEvent", { listId }) };
+  const addEventAction: MenuAction = {
+    label: "Add an event",
+    icon: "calendar-outline",
+    onPress: () => navigation.navigate("NewEvent", { listId }),
+  };
   return (
     <>
-      <StarButton name={`this ${list.kind}`} isStarred={list.isFavorite} onPress={() => void toggleFavorite(list)} />
+      <StarButton
+        name={`this ${list.kind}`}
+        isStarred={list.isFavorite}
+        onPress={() => void toggleFavorite(list)}
+      />
       {listId !== INBOX_ID && (
-        <IconButton label={`Share this ${list.kind}`} icon="person-add-outline" onPress={() => navigation.navigate("Share", { listId })} />
+        <IconButton
+          label={`Share this ${list.kind}`}
+          icon="person-add-outline"
+          onPress={() => navigation.navigate("Share", { listId })}
+        />
       )}
       <IconButton label="List options" icon="ellipsis-horizontal" onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && <ActionSheet title={list.name} actions={menu.getActions(list, [addEventAction])} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <ActionSheet
+          title={list.name}
+          actions={menu.getActions(list, [addEventAction])}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
       {menu.sheet}
     </>
   );
@@ -43,7 +61,13 @@ export function ListScreen({ route }: ScreenProps<"List">): ReactElement {
     <Screen>
       <ScreenHeader actions={query.data && <ListHeaderActions list={query.data.list} />} />
       <QueryContent query={query}>
-        {(detail) => (detail ? <ListSections key={detail.list.id} detail={detail} onEndReached={query.loadMore} /> : <MissingItem noun="list" />)}
+        {(detail) =>
+          detail ? (
+            <ListSections key={detail.list.id} detail={detail} onEndReached={query.loadMore} />
+          ) : (
+            <MissingItem noun="list" />
+          )
+        }
       </QueryContent>
     </Screen>
   );

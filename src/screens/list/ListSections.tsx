@@ -27,7 +27,12 @@ function usePreviewRows(rows: ReactElement[], noun: string): ReactElement[] {
   if (showsAll || hiddenCount <= 0) return rows;
   return [
     ...rows.slice(0, PREVIEW_ROW_COUNT),
-    <Button key="more" variant="link" label={`Show ${formatCount(hiddenCount, `more ${noun}`)}`} onPress={() => setShowsAll(true)} />,
+    <Button
+      key="more"
+      variant="link"
+      label={`Show ${formatCount(hiddenCount, `more ${noun}`)}`}
+      onPress={() => setShowsAll(true)}
+    />,
   ];
 }
 
@@ -45,9 +50,16 @@ export function ListSections({ detail, onEndReached }: Props): ReactElement {
   const [isAddRowFirst] = useState(list.openCount > MAX_TASKS_ABOVE_ADD_ROW);
   const addRow = <AddRow key="add" label="Add a task" {...draft} />;
   const taskRows = openTasks.map(renderTask);
-  const eventRows = usePreviewRows(upcomingEvents.map((event) => <EventItem key={event.id} event={event} showsList={false} />), "event");
-  const questionRows = usePreviewRows(openQuestions.map((question) => <QuestionItem key={question.id} question={question} showsList={false} />), "question");
-  const isEmpty = taskRows.length + list.doneCount + eventRows.length + questionRows.length + pastEventCount === 0;
+  const eventRows = usePreviewRows(
+    upcomingEvents.map((event) => <EventItem key={event.id} event={event} showsList={false} />),
+    "event",
+  );
+  const questionRows = usePreviewRows(
+    openQuestions.map((question) => <QuestionItem key={question.id} question={question} showsList={false} />),
+    "question",
+  );
+  const isEmpty =
+    taskRows.length + list.doneCount + eventRows.length + questionRows.length + pastEventCount === 0;
   return (
     <CardList
       onEndReached={onEndReached}
@@ -58,16 +70,36 @@ export function ListSections({ detail, onEndReached }: Props): ReactElement {
         { key: "open", rows: isAddRowFirst ? [addRow, ...taskRows] : [...taskRows, addRow] },
         isEmpty && {
           key: "empty",
-          header: <EmptyMessage illustration={list.kind} title="Nothing here yet" message="Type it as you’d say it, like “Call Sam tomorrow at 3”." />,
+          header: (
+            <EmptyMessage
+              illustration={list.kind}
+              title="Nothing here yet"
+              message="Type it as you’d say it, like “Call Sam tomorrow at 3”."
+            />
+          ),
         },
         list.doneCount > 0 && {
           key: "done",
-          header: <SectionToggle title="Completed" rowCount={list.doneCount} isExpanded={doneTasks.isExpanded} onPress={doneTasks.toggle} />,
+          header: (
+            <SectionToggle
+              title="Completed"
+              rowCount={list.doneCount}
+              isExpanded={doneTasks.isExpanded}
+              onPress={doneTasks.toggle}
+            />
+          ),
           rows: doneTasks.rows.map(renderTask),
         },
         pastEventCount > 0 && {
           key: "pastEvents",
-          header: <SectionToggle title="Past events" rowCount={pastEventCount} isExpanded={pastEvents.isExpanded} onPress={pastEvents.toggle} />,
+          header: (
+            <SectionToggle
+              title="Past events"
+              rowCount={pastEventCount}
+              isExpanded={pastEvents.isExpanded}
+              onPress={pastEvents.toggle}
+            />
+          ),
           rows: pastEvents.rows.map((event) => <EventItem key={event.id} event={event} showsList={false} />),
         },
       ]}

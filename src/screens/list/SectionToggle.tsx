@@ -11,7 +11,12 @@ type Props = { title: string; rowCount: number; isExpanded: boolean; onPress: ()
 /** The heading of a section that expands and collapses: "Completed · 2". */
 export function SectionToggle({ title, rowCount, isExpanded, onPress }: Props): ReactElement {
   return (
-    <Touchable label={`${title}, ${rowCount}`} aria-expanded={isExpanded} onPress={onPress} style={styles.toggle}>
+    <Touchable
+      label={`${title}, ${rowCount}`}
+      aria-expanded={isExpanded}
+      onPress={onPress}
+      style={styles.toggle}
+    >
       <Icon name={isExpanded ? "chevron-down" : "chevron-forward"} size={16} color="textSecondary" />
       <Text variant="bodyMedium" color="textSecondary" style={styles.title}>{`${title} · ${rowCount}`}</Text>
     </Touchable>

@@ -20,7 +20,11 @@ export function EditListSheet({ list, onClose }: Props): ReactElement {
   }
 
   return (
-    <Sheet title={`Edit ${list.kind}`} footer={<Button label="Done" onPress={closeIfValid} />} onClose={onClose}>
+    <Sheet
+      title={`Edit ${list.kind}`}
+      footer={<Button label="Done" onPress={closeIfValid} />}
+      onClose={onClose}
+    >
       <ListDetailsFields
         kind={list.kind}
         color={list.color}

@@ -35,7 +35,9 @@ export function ListDetailsFields({ nameProps, kind, color, onChange }: Props): 
     <>
       <TextField label="Name" enterKeyHint="done" {...nameProps} />
       <View style={styles.field}>
-        <Text variant="label" color="textSecondary">Color</Text>
+        <Text variant="label" color="textSecondary">
+          Color
+        </Text>
         <View role="radiogroup" aria-label="Color" style={styles.swatches}>
           {LIST_COLORS.map((choice) => (
             <Touchable
@@ -52,13 +54,27 @@ export function ListDetailsFields({ nameProps, kind, color, onChange }: Props): 
         </View>
       </View>
       <View style={styles.field}>
-        <Text variant="label" color="textSecondary">Kind</Text>
+        <Text variant="label" color="textSecondary">
+          Kind
+        </Text>
         <ChipGroup role="radiogroup" aria-label="Kind">
-          <Chip text="List" icon="list-outline" isSelected={kind === "list"} onPress={() => onChange({ kind: "list" })} />
-          <Chip text="Project" icon="pie-chart-outline" isSelected={kind === "project"} onPress={() => onChange({ kind: "project" })} />
+          <Chip
+            text="List"
+            icon="list-outline"
+            isSelected={kind === "list"}
+            onPress={() => onChange({ kind: "list" })}
+          />
+          <Chip
+            text="Project"
+            icon="pie-chart-outline"
+            isSelected={kind === "project"}
+            onPress={() => onChange({ kind: "project" })}
+          />
         </ChipGroup>
         <Text variant="detail" color="textSecondary">
-          {kind === "list" ? "For everyday things that keep coming." : "Has an end, and shows how far along you are."}
+          {kind === "list"
+            ? "For everyday things that keep coming."
+            : "Has an end, and shows how far along you are."}
         </Text>
       </View>
     </>

@@ -20,7 +20,14 @@ type Props = { list: ListSummary; actions: MenuAction[] };
 
 function ListStar({ list }: Pick<Props, "list">): ReactElement {
   const { toggleFavorite } = useListActions();
-  return <StarButton name={list.name} variant="plain" isStarred={list.isFavorite} onPress={() => void toggleFavorite(list)} />;
+  return (
+    <StarButton
+      name={list.name}
+      variant="plain"
+      isStarred={list.isFavorite}
+      onPress={() => void toggleFavorite(list)}
+    />
+  );
 }
 
 export function ListRow({ list, actions }: Props): ReactElement {
@@ -49,7 +56,11 @@ export function ProjectCard({ list, actions }: Props): ReactElement {
         <ItemRow
           title={list.name}
           label={`${list.name}, ${list.openCount} open, ${percent}% done`}
-          titleContent={<Text variant="heading" numberOfLines={2} style={styles.projectName}>{list.name}</Text>}
+          titleContent={
+            <Text variant="heading" numberOfLines={2} style={styles.projectName}>
+              {list.name}
+            </Text>
+          }
           actions={actions}
           onPress={() => navigation.navigate("List", { listId: list.id })}
         >

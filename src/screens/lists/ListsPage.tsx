@@ -34,7 +34,12 @@ function PageLinks({ onReorder }: { onReorder?: () => void }): ReactElement {
   const navigation = useNavigation();
   return (
     <View style={styles.links}>
-      <Button variant="link" icon="people-outline" label="Join a shared list" onPress={() => navigation.navigate("Join")} />
+      <Button
+        variant="link"
+        icon="people-outline"
+        label="Join a shared list"
+        onPress={() => navigation.navigate("Join")}
+      />
       {onReorder && <Button variant="link" icon="swap-vertical" label="Reorder" onPress={onReorder} />}
     </View>
   );
@@ -61,13 +66,23 @@ export function ListsPage({ kind, createSections }: Props): ReactElement {
     const movableLists = getMovableLists(kind);
     if (isReordering) return <ReorderableLists lists={movableLists} onReorder={saveOrder} />;
     const links = <PageLinks onReorder={movableLists.length > 1 ? () => setIsReordering(true) : undefined} />;
-    return <CardList sections={[...createSections({ lists, getActions, openNewListSheet: newList.openSheet }), { key: "links", header: links }]} />;
+    return (
+      <CardList
+        sections={[
+          ...createSections({ lists, getActions, openNewListSheet: newList.openSheet }),
+          { key: "links", header: links },
+        ]}
+      />
+    );
   }
 
   return (
     <Screen>
       {isReordering ? (
-        <ScreenHeader title="Reorder" actions={<Button variant="pill" label="Done" onPress={() => setIsReordering(false)} />} />
+        <ScreenHeader
+          title="Reorder"
+          actions={<Button variant="pill" label="Done" onPress={() => setIsReordering(false)} />}
+        />
       ) : (
         <ScreenHeader
           title={<PageTitle kind={kind} />}

@@ -18,8 +18,20 @@ function ViewTiles(): ReactElement {
   const navigation = useNavigation();
   return (
     <TileGrid>
-      <ShortcutTile icon="star-outline" color="gold" title="Starred" detail={formatCount(useStarredTaskCount(), "task")} onPress={() => navigation.navigate("Starred")} />
-      <ShortcutTile icon="help-circle-outline" color="violet" title="Questions" detail={`${useOpenQuestionCount()} open`} onPress={() => navigation.navigate("Questions")} />
+      <ShortcutTile
+        icon="star-outline"
+        color="gold"
+        title="Starred"
+        detail={formatCount(useStarredTaskCount(), "task")}
+        onPress={() => navigation.navigate("Starred")}
+      />
+      <ShortcutTile
+        icon="help-circle-outline"
+        color="violet"
+        title="Questions"
+        detail={`${useOpenQuestionCount()} open`}
+        onPress={() => navigation.navigate("Questions")}
+      />
     </TileGrid>
   );
 }
@@ -29,7 +41,13 @@ function ProjectsHeading(): ReactElement {
   return (
     <SectionHeading
       title="Projects"
-      trailing={<Button variant="link" label="See all" onPress={() => navigation.navigate("Tabs", { screen: "Projects" })} />}
+      trailing={
+        <Button
+          variant="link"
+          label="See all"
+          onPress={() => navigation.navigate("Tabs", { screen: "Projects" })}
+        />
+      }
     />
   );
 }
@@ -41,7 +59,9 @@ function createSections({ lists, getActions, openNewListSheet }: PageContent): (
     { key: "views", header: <ViewTiles /> },
     {
       key: "lists",
-      rows: lists.filter((list) => list.kind === "list").map((list) => <ListRow key={list.id} list={list} actions={getActions(list)} />),
+      rows: lists
+        .filter((list) => list.kind === "list")
+        .map((list) => <ListRow key={list.id} list={list} actions={getActions(list)} />),
     },
     ...projects.map((project, index) => ({
       key: project.id,

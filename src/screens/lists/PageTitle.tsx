@@ -24,7 +24,9 @@ export function PageTitle({ kind }: { kind: ListKind }): ReactElement {
     <View style={styles.title}>
       {PAGES.map((page) =>
         page.kind === kind ? (
-          <Text key={page.kind} role="heading" variant="display" style={textStyle}>{page.name}</Text>
+          <Text key={page.kind} role="heading" variant="display" style={textStyle}>
+            {page.name}
+          </Text>
         ) : (
           <Touchable
             key={page.kind}
@@ -32,7 +34,9 @@ export function PageTitle({ kind }: { kind: ListKind }): ReactElement {
             onPress={() => navigation.navigate("Tabs", { screen: page.name })}
             style={styles.link}
           >
-            <Text variant="display" color="controlBorder" style={textStyle}>{page.name}</Text>
+            <Text variant="display" color="controlBorder" style={textStyle}>
+              {page.name}
+            </Text>
           </Touchable>
         ),
       )}

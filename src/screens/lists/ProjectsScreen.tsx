@@ -8,7 +8,10 @@ import { EmptyMessage } from "../../components/states/EmptyMessage";
 function createSections({ lists, getActions, openNewListSheet }: PageContent): CardSection[] {
   const projects = lists.filter((list) => list.kind === "project");
   if (projects.length > 0) {
-    return projects.map((project) => ({ key: project.id, header: <ProjectCard list={project} actions={getActions(project)} /> }));
+    return projects.map((project) => ({
+      key: project.id,
+      header: <ProjectCard list={project} actions={getActions(project)} />,
+    }));
   }
   const message = (
     <EmptyMessage

@@ -14,7 +14,11 @@ import { createThemedStyles, radii, sizes, spacing } from "../../theme";
 import type { List } from "../../types/entities";
 
 /** Returns the steps that `list` can take within `siblings`: the alternative to dragging. */
-export function createMoveActions(list: List, siblings: List[], onReorder: (lists: List[]) => void): MenuAction[] {
+export function createMoveActions(
+  list: List,
+  siblings: List[],
+  onReorder: (lists: List[]) => void,
+): MenuAction[] {
   const index = siblings.indexOf(list);
 
   function moveTo(targetIndex: number): void {
@@ -33,14 +37,18 @@ function ReorderableRow({ list, actions }: { list: List; actions: MenuAction[] }
   return (
     <View style={styles.row}>
       <IconBadge icon={getListIcon(list)} color={list.color} />
-      <Text numberOfLines={2} style={styles.name}>{list.name}</Text>
+      <Text numberOfLines={2} style={styles.name}>
+        {list.name}
+      </Text>
       <Sortable.Handle>
         <View
           accessible
           role="img"
           aria-label={`Reorder ${list.name}`}
           accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-          onAccessibilityAction={({ nativeEvent }) => actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+          }
           style={styles.handle}
         >
           <Icon name="reorder-two" size={24} color="textSecondary" />
@@ -59,12 +67,16 @@ export function ReorderableLists({ lists, onReorder }: Props): ReactElement {
   const { playHaptic } = useFeedback();
   return (
     <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={useScreenContentStyle()}>
-      <Text variant="detail" color="textSecondary" style={styles.hint}>Drag the handles to change the order.</Text>
+      <Text variant="detail" color="textSecondary" style={styles.hint}>
+        Drag the handles to change the order.
+      </Text>
       <Sortable.Grid
         customHandle
         data={lists}
         keyExtractor={(list) => list.id}
-        renderItem={({ item }) => <ReorderableRow list={item} actions={createMoveActions(item, lists, onReorder)} />}
+        renderItem={({ item }) => (
+          <ReorderableRow list={item} actions={createMoveActions(item, lists, onReorder)} />
+        )}
         rowGap={spacing.sm}
         scrollableRef={scrollViewRef}
         overDrag="vertical"

@@ -32,14 +32,19 @@ export function useListMenu(onDelete?: () => void): ListMenu {
     if (list.id === INBOX_ID) return extraActions;
     const listId = list.id;
     return [
-      { label: `Edit ${list.kind}`, icon: "create-outline", onPress: () => setOpenSheet({ purpose: "edit", listId }) },
+      {
+        label: `Edit ${list.kind}`,
+        icon: "create-outline",
+        onPress: () => setOpenSheet({ purpose: "edit", listId }),
+      },
       { label: "Share", icon: "person-add-outline", onPress: () => navigation.navigate("Share", { listId }) },
       ...extraActions,
       {
         label: `Delete ${list.kind}`,
         icon: "trash-outline",
         isDestructive: true,
-        onPress: () => (list.sharedId === null ? runDeletion(list) : setOpenSheet({ purpose: "delete", listId })),
+        onPress: () =>
+          list.sharedId === null ? runDeletion(list) : setOpenSheet({ purpose: "delete", listId }),
       },
     ];
   }

@@ -18,10 +18,21 @@ export function StarredScreen(): ReactElement {
           <CardList
             onEndReached={starredTasks.loadMore}
             sections={[
-              { key: "tasks", rows: tasks.map((task) => <TaskItem key={task.id} task={task} context="anywhere" isSwipeable />) },
+              {
+                key: "tasks",
+                rows: tasks.map((task) => (
+                  <TaskItem key={task.id} task={task} context="anywhere" isSwipeable />
+                )),
+              },
               tasks.length === 0 && {
                 key: "empty",
-                header: <EmptyMessage illustration="star" title="Nothing starred" message="Open a task and tap its star to keep it close at hand." />,
+                header: (
+                  <EmptyMessage
+                    illustration="star"
+                    title="Nothing starred"
+                    message="Open a task and tap its star to keep it close at hand."
+                  />
+                ),
               },
             ]}
           />

@@ -14,7 +14,10 @@ type Props = { task: TaskSummary; subtasks: TaskSummary[] };
 export function Subtasks({ task, subtasks }: Props): ReactElement {
   const draft = useAddRowDraft(titleSchema, useTaskEditor(task.id).addSubtask);
   return (
-    <Section title="Subtasks" trailing={task.subtaskCount > 0 ? `${task.doneSubtaskCount} of ${task.subtaskCount}` : undefined}>
+    <Section
+      title="Subtasks"
+      trailing={task.subtaskCount > 0 ? `${task.doneSubtaskCount} of ${task.subtaskCount}` : undefined}
+    >
       <Card>
         {subtasks.map((subtask) => (
           <TaskItem key={subtask.id} task={subtask} context="list" isSwipeable />

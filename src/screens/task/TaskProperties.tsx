@@ -84,13 +84,31 @@ export function TaskProperties(props: Props): ReactElement {
         </Sheet>
       )}
       {openPicker === "repeat" && (
-        <ChoiceSheet title="Repeat" choices={REPEAT_CHOICES} value={frequency} onSelect={(nextFrequency) => onScheduleChange({ frequency: nextFrequency })} onClose={closePicker} />
+        <ChoiceSheet
+          title="Repeat"
+          choices={REPEAT_CHOICES}
+          value={frequency}
+          onSelect={(nextFrequency) => onScheduleChange({ frequency: nextFrequency })}
+          onClose={closePicker}
+        />
       )}
       {openPicker === "priority" && (
-        <ChoiceSheet title="Priority" choices={PRIORITY_CHOICES} value={values.priority} onSelect={onPriorityChange} onClose={closePicker} />
+        <ChoiceSheet
+          title="Priority"
+          choices={PRIORITY_CHOICES}
+          value={values.priority}
+          onSelect={onPriorityChange}
+          onClose={closePicker}
+        />
       )}
       {openPicker === "list" && (
-        <ChoiceSheet title="List" choices={createListChoices(lists)} value={values.listId} onSelect={onListChange} onClose={closePicker} />
+        <ChoiceSheet
+          title="List"
+          choices={createListChoices(lists)}
+          value={values.listId}
+          onSelect={onListChange}
+          onClose={closePicker}
+        />
       )}
     </>
   );

@@ -27,7 +27,11 @@ function TaskHeaderActions({ task }: { task: TaskSummary }): ReactElement {
   const { deleteTask } = useTaskActions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const actions: MenuAction[] = [
-    { label: `Open ${task.listName}`, icon: "albums-outline", onPress: () => navigation.navigate("List", { listId: task.listId }) },
+    {
+      label: `Open ${task.listName}`,
+      icon: "albums-outline",
+      onPress: () => navigation.navigate("List", { listId: task.listId }),
+    },
     {
       label: "Delete task",
       icon: "trash-outline",
@@ -40,10 +44,16 @@ function TaskHeaderActions({ task }: { task: TaskSummary }): ReactElement {
   ];
   return (
     <>
-      <StarButton name="this task" isStarred={task.isFavorite} onPress={() => void updateFields({ isFavorite: !task.isFavorite })} />
+      <StarButton
+        name="this task"
+        isStarred={task.isFavorite}
+        onPress={() => void updateFields({ isFavorite: !task.isFavorite })}
+      />
       <AttachButton ownerType="task" ownerId={task.id} />
       <IconButton label="Task options" icon="ellipsis-horizontal" onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && <ActionSheet title={task.title} actions={actions} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <ActionSheet title={task.title} actions={actions} onClose={() => setIsMenuOpen(false)} />
+      )}
     </>
   );
 }

@@ -40,7 +40,14 @@ export function TaskTexts({ task }: { task: TaskSummary }): ReactElement {
           style={[styles.title, isDone && styles.doneTitle]}
         />
         <FieldError message={title.error} />
-        <TextInput {...notes.inputProps} label="Notes" placeholder="Add notes" multiline scrollEnabled={false} style={styles.notes} />
+        <TextInput
+          {...notes.inputProps}
+          label="Notes"
+          placeholder="Add notes"
+          multiline
+          scrollEnabled={false}
+          style={styles.notes}
+        />
         <FieldError message={notes.error} />
       </View>
     </View>

@@ -2,6 +2,9 @@ import { selectDescendants } from "../../database/queries/descendants";
 import { getLocalDate } from "../../domain/calendarDates";
 import { createChange } from "../../domain/changes";
 import { editTaskSchedule, type TaskScheduleEdit } from "../../domain/tasks/taskSchedule";
+import type { Change } from "../../types/changes";
+import type { Task } from "../../types/entities";
+import type { SqlReader } from "../../types/sql";
 import type { Command } from "../core";
 import { requireEntity } from "./entityCommands";
 import { createReopenChanges } from "./taskCompletion";
@@ -39,20 +42,21 @@ export function rescheduleTask(taskId: string, edit: TaskScheduleEdit): Command 
   };
 }
 
-/** Moves a task to another list with its subtasks and questions. A subtask that moves becomes a top-level task. */
+/** Returns the changes that move `task` with its subtasks and questions. A subtask that moves becomes a top-level task. */
+export async function createMoveChanges(reader: SqlReader, task: Task, listId: string): Promise<Change[]> {
+  const descendants = await selectDescendants(reader, { entityType: "task", entityId: task.id });
+  return [
+    createChange("task", task.id, { listId, ...(task.parentTaskId !== null && { parentTaskId: null }) }),
+    ...descendants.flatMap(({ entityType, entityId }) =>
+      entityType === "task" || entityType === "question" ? [createChange(entityType, entityId, { listId })] : [],
+    ),
+  ];
+}
+
 export function moveTask(taskId: string, listId: string): Command {
   return async ({ transaction }) => {
     const task = await requireEntity(transaction, "task", taskId);
     await requireEntity(transaction, "list", listId);
-    if (task.listId === listId) return [];
-    const descendants = await selectDescendants(transaction, { entityType: "task", entityId: taskId });
-    return [
-      createChange("task", taskId, { listId, ...(task.parentTaskId !== null && { parentTaskId: null }) }),
-      ...descendants.flatMap(({ entityType, entityId }) =>
-        entityType === "task" || entityType === "question"
-          ? [createChange(entityType, entityId, { listId })]
-          : [],
-      ),
-    ];
+    return task.listId === listId ? [] : createMoveChanges(transaction, task, listId);
   };
 }

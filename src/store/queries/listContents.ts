@@ -1,4 +1,9 @@
-import { selectDoneListTasks, selectListContents, selectOpenListTasks, selectPastListEvents } from "../../database/queries/listContents";
+import {
+  selectDoneListTasks,
+  selectListContents,
+  selectOpenListTasks,
+  selectPastListEvents,
+} from "../../database/queries/listContents";
 import { api, definePagedSqlQuery, defineSqlQuery, TASK_SUMMARY_TOPICS } from "../api";
 
 export type { ListContents } from "../../database/queries/listContents";

@@ -4,12 +4,15 @@ import { api, definePagedSqlQuery, defineSqlQuery, TASK_SUMMARY_TOPICS } from ".
 
 export type { TaskDetail } from "../../database/queries/tasks";
 
-export const { useGetTaskDetailQuery, useGetStarredTasksInfiniteQuery, useGetStarredTaskCountQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    getTaskDetail: build.query(defineSqlQuery(TASK_SUMMARY_TOPICS, selectTaskDetail)),
-    getStarredTasks: build.infiniteQuery<TaskSummary[], void, number>(
-      definePagedSqlQuery(TASK_SUMMARY_TOPICS, (reader, _argument, page) => selectStarredTasks(reader, page)),
-    ),
-    getStarredTaskCount: build.query<number, void>(defineSqlQuery(["task"], selectStarredTaskCount)),
-  }),
-});
+export const { useGetTaskDetailQuery, useGetStarredTasksInfiniteQuery, useGetStarredTaskCountQuery } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      getTaskDetail: build.query(defineSqlQuery(TASK_SUMMARY_TOPICS, selectTaskDetail)),
+      getStarredTasks: build.infiniteQuery<TaskSummary[], void, number>(
+        definePagedSqlQuery(TASK_SUMMARY_TOPICS, (reader, _argument, page) =>
+          selectStarredTasks(reader, page),
+        ),
+      ),
+      getStarredTaskCount: build.query<number, void>(defineSqlQuery(["task"], selectStarredTaskCount)),
+    }),
+  });
