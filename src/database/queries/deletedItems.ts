@@ -22,6 +22,14 @@ const DELETED_ITEMS = `
     WHERE deletedAt > ?1 AND ${isDeletedApartFrom("tasks", "ownerId")} AND ${isDeletedApartFrom("notes", "ownerId")}`;
 
 /** Returns what was deleted after `cutoff`, latest first. An entity stands for the children deleted with it. */
-export function selectDeletedItems(reader: SqlReader, cutoff: Instant, page: PageRange): Promise<DeletedItem[]> {
-  return reader.selectRows(`${DELETED_ITEMS} ORDER BY deletedAt DESC, entityId LIMIT ?2 OFFSET ?3`, [cutoff, page.limit, page.offset]);
+export function selectDeletedItems(
+  reader: SqlReader,
+  cutoff: Instant,
+  page: PageRange,
+): Promise<DeletedItem[]> {
+  return reader.selectRows(`${DELETED_ITEMS} ORDER BY deletedAt DESC, entityId LIMIT ?2 OFFSET ?3`, [
+    cutoff,
+    page.limit,
+    page.offset,
+  ]);
 }

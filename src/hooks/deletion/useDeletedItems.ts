@@ -1,3 +1,5 @@
+import { useState } from "react";
+
 import { getRetentionCutoff } from "../../domain/retention";
 import { discardEntity, restoreEntity } from "../../services/deletion/restoreEntity";
 import { type DeletedItem, useGetDeletedItemsInfiniteQuery } from "../../store/queries/deletedItems";
@@ -9,7 +11,9 @@ import { useRuntime } from "../useRuntime";
 export type { DeletedItem };
 
 export function useDeletedItems(now: Date): PagedRows<DeletedItem> {
-  return usePagedRows(useGetDeletedItemsInfiniteQuery(getRetentionCutoff(now)));
+  // A new cutoff would be a new query, which starts again at the first page.
+  const [cutoff] = useState(() => getRetentionCutoff(now));
+  return usePagedRows(useGetDeletedItemsInfiniteQuery(cutoff));
 }
 
 type DeletedItemActions = {
@@ -25,7 +29,9 @@ export function useDeletedItemActions(): DeletedItemActions {
     restoreItem: (item) => runCommand(restoreEntity(item), `Restored “${item.title}”`),
     deleteForever: async (item) => {
       if (!(await runCommand(discardEntity(item)))) return;
-      await purge.purgeExpired().catch((error) => showError(error, "That will be removed the next time you open Offhand."));
+      await purge
+        .purgeExpired()
+        .catch((error) => showError(error, "That will be removed the next time you open Offhand."));
     },
   };
 }

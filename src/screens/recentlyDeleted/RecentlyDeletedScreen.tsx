@@ -16,7 +16,11 @@ import { QueryContent } from "../../components/states/QueryContent";
 import { formatCount } from "../../domain/formatCount";
 import { DELETED_RETENTION_DAYS } from "../../domain/limits";
 import { countDaysUntilPurge } from "../../domain/retention";
-import { type DeletedItem, useDeletedItemActions, useDeletedItems } from "../../hooks/deletion/useDeletedItems";
+import {
+  type DeletedItem,
+  useDeletedItemActions,
+  useDeletedItems,
+} from "../../hooks/deletion/useDeletedItems";
 import { useNow } from "../../hooks/useNow";
 import { spacing } from "../../theme";
 import type { EntityType, ListColor } from "../../types/entities";
@@ -40,7 +44,12 @@ function DeletedRow({ item, now }: { item: DeletedItem; now: Date }): ReactEleme
   const { noun, icon, color } = TYPE_BADGES[item.entityType];
   const actions: MenuAction[] = [
     { label: "Restore", icon: "arrow-undo-outline", onPress: restore },
-    { label: "Delete forever", icon: "trash-outline", isDestructive: true, onPress: () => setOpenSheet("confirm") },
+    {
+      label: "Delete forever",
+      icon: "trash-outline",
+      isDestructive: true,
+      onPress: () => setOpenSheet("confirm"),
+    },
   ];
   return (
     <>
@@ -48,7 +57,15 @@ function DeletedRow({ item, now }: { item: DeletedItem; now: Date }): ReactEleme
         title={item.title}
         details={[{ text: `${noun} · ${formatCount(countDaysUntilPurge(item.deletedAt, now), "day")} left` }]}
         leading={<IconBadge icon={icon} color={color} />}
-        trailingControl={<Button variant="link" label="Restore" aria-label={`Restore ${item.title}`} onPress={restore} style={styles.restore} />}
+        trailingControl={
+          <Button
+            variant="link"
+            label="Restore"
+            aria-label={`Restore ${item.title}`}
+            onPress={restore}
+            style={styles.restore}
+          />
+        }
         actions={actions}
         onPress={() => setOpenSheet("menu")}
       />
@@ -84,7 +101,9 @@ export function RecentlyDeletedScreen(): ReactElement {
                   items.length === 0 ? (
                     <EmptyMessage illustration="trash" title="Nothing deleted" message={RETENTION_MESSAGE} />
                   ) : (
-                    <Text variant="detail" color="textSecondary" style={styles.hint}>{RETENTION_MESSAGE}</Text>
+                    <Text variant="detail" color="textSecondary" style={styles.hint}>
+                      {RETENTION_MESSAGE}
+                    </Text>
                   ),
                 rows: items.map((item) => <DeletedRow key={item.entityId} item={item} now={now} />),
               },

@@ -48,7 +48,9 @@ export async function createMoveChanges(reader: SqlReader, task: Task, listId: s
   return [
     createChange("task", task.id, { listId, ...(task.parentTaskId !== null && { parentTaskId: null }) }),
     ...descendants.flatMap(({ entityType, entityId }) =>
-      entityType === "task" || entityType === "question" ? [createChange(entityType, entityId, { listId })] : [],
+      entityType === "task" || entityType === "question"
+        ? [createChange(entityType, entityId, { listId })]
+        : [],
     ),
   ];
 }

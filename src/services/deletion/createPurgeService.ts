@@ -15,8 +15,10 @@ export type PurgeService = Service & {
 export function createPurgeService({ adapters, database, invalidations }: Core): PurgeService {
   /** Returns whether it removed any entity. */
   async function purgeType(entityType: EntityType, cutoff: Instant): Promise<boolean> {
-    for (let totalCount = 0; ; ) {
-      const rowCount = await database.transact((transaction) => purgeEntities(transaction, entityType, cutoff, BATCH_SIZE));
+    for (let totalCount = 0; ;) {
+      const rowCount = await database.transact((transaction) =>
+        purgeEntities(transaction, entityType, cutoff, BATCH_SIZE),
+      );
       totalCount += rowCount;
       if (rowCount < BATCH_SIZE) return totalCount > 0;
     }

@@ -2,10 +2,18 @@ import { selectEntitiesById, selectEntity } from "../../database/entities";
 import { selectDescendants } from "../../database/queries/descendants";
 import { createChange, DISCARDED_AT } from "../../domain/changes";
 import { createEntityChange, INBOX_ID } from "../../domain/newEntities";
-import { getRetentionCutoff } from "../../domain/retention";
 import { splitTitleOverflow } from "../../domain/textFields";
 import type { Change } from "../../types/changes";
-import type { Attachment, CalendarEvent, EntityByType, EntityReference, EntityType, Instant, Question, Task } from "../../types/entities";
+import type {
+  Attachment,
+  CalendarEvent,
+  EntityByType,
+  EntityReference,
+  EntityType,
+  Instant,
+  Question,
+  Task,
+} from "../../types/entities";
 import type { SqlReader } from "../../types/sql";
 import { createReopenChanges } from "../commands/taskCompletion";
 import { createMoveChanges } from "../commands/taskEdits";
@@ -16,9 +24,13 @@ async function isGone(reader: SqlReader, entityType: EntityType, entityId: strin
 }
 
 /** Gives `deletedAt` to a restorable entity and to the descendants deleted with it. Returns nothing for any other entity. */
-async function createDeletedAtChanges({ transaction, now }: CommandContext, reference: EntityReference, deletedAt: Instant | null): Promise<Change[]> {
+async function createDeletedAtChanges(
+  { transaction }: CommandContext,
+  reference: EntityReference,
+  deletedAt: Instant | null,
+): Promise<Change[]> {
   const [entity] = await selectEntitiesById(transaction, reference.entityType, [reference.entityId]);
-  if (!entity?.deletedAt || entity.deletedAt <= getRetentionCutoff(now)) return [];
+  if (!entity?.deletedAt || entity.deletedAt === DISCARDED_AT) return [];
   const descendants = await selectDescendants(transaction, reference);
   return [reference, ...descendants.filter((descendant) => descendant.deletedAt === entity.deletedAt)].map(
     ({ entityType, entityId }) => createChange(entityType, entityId, { deletedAt }),
@@ -34,7 +46,9 @@ async function reattachTask({ transaction }: CommandContext, task: Task): Promis
 }
 
 async function reattachEvent({ transaction }: CommandContext, event: CalendarEvent): Promise<Change[]> {
-  return (await isGone(transaction, "list", event.listId)) ? [createChange("event", event.id, { listId: null })] : [];
+  return (await isGone(transaction, "list", event.listId))
+    ? [createChange("event", event.id, { listId: null })]
+    : [];
 }
 
 async function reattachQuestion({ transaction }: CommandContext, question: Question): Promise<Change[]> {
@@ -60,7 +74,10 @@ async function reattachAttachment(context: CommandContext, attachment: Attachmen
 }
 
 /** Returns the changes that keep a restored entity visible although its list or parent is gone. */
-async function createReattachChanges(context: CommandContext, { entityType, entityId }: EntityReference): Promise<Change[]> {
+async function createReattachChanges(
+  context: CommandContext,
+  { entityType, entityId }: EntityReference,
+): Promise<Change[]> {
   async function reattach<Type extends EntityType>(
     type: Type,
     createChanges: (context: CommandContext, entity: EntityByType[Type]) => Promise<Change[]>,
