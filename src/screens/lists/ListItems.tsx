@@ -35,7 +35,6 @@ export function ListRow({ list, actions }: Props): ReactElement {
   return (
     <ItemRow
       title={list.name}
-      label={`${list.name}, ${list.openCount} open`}
       actions={actions}
       leading={<IconBadge icon={getListIcon(list)} color={list.color} />}
       trailing={<Text color="textSecondary">{list.openCount}</Text>}
@@ -55,7 +54,6 @@ export function ProjectCard({ list, actions }: Props): ReactElement {
       <View>
         <ItemRow
           title={list.name}
-          label={`${list.name}, ${list.openCount} open, ${percent}% done`}
           titleContent={
             <Text variant="heading" numberOfLines={2} style={styles.projectName}>
               {list.name}

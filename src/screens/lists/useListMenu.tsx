@@ -54,7 +54,7 @@ export function useListMenu(onDelete?: () => void): ListMenu {
     return (
       <ConfirmSheet
         title={`Delete this shared ${list.kind}?`}
-        message={`“${list.name}” is shared with other people. You can restore it from Recently deleted for 30 days.`}
+        message={`“${list.name}” will stop syncing with you. If you shared it, sharing ends for everyone, and they keep their own copy.`}
         confirmLabel="Delete"
         isDestructive
         onConfirm={() => runDeletion(list)}

@@ -6,8 +6,15 @@ import type { TestDevice } from "../../support/createTestDevice";
 export async function copyEntities(entityType: EntityType, source: TestDevice, target: TestDevice) {
   const entities = await source.getAll(entityType);
   const entityIds = entities.map(({ id }) => id);
-  const timestampsById = await source.runtime.database.read((reader) => selectFieldTimestamps(reader, entityType, entityIds));
+  const timestampsById = await source.runtime.database.read((reader) =>
+    selectFieldTimestamps(reader, entityType, entityIds),
+  );
   await target.runtime.mergeChanges("remote", async () =>
-    entities.map(({ id, updatedAt, ...fields }) => ({ entityType, entityId: id, fields, timestamps: timestampsById.get(id) ?? {} })),
+    entities.map(({ id, updatedAt, ...fields }) => ({
+      entityType,
+      entityId: id,
+      fields,
+      timestamps: timestampsById.get(id) ?? {},
+    })),
   );
 }

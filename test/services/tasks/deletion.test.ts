@@ -11,7 +11,13 @@ import { TODAY } from "../../support/createTestAdapters";
 import { createTestDevice, type TestDevice } from "../../support/createTestDevice";
 
 const DAY_MINUTES = 24 * 60;
-const PHOTO = { kind: "photo", fileName: "Wall.jpg", relativePath: "wall.jpg", mimeType: "image/jpeg", sizeBytes: 10 };
+const PHOTO = {
+  kind: "photo",
+  fileName: "Wall.jpg",
+  relativePath: "wall.jpg",
+  mimeType: "image/jpeg",
+  sizeBytes: 10,
+};
 
 let device: TestDevice;
 /** One entity of each type, by name. All but the note are in the list. */
@@ -47,7 +53,9 @@ async function deleteInOrder(...names) {
 
 async function getDeletedTitles() {
   const cutoff = getRetentionCutoff(device.adapters.clock.getNow());
-  const items = await device.runtime.database.read((reader) => selectDeletedItems(reader, cutoff, { limit: 50, offset: 0 }));
+  const items = await device.runtime.database.read((reader) =>
+    selectDeletedItems(reader, cutoff, { limit: 50, offset: 0 }),
+  );
   return items.map((item) => item.title);
 }
 
@@ -55,7 +63,14 @@ describe("Recently deleted", () => {
   test("lists every type, latest first", async () => {
     await deleteInOrder("attachment", "question", "subtask", "event", "note", "list");
 
-    expect(await getDeletedTitles()).toEqual(["Home", "Colors", "Painter", "Buy brushes", "Which color?", "Wall.jpg"]);
+    expect(await getDeletedTitles()).toEqual([
+      "Home",
+      "Colors",
+      "Painter",
+      "Buy brushes",
+      "Which color?",
+      "Wall.jpg",
+    ]);
   });
 
   test("lists a parent without the children deleted with it", async () => {
@@ -110,7 +125,9 @@ describe("restoring", () => {
 
     await execute(restoreEntity(references.task));
 
-    expect([await getEntity("subtask"), await getEntity("question")]).toMatchObject(Array(2).fill({ deletedAt: null, listId: INBOX_ID }));
+    expect([await getEntity("subtask"), await getEntity("question")]).toMatchObject(
+      Array(2).fill({ deletedAt: null, listId: INBOX_ID }),
+    );
   });
 
   test("an open subtask reopens its completed parent", async () => {
@@ -138,7 +155,11 @@ describe("restoring", () => {
     await execute(restoreEntity(references.attachment));
 
     const { ownerId } = await getEntity("attachment");
-    expect(await device.get("task", ownerId)).toMatchObject({ title: "Wall.jpg", listId: INBOX_ID, deletedAt: null });
+    expect(await device.get("task", ownerId)).toMatchObject({
+      title: "Wall.jpg",
+      listId: INBOX_ID,
+      deletedAt: null,
+    });
   });
 });
 
@@ -177,14 +198,20 @@ describe("the purge", () => {
 
     await purgeAfter(30 * DAY_MINUTES);
 
-    const timestampsById = await device.runtime.database.read((reader) => selectFieldTimestamps(reader, "note", [references.note.entityId]));
+    const timestampsById = await device.runtime.database.read((reader) =>
+      selectFieldTimestamps(reader, "note", [references.note.entityId]),
+    );
     expect(timestampsById.size).toBe(0);
   });
 
   test("removes more entities than fit in one batch", async () => {
     const fields = { title: "Tile", listId: references.list.entityId };
     const now = device.adapters.clock.getNow();
-    await execute(writeChanges(Array.from({ length: 1_200 }, (_, index) => createEntityChange("task", `task-${index}`, fields, now))));
+    await execute(
+      writeChanges(
+        Array.from({ length: 1_200 }, (_, index) => createEntityChange("task", `task-${index}`, fields, now)),
+      ),
+    );
     await deleteInOrder("list");
 
     await purgeAfter(30 * DAY_MINUTES);
@@ -193,7 +220,10 @@ describe("the purge", () => {
   });
 
   test("removes handled actions older than 30 days", async () => {
-    const claim = (actionId) => device.runtime.database.transact((transaction) => claimAction(transaction, actionId, device.adapters.clock.getNow()));
+    const claim = (actionId) =>
+      device.runtime.database.transact((transaction) =>
+        claimAction(transaction, actionId, device.adapters.clock.getNow()),
+      );
     await claim("old");
     device.adapters.clock.advanceMinutes(DAY_MINUTES);
     await claim("recent");
@@ -222,6 +252,8 @@ describe("the purge", () => {
 
     await purgeAfter(0);
 
-    expect((await Promise.all(["task", "subtask", "question", "attachment"].map(getEntity))).filter(Boolean)).toEqual([]);
+    expect(
+      (await Promise.all(["task", "subtask", "question", "attachment"].map(getEntity))).filter(Boolean),
+    ).toEqual([]);
   });
 });

@@ -1,4 +1,8 @@
-import { selectListContents, selectOpenListTasks, selectPastListEvents } from "../../../src/database/queries/listContents";
+import {
+  selectListContents,
+  selectOpenListTasks,
+  selectPastListEvents,
+} from "../../../src/database/queries/listContents";
 import { selectLists } from "../../../src/database/queries/lists";
 import { createAllDaySchedule } from "../../../src/domain/events/eventSchedule";
 import { INBOX_ID } from "../../../src/domain/newEntities";
@@ -15,7 +19,8 @@ let device: TestDevice;
 
 const execute = (command) => device.runtime.executeCommand(command);
 const getListNames = async () => (await device.runtime.database.read(selectLists)).map((list) => list.name);
-const getContents = () => device.runtime.database.read((reader) => selectListContents(reader, { listId, today: TODAY }));
+const getContents = () =>
+  device.runtime.database.read((reader) => selectListContents(reader, { listId, today: TODAY }));
 
 beforeEach(async () => {
   device = await createTestDevice();
@@ -61,7 +66,10 @@ test("Undo after deleting a list restores all of it", async () => {
   await device.add("task", { title: "Buy brushes", listId, parentTaskId: taskId });
   await device.add("question", { text: "Which color?", listId, taskId });
   await device.add("event", { title: "Painter", listId, schedule: createAllDaySchedule(TODAY) });
-  const countEntities = () => Promise.all(["list", "task", "question", "event"].map(async (type) => (await device.getAll(type)).length));
+  const countEntities = () =>
+    Promise.all(
+      ["list", "task", "question", "event"].map(async (type) => (await device.getAll(type)).length),
+    );
   const undoChanges = await execute(deleteEntity("list", listId));
   expect(await countEntities()).toEqual([1, 0, 0, 0]);
 
@@ -78,9 +86,18 @@ test("tasks are ordered by priority, then due date, then creation", async () => 
   await device.add("task", { title: "Low", listId, priority: "low", dueDate: TODAY });
   await device.add("task", { title: "High", listId, priority: "high" });
 
-  const tasks = await device.runtime.database.read((reader) => selectOpenListTasks(reader, listId, FIRST_PAGE));
+  const tasks = await device.runtime.database.read((reader) =>
+    selectOpenListTasks(reader, listId, FIRST_PAGE),
+  );
 
-  expect(tasks.map((task) => task.title)).toEqual(["High", "Low", "Today", "Friday", "Undated 1", "Undated 2"]);
+  expect(tasks.map((task) => task.title)).toEqual([
+    "High",
+    "Low",
+    "Today",
+    "Friday",
+    "Undated 1",
+    "Undated 2",
+  ]);
 });
 
 test("the counts leave out subtasks and deleted tasks", async () => {
@@ -93,13 +110,25 @@ test("the counts leave out subtasks and deleted tasks", async () => {
 });
 
 test("a past birthday shows on its next date", async () => {
-  await device.add("event", { title: "Mia", kind: "birthday", listId, schedule: createAllDaySchedule("2019-01-02") });
+  await device.add("event", {
+    title: "Mia",
+    kind: "birthday",
+    listId,
+    schedule: createAllDaySchedule("2019-01-02"),
+  });
 
-  expect(await getContents()).toMatchObject({ upcomingEvents: [{ schedule: { startDate: "2028-01-02" } }], pastEventCount: 0 });
+  expect(await getContents()).toMatchObject({
+    upcomingEvents: [{ schedule: { startDate: "2028-01-02" } }],
+    pastEventCount: 0,
+  });
 });
 
 test("an event that has ended is among the past events", async () => {
   await device.add("event", { title: "Painter", listId, schedule: createAllDaySchedule("2027-01-12") });
 
-  expect(await device.runtime.database.read((reader) => selectPastListEvents(reader, { listId, today: TODAY }, FIRST_PAGE))).toMatchObject([{ title: "Painter" }]);
+  expect(
+    await device.runtime.database.read((reader) =>
+      selectPastListEvents(reader, { listId, today: TODAY }, FIRST_PAGE),
+    ),
+  ).toMatchObject([{ title: "Painter" }]);
 });

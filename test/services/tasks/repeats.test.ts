@@ -14,7 +14,12 @@ beforeEach(async () => {
 });
 
 function addRepeatingTask(frequency, dueDate, fields = {}) {
-  return device.add("task", { title: "Water the plants", dueDate, repeatRule: { frequency, anchorDate: dueDate }, ...fields });
+  return device.add("task", {
+    title: "Water the plants",
+    dueDate,
+    repeatRule: { frequency, anchorDate: dueDate },
+    ...fields,
+  });
 }
 
 async function getOpenTasks(source = device) {
@@ -72,13 +77,22 @@ test("the next instance keeps the list, notes, time, priority and star", async (
 
 test("the next instance has the subtasks, unchecked and in order", async () => {
   const taskId = await addRepeatingTask("weekly", "2027-01-15");
-  await device.add("task", { title: "Kitchen", parentTaskId: taskId, status: "done", completedAt: "2027-01-12T08:00:00.000Z" });
+  await device.add("task", {
+    title: "Kitchen",
+    parentTaskId: taskId,
+    status: "done",
+    completedAt: "2027-01-12T08:00:00.000Z",
+  });
   await device.add("task", { title: "Balcony", parentTaskId: taskId });
 
   await device.runtime.executeCommand(completeTask(taskId));
 
   const parentTaskId = getSuccessorId(taskId);
-  expect(await getOpenTasks()).toMatchObject([{ id: parentTaskId }, { title: "Kitchen", parentTaskId }, { title: "Balcony", parentTaskId }]);
+  expect(await getOpenTasks()).toMatchObject([
+    { id: parentTaskId },
+    { title: "Kitchen", parentTaskId },
+    { title: "Balcony", parentTaskId },
+  ]);
 });
 
 test("Undo removes the next instance", async () => {
@@ -131,7 +145,11 @@ describe("reopening a completed instance", () => {
     await device.runtime.executeCommand(reopenTask(taskId));
 
     const cutoff = getRetentionCutoff(device.adapters.clock.getNow());
-    expect(await device.runtime.database.read((reader) => selectDeletedItems(reader, cutoff, { limit: 10, offset: 0 }))).toEqual([]);
+    expect(
+      await device.runtime.database.read((reader) =>
+        selectDeletedItems(reader, cutoff, { limit: 10, offset: 0 }),
+      ),
+    ).toEqual([]);
   });
 
   test.each([
@@ -147,7 +165,9 @@ describe("reopening a completed instance", () => {
   });
 
   test("and completing it again does not overwrite an edited successor", async () => {
-    await device.runtime.executeCommand(updateEntity("task", getSuccessorId(taskId), { title: "Water the ferns" }));
+    await device.runtime.executeCommand(
+      updateEntity("task", getSuccessorId(taskId), { title: "Water the ferns" }),
+    );
     await device.runtime.executeCommand(reopenTask(taskId));
 
     await device.runtime.executeCommand(completeTask(taskId));

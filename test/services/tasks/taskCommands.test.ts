@@ -15,7 +15,12 @@ beforeEach(async () => {
   device = await createTestDevice();
   taskId = await device.add("task", { title: "Pack", dueDate: TODAY });
   openSubtaskId = await device.add("task", { title: "Books", parentTaskId: taskId });
-  doneSubtaskId = await device.add("task", { title: "Plates", parentTaskId: taskId, status: "done", completedAt: EARLIER });
+  doneSubtaskId = await device.add("task", {
+    title: "Plates",
+    parentTaskId: taskId,
+    status: "done",
+    completedAt: EARLIER,
+  });
 });
 
 const execute = (command) => device.runtime.executeCommand(command);
@@ -30,7 +35,11 @@ describe("completing", () => {
   test("Undo restores each subtask's earlier status", async () => {
     await execute(writeChanges(await execute(completeTask(taskId))));
 
-    expect(await device.getAll("task")).toMatchObject([{ status: "open" }, { status: "open", completedAt: null }, { status: "done", completedAt: EARLIER }]);
+    expect(await device.getAll("task")).toMatchObject([
+      { status: "open" },
+      { status: "open", completedAt: null },
+      { status: "done", completedAt: EARLIER },
+    ]);
   });
 
   test("a completed task changes nothing", async () => {
@@ -67,7 +76,9 @@ describe("subtasks", () => {
   });
 
   test("nest one level only", async () => {
-    await expect(execute(addSubtask(openSubtaskId, "Novels"))).rejects.toThrow("A subtask can’t have subtasks");
+    await expect(execute(addSubtask(openSubtaskId, "Novels"))).rejects.toThrow(
+      "A subtask can’t have subtasks",
+    );
   });
 
   test("need a title", async () => {
@@ -87,7 +98,9 @@ describe("moving to another list", () => {
 
     await execute(moveTask(taskId, listId));
 
-    expect([...(await device.getAll("task")), ...(await device.getAll("question"))].map((entity) => entity.listId)).toEqual(Array(4).fill(listId));
+    expect(
+      [...(await device.getAll("task")), ...(await device.getAll("question"))].map((entity) => entity.listId),
+    ).toEqual(Array(4).fill(listId));
   });
 
   test("makes a subtask a top-level task", async () => {
@@ -105,7 +118,11 @@ describe("moving to another list", () => {
 });
 
 test("a new due date ends a snooze", async () => {
-  const snoozedId = await device.add("task", { title: "Call", dueDate: TODAY, snoozedUntil: "2027-01-13T18:00:00.000Z" });
+  const snoozedId = await device.add("task", {
+    title: "Call",
+    dueDate: TODAY,
+    snoozedUntil: "2027-01-13T18:00:00.000Z",
+  });
 
   await execute(rescheduleTask(snoozedId, { dueDate: "2027-01-20" }));
 
