@@ -4,6 +4,7 @@ import type { FastifyRequest } from "fastify";
 import { z } from "zod";
 
 import { ApiError } from "./errors";
+import { isInviteExpired } from "./invites";
 import type { MemberRecord, ShareRecord, ShareRepository } from "./shareRepository";
 import { type Membership, serverIdSchema, tokenSchema } from "../src/domain/sharing/protocol";
 
@@ -49,13 +50,13 @@ export function assertOwner(member: MemberRecord): void {
   if (!member.isOwner) throw new ApiError("forbidden", "This request requires the owner of the share");
 }
 
-export function toMembership({ share, member }: Access): Membership {
+export function toMembership({ share, member }: Access, now: Date): Membership {
   return {
     sharedId: share.id,
     listName: share.listName,
     memberId: member.id,
     notify: member.notify,
     members: share.members.map(({ id, displayName, isOwner }) => ({ id, displayName, isOwner })),
-    invite: member.isOwner ? share.invite : null,
+    invite: member.isOwner ? { ...share.invite, isExpired: isInviteExpired(share.invite, now) } : null,
   };
 }

@@ -16,6 +16,10 @@ export function createInvite(now: Date): Invite {
   };
 }
 
+export function isInviteExpired({ expiresAt }: Invite, now: Date): boolean {
+  return now >= new Date(expiresAt);
+}
+
 function isSameCode(expected: string, actual: string): boolean {
   const expectedBytes = Buffer.from(expected);
   const actualBytes = Buffer.from(actual);
@@ -30,7 +34,7 @@ export function assertValidInvite(
   if (!share || !isSameCode(share.invite.code, inviteCode)) {
     throw new ApiError("invite_invalid", "inviteCode is not the current invite of this share");
   }
-  if (now >= new Date(share.invite.expiresAt)) {
+  if (isInviteExpired(share.invite, now)) {
     throw new ApiError("invite_expired", `The invite expired at ${share.invite.expiresAt}`);
   }
 }

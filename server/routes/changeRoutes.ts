@@ -59,7 +59,7 @@ export function addChangeRoutes(
       entries: page.map(({ authorId, change }) => ({ authorId, change })),
       cursor: page.at(-1)?.sequence ?? since,
       hasMore: page.length < entries.length,
-      membership: toMembership(access),
+      membership: toMembership(access, getNow()),
     };
   });
 

@@ -83,7 +83,7 @@
       <p>Nothing happens? Copy this page’s link, open Offhand and choose “Join a shared list” in Settings.</p>
     </main>
     <script>
-      document.getElementById("open").href += "?invite=" + encodeURIComponent(location.hash.slice(1));
+      document.getElementById("open").href += "/" + encodeURIComponent(location.hash.slice(1));
     </script>
   </body>
 </html>

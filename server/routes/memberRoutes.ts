@@ -28,7 +28,7 @@ export function addMemberRoutes(app: FastifyInstance, context: RouteContext): vo
   const { repository, getNow, joinRouteOptions } = context;
 
   app.get("/shares/:sharedId/members", async (request) => {
-    return toMembership(await authorizeMember(repository, request));
+    return toMembership(await authorizeMember(repository, request), getNow());
   });
 
   app.post("/shares/:sharedId/members", joinRouteOptions, async (request) => {
@@ -44,7 +44,7 @@ export function addMemberRoutes(app: FastifyInstance, context: RouteContext): vo
 
     const share = await repository.findShare(sharedId);
     const member = findMemberByToken(share, tokenHash);
-    if (share && member) return toMembership({ share, member });
+    if (share && member) return toMembership({ share, member }, getNow());
     // The member was not added: either the invite was reset in the meantime, or the share is full.
     assertValidInvite(share, inviteCode, getNow());
     throw new ApiError("member_limit", `The share has reached the limit of ${MAX_MEMBERS} members`);

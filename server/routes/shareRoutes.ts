@@ -26,7 +26,9 @@ export function addShareRoutes(app: FastifyInstance, context: RouteContext): voi
     const share = { id: randomUUID(), listName, invite: createInvite(getNow()) };
     const owner = { ...profile, id: randomUUID(), tokenHash, isOwner: true };
     await repository.createShare(share, owner);
-    return reply.code(201).send(toMembership({ share: { ...share, members: [owner] }, member: owner }));
+    return reply
+      .code(201)
+      .send(toMembership({ share: { ...share, members: [owner] }, member: owner }, getNow()));
   });
 
   app.delete("/shares/:sharedId", async (request, reply) => {
@@ -41,7 +43,7 @@ export function addShareRoutes(app: FastifyInstance, context: RouteContext): voi
     assertOwner(member);
     const invite = createInvite(getNow());
     await repository.replaceInvite(share.id, invite);
-    return toMembership({ share: { ...share, invite }, member });
+    return toMembership({ share: { ...share, invite }, member }, getNow());
   });
 
   // POST keeps the invite code out of the URL, and so out of access logs.

@@ -27,6 +27,7 @@ describeContract("members and invites", (context) => {
     expect((await getMembership(context.owner)).invite).toEqual({
       code: expect.stringMatching(/^[0-9a-f]{32}$/),
       expiresAt: "2027-01-17T10:00:00.000Z",
+      isExpired: false,
     });
   });
 
@@ -82,7 +83,7 @@ describeContract("members and invites", (context) => {
     });
   });
 
-  test.each(["", "   ", "a".repeat(41), "a\0b"])("the display name %j is refused", async (displayName) => {
+  test.each(["", "   ", "a".repeat(41), "\0"])("the display name %j is refused", async (displayName) => {
     const { member } = context;
     const response = await member.send("PUT", `/members/${member.memberId}`, { notify: true, displayName });
     expect(response).toMatchObject({

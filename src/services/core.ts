@@ -7,6 +7,7 @@ import type { Adapters } from "../types/adapters";
 import type { AppliedChange, Change, ChangeOrigin, VersionedChange } from "../types/changes";
 import type { EntityType } from "../types/entities";
 import type { SqlTransaction } from "../types/sql";
+import { recordSharedChanges } from "./sharing/replication/recordSharedChanges";
 
 export type CommandContext = { transaction: SqlTransaction; now: Date; createId: () => string };
 
@@ -49,8 +50,10 @@ export function createCore(adapters: Adapters, database: Database): Core {
 
   async function mergeChanges(origin: ChangeOrigin, command: MergeCommand): Promise<AppliedChange[]> {
     const changes = await database.transact(async (transaction) => {
-      const now = adapters.clock.getNow();
-      return applyChanges(transaction, await command({ transaction, now, createId: adapters.createId }), now);
+      const context = { transaction, now: adapters.clock.getNow(), createId: adapters.createId };
+      const appliedChanges = await applyChanges(transaction, await command(context), context.now);
+      if (origin === "local") await recordSharedChanges(context, appliedChanges);
+      return appliedChanges;
     });
     if (changes.length > 0) {
       invalidations.emit([...new Set(changes.map((change) => change.entityType))]);

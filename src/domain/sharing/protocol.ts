@@ -11,10 +11,9 @@ export const tokenSchema = z.string().regex(/^[\w-]{32,128}$/);
 
 export const displayNameSchema = z
   .string()
-  .trim()
-  .min(1)
-  .max(MAX_DISPLAY_NAME_LENGTH)
-  .regex(/^\P{Cc}*$/u, "must not contain control characters");
+  .overwrite((name) => name.replace(/[\s\p{Cc}]+/gu, " ").trim())
+  .min(1, "Add your name.")
+  .max(MAX_DISPLAY_NAME_LENGTH, `Keep it to ${MAX_DISPLAY_NAME_LENGTH} characters or fewer.`);
 
 const inviteCodeSchema = z.string().min(1).max(64);
 const profileSchema = z.strictObject({ displayName: displayNameSchema, notify: z.boolean() });
@@ -39,7 +38,7 @@ export const membershipSchema = z.object({
   memberId: serverIdSchema,
   notify: z.boolean(),
   members: z.array(memberSchema),
-  invite: inviteSchema.nullable(),
+  invite: inviteSchema.extend({ isExpired: z.boolean() }).nullable(),
 });
 
 export const invitePreviewSchema = z.object({
