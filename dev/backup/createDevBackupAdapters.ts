@@ -1,6 +1,11 @@
+import { createSimulatedDestination, type SimulatedDestination } from "./simulatedDestination";
 import type { BackupAdapters } from "../../src/types/adapters/backup";
 import type { LaunchOptions } from "../launchOptions";
 
-export function createDevBackupAdapters(device: BackupAdapters, _options: LaunchOptions): BackupAdapters {
-  return device;
+/** Export and restore are the browser's own. Automatic backups go to a simulated iCloud Drive. */
+export function createDevBackupAdapters(
+  device: BackupAdapters,
+  _options: LaunchOptions,
+): BackupAdapters & { destination: SimulatedDestination } {
+  return { ...device, destination: createSimulatedDestination() };
 }

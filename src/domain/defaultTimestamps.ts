@@ -1,7 +1,7 @@
 import type { Change, HybridTimestamp, VersionedChange } from "../types/changes";
 
 /** Sorts before the timestamp of any edit. */
-const DEFAULT_TIMESTAMP: HybridTimestamp = "000000000000000-00000-0";
+export const DEFAULT_TIMESTAMP: HybridTimestamp = "000000000000000-00000-0";
 
 /** Gives `change` timestamps that fill only the fields without a value, and that lose to every edit. */
 export function stampAsDefaults(change: Change): VersionedChange {

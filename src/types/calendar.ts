@@ -1,4 +1,4 @@
-import type { EntryContent } from "./adapters/calendar";
+import type { DeviceCalendar, EntryContent } from "./adapters/calendar";
 import type { EventSchedule } from "./entities";
 
 /** An occurrence in one of the user's other calendars. It is read-only and never stored. */
@@ -18,3 +18,18 @@ export type EventContent = { title: string; schedule: EventSchedule; isYearly: b
  * neither a lossy conversion nor a change of time zone looks like an edit.
  */
 export type CalendarLink = { entryId: string; eventContent: EventContent; entryContent: EntryContent };
+
+export type ReminderListSummary = DeviceCalendar & { openCount: number };
+
+export type ImportResult = {
+  importedCount: number;
+  newListCount: number;
+  /** Skipped. */
+  completedCount: number;
+  /** Skipped. */
+  duplicateCount: number;
+  /** Imported without their repeat, which the app does not have. */
+  droppedRepeatCount: number;
+  /** Imported with their notes cut to the limit. */
+  shortenedCount: number;
+};
