@@ -7,6 +7,7 @@ import type { Reference } from "./rules/defineRule";
 import { markSchedulePhrases } from "./schedule/markSchedulePhrases";
 import type { SchedulePart } from "./schedule/types";
 import { splitItems } from "./splitting/splitItems";
+import { completeLastWord } from "./tokens/completeLastWord";
 import { tokenize } from "./tokens/tokenize";
 import type { CaptureContext, CaptureItem } from "./types";
 
@@ -25,6 +26,7 @@ export function parseCapture(text: string, context: CaptureContext): CaptureItem
   const listIndex = getListIndex(context.lists);
 
   const tokens = tokenize(text);
+  if (context.isPartial) completeLastWord(tokens.next.previous, text.length);
   markListPhrases(tokens, { listIndex, rejectedRanges: context.rejectedRanges ?? [], reference });
   markSchedulePhrases(tokens, reference);
   markKeywordPhrases(tokens, reference);
@@ -34,7 +36,7 @@ export function parseCapture(text: string, context: CaptureContext): CaptureItem
   return segments.flatMap((segment, index) => {
     const draft = draftItem(segment, context, reference);
     // A date that opens a sentence carries over its tasks, up to the first item with a date of its own.
-    if (!segment.carriedPhrase) {
+    if (!segment.carriesDate) {
       openingParts = draft.parts.filter(({ first }) => first.phrase === segment.leadIn.openingPhrase);
     } else if (draft.reading.date ?? draft.reading.repeat) {
       openingParts = [];

@@ -1,5 +1,6 @@
 import type { EventKind } from "../../../types/entities";
 import { MAX_PERSON_LENGTH } from "../../limits";
+import { definePhrases } from "../rules/defineRule";
 import { type Token, TOKEN_CLASS } from "../tokens/token";
 import { isCapitalized, isKnownPerson, isNumeric, isPossessive, matchTerm } from "../tokens/wordClasses";
 import { defineWords } from "../vocabulary/defineWords";
@@ -25,6 +26,16 @@ const FIRST_PERSON = defineWords("i i'm im i'll i've me my");
 const NO_PERSON = defineWords("we we're we'll we've our us it's there's the");
 const HEAD_ENDINGS = defineWords(", : - ( @ v starts begins ends moved will has");
 const TIME_SPANS = defineWords("day days week weeks time morning afternoon night weekend");
+
+/** "I have a" and the like, which introduce an event and are left out of its title. */
+export const EVENT_INTRODUCTION = definePhrases(true, [
+  "i|we also|still? have got? a|an?",
+  "i've|ive|we've also? got? a|an?",
+  "i|we? got a|an",
+  "there's|theres also? a|an?",
+  "there is a|an",
+  "it's",
+]);
 
 export function isAbsence(event: EventReading | null): boolean {
   return event?.kind === "trip" || event?.kind === "vacation";

@@ -1,7 +1,9 @@
+import { matchGrocery } from "../lists/groceries";
 import { isFreeWord, type Token } from "../tokens/token";
 import { isContentWord, isVerb, matchTerm } from "../tokens/wordClasses";
 import { defineWords } from "../vocabulary/defineWords";
 import { PARTICLES } from "../vocabulary/functionWords";
+import { GROCERY_MODIFIERS } from "../vocabulary/groceries";
 import {
   BIRTHDAY_WORDS,
   LEAVE_NOUNS,
@@ -10,7 +12,6 @@ import {
   SHARED_ACTIVITIES,
   TRAVEL_NOUNS,
 } from "../vocabulary/occasions";
-import { GROCERY_MODIFIERS } from "../vocabulary/groceries";
 import { VERB_LIKE_NAMES } from "../vocabulary/people";
 import {
   ARRANGING_VERBS,
@@ -19,7 +20,6 @@ import {
   PLAIN_VERBS,
   PRODUCT_NOUNS,
 } from "../vocabulary/verbs";
-import { matchGrocery } from "../lists/groceries";
 
 /** The word before one of these is a subject. */
 const PREDICATE_STARTS = defineWords("is are was were has isn't turns turning starts ends expires needs due");

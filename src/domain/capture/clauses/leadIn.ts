@@ -1,6 +1,8 @@
 import { defineChoice, definePhrases, defineRule, makeOptional, type Reference } from "../rules/defineRule";
-import { isFreeWord, type SchedulePhrase, type Token } from "../tokens/token";
-import { isContentWord, isVerb } from "../tokens/wordClasses";
+import { isFreeWord, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
+import { isContentWord, isSpelledNumber, isVerb, startsObject } from "../tokens/wordClasses";
+import { defineWords } from "../vocabulary/defineWords";
+import { PLAIN_VERBS } from "../vocabulary/verbs";
 
 /** What comes before the first word of an item's title. */
 export type LeadIn = {
@@ -17,7 +19,15 @@ export type LeadIn = {
 
 const MAX_STEP_COUNT = 24;
 const ADVERBS = "really|also|still|just|probably|definitely|do|actually|urgently|absolutely|then";
+const REQUEST_ADVERBS = new Set(ADVERBS.split("|"));
 const NOTE = "reminder|task|note|to-do|todo";
+
+const CLAUSE_OPENINGS = defineWords(", so then ok okay i we i've remind can add need don't also and");
+
+/** True when the word before `token` is a filler, and not the "right" of "right tyre" or the "first" of "first aid". */
+function opensClause(token: Token): boolean {
+  return token.phrase !== null || CLAUSE_OPENINGS.has(token.word);
+}
 
 const FILLER = defineChoice([
   definePhrases(true, [
@@ -40,24 +50,17 @@ const FILLER = defineChoice([
     "thanks",
     "that's|thats it|all|everything for? now?",
   ]),
-  // These are also words of a title: "Right tyre is flat", "First aid kit".
-  defineRule(
-    "discourse marker",
-    ["well|right|now|next|like|yes|hi|hello|wait|sorry|just|<ordinal>"],
-    ({ first, next }) => {
-      if (first.value > 3 || /^\d/.test(first.word) || (first.word === "wait" && next.word !== ","))
-        return null;
-      const isVerbNext =
-        isVerb(next) &&
-        (first.value === 0 || !isContentWord(next.next)) &&
-        next.next.kind === "word" &&
-        next.next.word !== "of";
-      return isVerbNext ||
-        next.phrase ||
-        /^(?:,|so|then|ok|okay|i|we|i've|remind|can|add|need|don't|also|and)$/.test(next.word)
-        ? true
-        : null;
-    },
+  defineRule("discourse marker", ["well|right|now|next|like|yes|hi|hello|sorry|just"], ({ next }) =>
+    opensClause(next) || (isVerb(next) && next.next.kind === "word") ? true : null,
+  ),
+  defineRule("first, second, third", [TOKEN_CLASS.ordinal], ({ first, next }) => {
+    const isVerbNext =
+      isVerb(next) && (startsObject(next.next) || (PLAIN_VERBS.has(next.word) && isContentWord(next.next)));
+    return isSpelledNumber(first) && (opensClause(next) || isVerbNext) ? true : null;
+  }),
+  definePhrases(true, ["wait ,"]),
+  defineRule("and to, before a verb", ["and to"], ({ next }) =>
+    isVerb(next) && next.next.kind === "word" ? true : null,
   ),
   defineRule("thank you", ["thank you"], ({ next }) => (next.kind === "word" ? null : true)),
   defineRule("let me see", ["let me see"], ({ next }) =>
@@ -119,11 +122,13 @@ const REQUEST = defineChoice([
         "i'm|im|we're gonna",
       ]),
     ],
-    (_intention, { first, next }) =>
-      (isVerb(next) || /^(?:really|probably|also)$/.test(next.word)) &&
-      (first.word !== "should" || !isVerb(next.next))
-        ? true
-        : null,
+    (_intention, { first, next }) => {
+      // "Should Mark call?" is a question, and "let's see" a filler.
+      const isOtherUse =
+        (first.word === "should" && isVerb(next.next)) ||
+        (first.word.startsWith("let") && next.word === "see");
+      return (isVerb(next) || REQUEST_ADVERBS.has(next.word)) && !isOtherUse ? true : null;
+    },
   ),
   defineRule("hedged request", ["i think|guess|suppose"], ({ next }) =>
     /^(?:i|we|i've|i'll)$/.test(next.word) ? true : null,

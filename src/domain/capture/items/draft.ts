@@ -1,12 +1,13 @@
+import { findEvent, findVerb, isQuestion } from "./classify";
+import { trimTitleTokens } from "./title";
 import type { TextRange } from "../../../types/entities";
-import { type EventReading, isAbsence, readEvent } from "../clauses/events";
+import { EVENT_INTRODUCTION, type EventReading, isAbsence, readEvent } from "../clauses/events";
 import type { Reference } from "../rules/defineRule";
 import { createRange } from "../schedule/calendar";
 import { canCombine, mergeReadings } from "../schedule/readings";
 import { selectParts } from "../schedule/selectParts";
 import type { Reading, SchedulePart } from "../schedule/types";
 import type { Segment } from "../splitting/splitItems";
-import { EVENT_INTRODUCTION } from "../splitting/statementStarts";
 import {
   type ListPhrase,
   listTokens,
@@ -18,8 +19,6 @@ import {
 } from "../tokens/token";
 import type { CaptureContext, CaptureItemType } from "../types";
 import { LINKING_VERBS } from "../vocabulary/functionWords";
-import { findEvent, findVerb, isQuestion } from "./classify";
-import { trimTitleTokens } from "./title";
 
 /** An item whose words are all assigned, before its dates are resolved and its list is guessed. */
 export type Draft = {

@@ -1,3 +1,5 @@
+import { matchGrocery } from "./groceries";
+import { type ListIndex, matchListName } from "./listIndex";
 import type { TextRange } from "../../../types/entities";
 import { definePhrases, type Reference } from "../rules/defineRule";
 import {
@@ -11,8 +13,6 @@ import {
 import { isContentWord, isDescribedNoun, isVerb } from "../tokens/wordClasses";
 import { defineWords } from "../vocabulary/defineWords";
 import { CONNECTORS, DETERMINERS } from "../vocabulary/functionWords";
-import { matchGrocery } from "./groceries";
-import { type ListIndex, matchListName } from "./listIndex";
 
 export type ListOptions = {
   listIndex: ListIndex;

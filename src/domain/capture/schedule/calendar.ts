@@ -1,8 +1,8 @@
 import moment from "moment";
 
+import type { DateOffset, DateRange, DayQuery } from "./types";
 import type { CalendarDate } from "../../../types/entities";
 import { addDays, toCalendarDate, toMoment } from "../../calendarDates";
-import type { DateOffset, DateRange, DayQuery } from "./types";
 
 export const DAYS_PER_WEEK = 7;
 export const MONDAY = 1;

@@ -1,3 +1,5 @@
+import { NUMBER } from "./terminals";
+import type { Clock } from "./types";
 import {
   defineChoice,
   defineLookup,
@@ -9,8 +11,6 @@ import {
 import { type Token, TOKEN_CLASS } from "../tokens/token";
 import { isSpelledNumber } from "../tokens/wordClasses";
 import { defineValues } from "../vocabulary/defineWords";
-import { NUMBER } from "./terminals";
-import type { Clock } from "./types";
 
 /**
  * How surely the words are a time. "3pm" is certain; "3:30" is likely; "three thirty" and "3.30" are possible;

@@ -1,10 +1,11 @@
+import { findDay, getMonth } from "./calendar";
+import { CLOCK } from "./clockRules";
+import { mergeReadings } from "./readings";
+import { DAY_NUMBER } from "./terminals";
+import type { Reading, SchedulePart } from "./types";
 import { definePhrases, type Reference } from "../rules/defineRule";
 import { markPhrase, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
 import { isContentWord, isDescribedNoun } from "../tokens/wordClasses";
-import { findDay, getMonth } from "./calendar";
-import { CLOCK } from "./clockRules";
-import { DAY_NUMBER } from "./terminals";
-import type { SchedulePart } from "./types";
 
 const MARKER = definePhrases(true, [
   "no|nope|wait|sorry|actually|oops|whoops|correction",
@@ -47,12 +48,23 @@ function readBareNumber(first: Token, corrected: SchedulePhrase, reference: Refe
   return date && day ? { first, next: day.next, reading: { date } } : null;
 }
 
+/** "March 4, sorry, the 5th" stays in March. */
+function inheritMonth(reading: Reading, corrected: SchedulePhrase, { today }: Reference): void {
+  const day = reading.dayQuery?.month ? undefined : reading.dayQuery?.day;
+  const month = mergeReadings(corrected.parts).dayQuery?.month;
+  if (day && month) reading.date = findDay({ day, month }, today) ?? reading.date;
+}
+
 function readReplacement(
   first: Token,
   corrected: SchedulePhrase,
   reference: Reference,
 ): SchedulePhrase | null {
-  if (first.phrase) return first.phrase.kind === "schedule" ? first.phrase : null;
+  if (first.phrase) {
+    if (first.phrase.kind !== "schedule") return null;
+    for (const { reading } of first.phrase.parts) inheritMonth(reading, corrected, reference);
+    return first.phrase;
+  }
   const part = readBareNumber(first, corrected, reference);
   if (!part || part.next.previous.phrase || isDescribedNoun(part.next)) return null;
   return { kind: "schedule", first, next: part.next, parts: [part], isCorrection: true, isAttribute: false };

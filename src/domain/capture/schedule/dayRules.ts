@@ -1,17 +1,3 @@
-import type { CalendarDate } from "../../../types/entities";
-import { addDays } from "../../calendarDates";
-import {
-  defineChoice,
-  definePhrases,
-  defineRule,
-  defineTerminal,
-  makeOptional,
-  type Matcher,
-  type Reference,
-} from "../rules/defineRule";
-import { type Token, TOKEN_CLASS } from "../tokens/token";
-import { isContentWord } from "../tokens/wordClasses";
-import { NUMBER_LABELS } from "../vocabulary/quantityWords";
 import {
   addOffset,
   createDate,
@@ -27,6 +13,20 @@ import {
 } from "./calendar";
 import { DATE_OFFSET, DAY_NUMBER, MONTH, NUMBER, ORDINAL, PLURAL_WEEKDAY, WEEKDAY, YEAR } from "./terminals";
 import type { DayQuery } from "./types";
+import type { CalendarDate } from "../../../types/entities";
+import { addDays } from "../../calendarDates";
+import {
+  defineChoice,
+  definePhrases,
+  defineRule,
+  defineTerminal,
+  makeOptional,
+  type Matcher,
+  type Reference,
+} from "../rules/defineRule";
+import { type Token, TOKEN_CLASS } from "../tokens/token";
+import { isContentWord } from "../tokens/wordClasses";
+import { NUMBER_LABELS } from "../vocabulary/quantityWords";
 
 export const TOMORROW = "tomorrow|tmrw|tmr|tmw|tmrow|tomoz|tomorow|tommorow|tommorrow|2moro|2morrow";
 export const NEXT = "next|nxt";

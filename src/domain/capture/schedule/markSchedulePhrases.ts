@@ -1,14 +1,14 @@
-import { defineChoice, definePhrases, type Match, type Reference } from "../rules/defineRule";
-import { markPhrase, type SchedulePhrase, type Token, type TokenRange, unmarkTokens } from "../tokens/token";
 import { markCorrections } from "./corrections";
 import { DATE_RULES } from "./dateRules";
 import { includePrepositions } from "./prepositions";
-import { REPEAT_RULES } from "./repeatRules";
 import { canCombine } from "./readings";
+import { REPEAT_RULES } from "./repeatRules";
 import { joinTimedRange } from "./timedRanges";
 import { TIME_AFTER_DATE, TIME_RULES } from "./timeRules";
 import { describesNoun, isAttribute, isTitleWording } from "./titleWording";
 import type { Reading, SchedulePart } from "./types";
+import { defineChoice, definePhrases, type Match, type Reference } from "../rules/defineRule";
+import { markPhrase, type SchedulePhrase, type Token, type TokenRange, unmarkTokens } from "../tokens/token";
 
 const READING = defineChoice([...REPEAT_RULES, ...DATE_RULES, ...TIME_RULES]);
 const CLOCK_SUFFIX = definePhrases(true, [

@@ -1,7 +1,7 @@
+import type { Reading } from "./types";
 import { type Token, TOKEN_CLASS } from "../tokens/token";
 import { defineWords } from "../vocabulary/defineWords";
 import { MOTION_VERBS } from "../vocabulary/verbs";
-import type { Reading } from "./types";
 
 const DATE_PREPOSITIONS = defineWords("on by for from to before due at @ sometime later");
 const TIME_PREPOSITIONS = defineWords(`

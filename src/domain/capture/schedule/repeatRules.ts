@@ -1,14 +1,3 @@
-import type { RepeatFrequency } from "../../../types/entities";
-import {
-  defineChoice,
-  defineLookup,
-  definePhrases,
-  defineRule,
-  makeOptional,
-  type Matcher,
-} from "../rules/defineRule";
-import { TOKEN_CLASS } from "../tokens/token";
-import { defineValues } from "../vocabulary/defineWords";
 import { FRIDAY, getMonthEnd, MONDAY, SATURDAY } from "./calendar";
 import { CALENDAR_DAY, DAY, POSITION } from "./dayRules";
 import {
@@ -23,6 +12,17 @@ import {
   WEEKDAY,
 } from "./terminals";
 import type { Reading } from "./types";
+import type { RepeatFrequency } from "../../../types/entities";
+import {
+  defineChoice,
+  defineLookup,
+  definePhrases,
+  defineRule,
+  makeOptional,
+  type Matcher,
+} from "../rules/defineRule";
+import { TOKEN_CLASS } from "../tokens/token";
+import { defineValues } from "../vocabulary/defineWords";
 
 const EVERY = "every|each";
 const UNSUPPORTED: Reading = { isUnsupported: true };

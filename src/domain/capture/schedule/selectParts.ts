@@ -1,9 +1,9 @@
+import { canCombine } from "./readings";
+import type { SchedulePart } from "./types";
 import type { TextRange } from "../../../types/entities";
 import { overlapsAny, type SchedulePhrase, type Token, TOKEN_CLASS, type TokenRange } from "../tokens/token";
 import { LINKING_VERBS } from "../vocabulary/functionWords";
 import { RESCHEDULING_VERBS } from "../vocabulary/verbs";
-import { canCombine } from "./readings";
-import type { SchedulePart } from "./types";
 
 export type Selection = {
   parts: SchedulePart[];

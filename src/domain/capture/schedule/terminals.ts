@@ -1,9 +1,9 @@
+import type { DateOffset } from "./types";
 import { defineChoice, defineLookup, defineRule, defineTerminal } from "../rules/defineRule";
 import { type Token, TOKEN_CLASS } from "../tokens/token";
 import { isSpelledNumber } from "../tokens/wordClasses";
 import { DAY_PARTS, TIME_UNITS } from "../vocabulary/calendarWords";
 import { UNITS } from "../vocabulary/quantityWords";
-import type { DateOffset } from "./types";
 
 const MAX_COUNT = 999;
 const LONGEST_MONTH_LENGTH = 31;

@@ -1,3 +1,7 @@
+import { CLOCK, NOON_HOUR, type SpokenClock } from "./clockRules";
+import { DAY } from "./dayRules";
+import { DAY_PART, MINUTE_COUNT, RANGE_WORDS } from "./terminals";
+import type { Reading } from "./types";
 import { addDays } from "../../calendarDates";
 import {
   defineChoice,
@@ -8,12 +12,8 @@ import {
   type RuleScope,
 } from "../rules/defineRule";
 import { type Token, TOKEN_CLASS } from "../tokens/token";
-import { isContentWord, isKnownPerson, isPlural, isSpelledNumber } from "../tokens/wordClasses";
+import { isContentWord, isKnownPerson, isPlural } from "../tokens/wordClasses";
 import { NUMBER_LABELS, STREET_SUFFIXES, UNITS } from "../vocabulary/quantityWords";
-import { CLOCK, NOON_HOUR, type SpokenClock } from "./clockRules";
-import { DAY } from "./dayRules";
-import { DAY_PART, MINUTE_COUNT, RANGE_WORDS } from "./terminals";
-import type { Reading } from "./types";
 
 export const MINUTES_PER_DAY = 24 * 60;
 

@@ -1,7 +1,7 @@
-import type { SchedulePhrase } from "../tokens/token";
 import { findDay } from "./calendar";
 import { mergeReadings } from "./readings";
 import { RANGE_WORDS } from "./terminals";
+import type { SchedulePhrase } from "../tokens/token";
 
 const RANGE_WORD_SET = new Set(RANGE_WORDS.split("|"));
 

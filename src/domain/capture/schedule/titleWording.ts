@@ -1,3 +1,4 @@
+import type { SchedulePart } from "./types";
 import { isSentenceBoundary, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
 import {
   isCapitalized,
@@ -19,7 +20,6 @@ import { PREPOSITIONS } from "../vocabulary/functionWords";
 import { OCCASIONS } from "../vocabulary/occasions";
 import { HONORIFICS } from "../vocabulary/people";
 import { SCHEDULING_VERBS } from "../vocabulary/verbs";
-import type { SchedulePart } from "./types";
 
 /** Determiners that cannot also be an object, as "her" and "that" can. */
 const NOUN_MARKERS = defineWords("a an the my our your his their");

@@ -3,11 +3,15 @@ import type { LeadIn } from "../clauses/leadIn";
 import { isQuestionWord, startsQuestion } from "../clauses/questions";
 import { matchGrocery } from "../lists/groceries";
 import type { SchedulePhrase, Token } from "../tokens/token";
-import { isContentWord, isVerb, startsObject } from "../tokens/wordClasses";
+import { isContentWord, isPerson, isVerb, startsObject } from "../tokens/wordClasses";
+import { defineWords } from "../vocabulary/defineWords";
 import {
   AUXILIARIES,
   CONNECTORS,
   CONTRACTED_QUESTION_WORDS,
+  CONTRACTED_SUBJECTS,
+  DETERMINERS,
+  FUNCTION_WORDS,
   LINKING_VERBS,
   PARTICLES,
   PREPOSITIONS,
@@ -18,7 +22,6 @@ import {
   FREQUENT_VERBS,
   NOUN_LIKE_VERBS,
   PLAIN_VERBS,
-  PRODUCT_NOUNS,
   REPORTING_VERBS,
   STATIVE_VERBS,
 } from "../vocabulary/verbs";
@@ -37,6 +40,9 @@ export type Clause = {
   awaitsVerb: boolean;
   /** Inside a dependent clause, or after a verb that takes one: "tell Sam …", "check if …". */
   isEmbedding: boolean;
+  /** `wordCount` at the start of that dependent clause, and whether it has had a verb since. */
+  embeddingIndex: number;
+  hasEmbeddedVerb: boolean;
   wordCount: number;
   /** Has a word other than verbs and their particles. */
   hasObject: boolean;
@@ -47,7 +53,11 @@ export type Clause = {
   groceryEnd: Token | null;
 };
 
-const INTRODUCTIONS = /^(?:if|when|once|while|after|before|since|because|unless|at|in|during|for|on)$/;
+const INTRODUCTIONS = defineWords("if when once while after before since because unless at in during for on");
+/** Show that a reporting verb has a noun phrase after it, and not a clause: "ask Sam about the car". */
+const TOPIC_PREPOSITIONS = defineWords("about for to re with");
+const MIN_CLAUSE_WORD_COUNT = 4;
+const MAX_WORD_COUNT_BEFORE_VERB = 6;
 
 export function hasDate({ parts }: SchedulePhrase): boolean {
   return parts.some(({ reading }) => reading.date ?? reading.repeat ?? reading.absence);
@@ -65,10 +75,7 @@ export function addPhrase(clause: Clause, phrase: SchedulePhrase): void {
 /** True for the "pipe" of "pipe clips", which could be a verb outside a list of things. */
 function mayBeModifier(verb: Token): boolean {
   const isClearVerb = PLAIN_VERBS.has(verb.word) || FREQUENT_VERBS.has(verb.word);
-  return (
-    (!isClearVerb && PRODUCT_NOUNS.has(verb.next.word)) ||
-    (NOUN_LIKE_VERBS.has(verb.word) && isContentWord(verb.next))
-  );
+  return !isClearVerb && isContentWord(verb.next) && !isPerson(verb.next);
 }
 
 export function openClause({ head, hasRequest, hasQuestionLabel, openingPhrase }: LeadIn): Clause {
@@ -84,10 +91,12 @@ export function openClause({ head, hasRequest, hasQuestionLabel, openingPhrase }
     verb,
     isQuestion,
     isEntry: head.listScope !== null && !isQuestion && (!verb || mayBeModifier(verb)),
-    awaitsMainClause: !isQuestion && INTRODUCTIONS.test(head.word),
+    awaitsMainClause: !isQuestion && INTRODUCTIONS.has(head.word),
     awaitsAuxiliary: isQuestion && isQuestionWord(head),
     awaitsVerb: isQuestion,
     isEmbedding: false,
+    embeddingIndex: 0,
+    hasEmbeddedVerb: false,
     wordCount: 0,
     hasObject: false,
     hasDate: false,
@@ -99,33 +108,48 @@ export function openClause({ head, hasRequest, hasQuestionLabel, openingPhrase }
   return clause;
 }
 
-function updateEmbedding(clause: Clause, token: Token): void {
+function opensEmbedding(clause: Clause, token: Token): boolean {
   const { word, next } = token;
-  if (word === "that") {
-    clause.isEmbedding ||= SUBJECT_PRONOUNS.has(next.word) || startsObject(next);
-  } else if (SUBORDINATORS.has(word)) {
-    clause.isEmbedding ||= token !== clause.head && next.word !== "to";
-  } else if (REPORTING_VERBS.has(word) || (word === "have" && token === clause.verb)) {
+  if (word === "that") return SUBJECT_PRONOUNS.has(next.word) || startsObject(next);
+  if (SUBORDINATORS.has(word)) return token !== clause.head && next.word !== "to";
+  return REPORTING_VERBS.has(word) || (word === "have" && token === clause.verb);
+}
+
+function updateEmbedding(clause: Clause, token: Token): void {
+  const { word } = token;
+  if (opensEmbedding(clause, token)) {
     clause.isEmbedding = true;
-  } else if (/^(?:about|for|to|re|with)$/.test(word)) {
-    clause.isEmbedding = false;
+    clause.embeddingIndex = clause.wordCount;
+    clause.hasEmbeddedVerb = false;
+  } else if (clause.isEmbedding) {
+    const isComplete =
+      clause.hasEmbeddedVerb && clause.wordCount - clause.embeddingIndex >= MIN_CLAUSE_WORD_COUNT;
+    clause.isEmbedding = !isComplete && !TOPIC_PREPOSITIONS.has(word);
+    clause.hasEmbeddedVerb ||=
+      AUXILIARIES.has(word) || CONTRACTED_SUBJECTS.has(word) || isVerb(token) || /..(?:ed|es)$/.test(word);
   }
+}
+
+function isMainVerb(clause: Clause, token: Token): boolean {
+  const { word, previous } = token;
+  if (clause.awaitsAuxiliary || clause.wordCount < 2) return false;
+  if (SUBJECT_PRONOUNS.has(previous.word))
+    return !FUNCTION_WORDS.has(word) || word === "have" || word === "do";
+  return (
+    !DETERMINERS.has(previous.word) &&
+    (STATIVE_VERBS.has(word) || (isVerb(token) && !NOUN_LIKE_VERBS.has(word)))
+  );
 }
 
 function updateQuestion(clause: Clause, token: Token): void {
   const { word } = token;
+  // "Who" is its own subject, so the word after it is a verb.
+  const isAfterWho = clause.wordCount === 1 && clause.head.word === "who";
   const isLinking = LINKING_VERBS.has(word) || CONTRACTED_QUESTION_WORDS.has(word);
-  if (isLinking || AUXILIARIES.has(word) || (clause.wordCount > 0 && clause.head.word === "who"))
-    clause.awaitsAuxiliary = false;
-  const followsSubject = SUBJECT_PRONOUNS.has(token.previous.word) || isContentWord(token.previous);
-  const isMainVerb =
-    clause.wordCount >= 2 &&
-    followsSubject &&
-    ((isVerb(token) && !NOUN_LIKE_VERBS.has(word)) ||
-      STATIVE_VERBS.has(word) ||
-      SUBJECT_PRONOUNS.has(token.previous.word));
-  if (isLinking || (isMainVerb && !clause.awaitsAuxiliary) || (clause.head.word === "who" && /s$/.test(word)))
+  const isPastVerb = clause.wordCount >= MAX_WORD_COUNT_BEFORE_VERB;
+  if (isLinking || isPastVerb || isMainVerb(clause, token) || (isAfterWho && word.endsWith("s")))
     clause.awaitsVerb = false;
+  if (isLinking || isPastVerb || isAfterWho || AUXILIARIES.has(word)) clause.awaitsAuxiliary = false;
 }
 
 /** Updates `clause` with its next free word. */

@@ -1,10 +1,10 @@
+import type { Clause } from "./clause";
+import { isExplicit, type Link } from "./link";
 import { hasInversion, isQuestionWord, startsQuestion } from "../clauses/questions";
 import type { Token } from "../tokens/token";
 import { isKnownPerson, isPerson, startsObject } from "../tokens/wordClasses";
 import { AUXILIARIES, SUBJECT_PRONOUNS } from "../vocabulary/functionWords";
 import { INQUIRY_VERBS } from "../vocabulary/verbs";
-import type { Clause } from "./clause";
-import { isExplicit, type Link } from "./link";
 
 const RELATIVE_PRONOUNS = /^(?:who|who's|which|whose)$/;
 const ANTECEDENTS = /^(?:guy|man|woman|lady|person|people|one|ones|someone|anyone|everyone|company)$/;

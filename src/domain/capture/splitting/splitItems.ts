@@ -1,102 +1,97 @@
+import { splitSentence } from "./splitSentence";
 import { type LeadIn, readLeadIn } from "../clauses/leadIn";
 import type { Reference } from "../rules/defineRule";
-import {
-  isQuestionMark,
-  isSentenceBoundary,
-  listTokens,
-  type SchedulePhrase,
-  type Token,
-  type TokenRange,
-} from "../tokens/token";
+import { isQuestionMark, isSentenceBoundary, listTokens, type Token, type TokenRange } from "../tokens/token";
 import type { CaptureContext } from "../types";
-import { splitSentence } from "./splitSentence";
+import { defineWords } from "../vocabulary/defineWords";
 
 /** The tokens of one item. */
 export type Segment = TokenRange & {
   leadIn: LeadIn;
   /** Ends in a question mark. */
   isAsked: boolean;
-  /** The date that opened the segment's sentence, when an earlier segment has it. */
-  carriedPhrase: SchedulePhrase | null;
+  /** Follows another segment in its sentence, so a date that opened the sentence may carry over. */
+  carriesDate: boolean;
 };
 
-/** A stop inside a phrase ("Tuesday. No, Wednesday") or inside parentheses ends no sentence. */
+/** End a capture, so no item is on its way after one of them. */
+const CLOSING_WORDS = defineWords("thanks you please it all everything now ok okay");
+/** May be turning into a hesitation or into the number of a line: "u", "2". */
+const FIRST_KEYSTROKE = /^(?:[uehx]|\d\d?)$/;
+
+/** A stop inside a phrase ("Tuesday. No, Wednesday") or before a closing parenthesis ends no sentence. */
 function findSentenceEnd(first: Token): Token {
   let token = first;
-  while (!isSentenceBoundary(token) || token.phrase || (token.kind === "stop" && token.next.word === ")"))
+  while (!isSentenceBoundary(token) || token.phrase || (token.kind === "stop" && token.next.word === ")")) {
     token = token.next;
+  }
   return token;
 }
 
-/** True when the segment says nothing by itself, as "okay", "thanks" or "#work" do. */
+/** True when the segment says nothing by itself, as "okay", "thanks" and "#work" do. */
 function isEmpty({ first, next, leadIn }: Segment): boolean {
   if (leadIn.openingPhrase || leadIn.hasRequest) return false;
-  for (let token = leadIn.head; token !== next; token = token.next) if (token.kind === "word") return false;
-  return leadIn.head !== first || first.word.length < 2;
+  const rest = listTokens({ first: leadIn.head, next });
+  const isEmoji = leadIn.head === first && first.word.length > 1;
+  return !isEmoji && !rest.some(({ kind }) => kind === "word");
+}
+
+function isTag({ phrase }: Token): boolean {
+  return phrase?.kind === "priority" || (phrase?.kind === "list" && phrase.next.previous.word !== ":");
 }
 
 /** True for "Urgent." or "#work" standing alone after an item on the same line. */
 function isAfterthought(segment: Segment): boolean {
-  const hasTag = ({ phrase }: Token): boolean =>
-    phrase?.kind === "priority" || (phrase?.kind === "list" && phrase.next.previous.word !== ":");
-  return segment.first.previous.kind === "stop" && listTokens(segment).some(hasTag);
+  return segment.first.previous.kind === "stop" && isEmpty(segment) && listTokens(segment).some(isTag);
 }
 
-/** A last segment such as "Also" may be the start of an item whose row is already showing. */
-function isUnfinished({ next }: Segment): boolean {
-  return (
-    next.kind === "edge" &&
-    !/^(?:thanks|you|please|it|all|everything|now|ok|okay|:)$/.test(next.previous.word)
-  );
+/** While text is arriving, a row waits out its first keystroke and then stays, even as a mere "Also". */
+function makesRow(segment: Segment, isPartial: boolean): boolean {
+  const { first, next } = segment;
+  if (!isPartial || next.kind !== "edge") return !isEmpty(segment);
+  if (first.next === next && FIRST_KEYSTROKE.test(first.word)) return false;
+  const last = next.previous.word === "," ? next.previous.previous : next.previous;
+  return !isEmpty(segment) || (last.kind === "word" && !CLOSING_WORDS.has(last.word));
+}
+
+function createSegment({ first, next }: TokenRange, carriesDate: boolean, reference: Reference): Segment {
+  return {
+    first,
+    next,
+    leadIn: readLeadIn(first, next, reference),
+    isAsked: isQuestionMark(next),
+    carriesDate,
+  };
 }
 
 /** Splits the whole input into the segments that become items. */
 export function splitItems(range: TokenRange, reference: Reference, context: CaptureContext): Segment[] {
-  const joinedIndexes = new Set(context.joinedIndexes);
+  const { joinedIndexes = [], isPartial = false } = context;
   const segments: Segment[] = [];
   let hasRetraction = false;
 
   for (let first = range.first; first.kind !== "edge";) {
     const next = findSentenceEnd(first);
-    let openingPhrase: SchedulePhrase | null = null;
     for (const piece of first === next ? [] : splitSentence({ first, next }, reference)) {
       if (piece.isRetraction) {
         hasRetraction = segments.pop() !== undefined || hasRetraction;
         continue;
       }
-      const leadIn = readLeadIn(piece.first, piece.next, reference);
-      const segment = {
-        first: piece.first,
-        next: piece.next,
-        leadIn,
-        isAsked: isQuestionMark(piece.next),
-        carriedPhrase: openingPhrase,
-      };
-      if (piece.first === first) openingPhrase = leadIn.openingPhrase;
+      const segment = createSegment(piece, piece.first !== first, reference);
       const previous = segments[segments.length - 1];
-      if (
-        previous &&
-        (joinedIndexes.has(piece.first.startIndex) || (isEmpty(segment) && isAfterthought(segment)))
-      ) {
-        previous.next = piece.next;
+      if (previous && (joinedIndexes.includes(piece.first.startIndex) || isAfterthought(segment))) {
+        previous.next = segment.next;
         previous.isAsked ||= segment.isAsked;
-      } else if (!isEmpty(segment) || (context.isPartial && isUnfinished(segment))) {
+      } else if (makesRow(segment, isPartial)) {
         segments.push(segment);
       }
     }
     first = next.kind === "edge" ? next : next.next;
   }
+  if (segments.length > 0 || hasRetraction) return segments;
 
-  const hasWords =
-    segments.length > 0 || hasRetraction || !listTokens(range).some(({ kind }) => kind === "word");
-  return hasWords
-    ? segments
-    : [
-        {
-          ...range,
-          leadIn: readLeadIn(range.first, range.next, reference),
-          isAsked: false,
-          carriedPhrase: null,
-        },
-      ];
+  // When nothing is left ("okay", "Groceries:"), the text is the title.
+  const words = listTokens(range).filter(({ kind }) => kind === "word");
+  const isFirstKeystroke = isPartial && words.every(({ word }) => FIRST_KEYSTROKE.test(word));
+  return words.length === 0 || isFirstKeystroke ? [] : [createSegment(range, false, reference)];
 }

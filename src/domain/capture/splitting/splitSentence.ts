@@ -1,3 +1,8 @@
+import { addPhrase, addWord, type Clause, hasDate, openClause } from "./clause";
+import { isExplicit, type Link } from "./link";
+import { startsWithQuestion } from "./questionStarts";
+import { startsWithStatement } from "./statementStarts";
+import { startsWithVerb } from "./verbStarts";
 import { canStartLeadIn, type LeadIn, readLeadIn } from "../clauses/leadIn";
 import { startsNextGrocery } from "../lists/groceries";
 import type { Reference } from "../rules/defineRule";
@@ -12,11 +17,6 @@ import {
   PREPOSITIONS,
 } from "../vocabulary/functionWords";
 import { FIXED_PAIRS, PLURAL_MODIFIERS } from "../vocabulary/groceries";
-import { addPhrase, addWord, type Clause, hasDate, openClause } from "./clause";
-import { isExplicit, type Link } from "./link";
-import { startsWithQuestion } from "./questionStarts";
-import { startsWithStatement } from "./statementStarts";
-import { startsWithVerb } from "./verbStarts";
 
 /** The tokens of one item, or a retraction of the item before. */
 export type Piece = TokenRange & { isRetraction: boolean };
@@ -112,7 +112,10 @@ function isAfterthought(clause: Clause, token: Token, link: Link): boolean {
 function startsItem(clause: Clause, leadIn: LeadIn, link: Link, reference: Reference): boolean {
   const { head } = leadIn;
   const isMessage = link === "none" && clause.wordCount <= 2 && MESSAGE_VERBS.has(clause.head.word);
-  if (!isFreeWord(head)) return leadIn.hasRequest && (link === "and" || link === "connector");
+  if (!isFreeWord(head))
+    return leadIn.hasRequest && (link === "and" || link === "connector" || head.previous.word === "to");
+  // "Remind me to call Sam and to buy milk", but not "ask Sam to call and to pay".
+  if (head.previous.word === "to" && !leadIn.hasRequest && clause.head.previous.word !== "to") return false;
   if (leadIn.hasQuestionLabel) return link !== "none" || head.previous.word === ":";
   if (leadIn.hasRequest) return link !== "none" || !(clause.isEmbedding || isMessage || clause.awaitsVerb);
   if (head.listScope && head.listScope !== clause.head.listScope) return true;

@@ -1,30 +1,29 @@
-import { readEvent } from "../clauses/events";
-import { definePhrases, type Reference } from "../rules/defineRule";
-import type { SchedulePhrase, Token } from "../tokens/token";
-import { isContentWord, isKnownPerson, isPerson, isPossessive } from "../tokens/wordClasses";
-import { defineWords } from "../vocabulary/defineWords";
-import { CONNECTORS, PREPOSITIONS } from "../vocabulary/functionWords";
-import { STANDALONE_OCCASIONS } from "../vocabulary/occasions";
-import { ARRANGING_VERBS, CONTACT_VERBS } from "../vocabulary/verbs";
 import { type Clause, hasDate, hasTime } from "./clause";
 import { isExplicit, type Link } from "./link";
+import { EVENT_INTRODUCTION, type EventReading, readEvent } from "../clauses/events";
+import { isImperative } from "../clauses/imperatives";
+import { definePhrases, type Reference } from "../rules/defineRule";
+import type { SchedulePhrase, Token } from "../tokens/token";
+import {
+  isContentWord,
+  isKnownPerson,
+  isPerson,
+  isPossessive,
+  isVerb,
+  startsObject,
+} from "../tokens/wordClasses";
+import { defineWords } from "../vocabulary/defineWords";
+import { CONNECTORS, PREPOSITIONS } from "../vocabulary/functionWords";
+import { MEALS, OCCASIONS, STANDALONE_OCCASIONS } from "../vocabulary/occasions";
+import { ARRANGING_VERBS, CONTACT_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../vocabulary/verbs";
 
 const MAX_WORD_COUNT = 9;
-const SUBJECT_STARTS = defineWords(
-  "the a an my our i i'm im i've i'll we we're we've we'll there's it's he's she's they're",
-);
-const PERSONAL_SUBJECT_STARTS = defineWords("my our i i'm im i'll we we're we'll");
+const PERSONAL_SUBJECT_STARTS = defineWords("my our i i'm im i'll i've we we're we'll we've");
+const OTHER_SUBJECT_STARTS = defineWords("the a an there's it's he's she's they're will may off away");
 const PREDICATE_STARTS = defineWords("is are will turns away off on out");
-
-/** "I have a" and the like, which introduce an event and are left out of its title. */
-export const EVENT_INTRODUCTION = definePhrases(true, [
-  "i|we also|still? have got? a|an?",
-  "i've|ive|we've also? got? a|an?",
-  "i|we? got a|an",
-  "there's|theres also? a|an?",
-  "there is a|an",
-  "it's",
-]);
+/** Make the words before a date a whole statement. */
+const STATEMENT_VERBS = defineWords("is are am i'm im we're be turns has");
+const INNER_MARKS = defineWords("' & @ ( ) /");
 
 const SHORTAGE = definePhrases(true, [
   "we're|were|i'm|im also? all|almost|nearly|running|completely? out of",
@@ -35,116 +34,131 @@ const SHORTAGE = definePhrases(true, [
   "we|i also|still? need",
 ]);
 
-type DatedWords = { words: Token[]; phrase: SchedulePhrase };
+/** The words from a possible item's start up to its date or time. */
+type Statement = { words: Token[]; phrase: SchedulePhrase; event: EventReading | null; hasVerb: boolean };
 
-/** Returns the words from `head` up to their date or time, when that comes before any break. */
-function readDatedWords(head: Token): DatedWords | null {
+/** True when a later item starts at `token`, so the date after it is not that of the words before it. */
+function startsOtherItem(token: Token): boolean {
+  const { word, previous } = token;
+  if (!isContentWord(previous) || isPerson(previous) || isPossessive(previous)) return false;
+  if (PERSONAL_SUBJECT_STARTS.has(word) || word === "don't") return true;
+  if (isVerb(token))
+    return (
+      startsObject(token.next) ||
+      isKnownPerson(token.next) ||
+      (PLAIN_VERBS.has(word) && isContentWord(token.next))
+    );
+  const isRole = OCCASIONS.has(word) || /(?:er|or|ant)$/.test(word);
+  return (
+    isKnownPerson(token) &&
+    !isRole &&
+    (isPossessive(token) || PREDICATE_STARTS.has(token.next.word)) &&
+    !/^(?:little|baby|big|older|younger|best)$/.test(previous.word)
+  );
+}
+
+function isBreak(token: Token): boolean {
+  const { word, previous, next } = token;
+  if (token.kind !== "word") return !INNER_MARKS.has(word) && !(word === "," && next.phrase);
+  const joinsPeople = word === "and" && isPerson(previous) && (isContentWord(next) || next.word === "i");
+  return CONNECTORS.has(word) && !joinsPeople;
+}
+
+function readStatement(head: Token): Statement | null {
   const words: Token[] = [];
-  for (let token = head; words.length <= MAX_WORD_COUNT; token = token.next) {
-    if (token.phrase)
-      return token.phrase.kind === "schedule" && !token.phrase.isCorrection
-        ? { words, phrase: token.phrase }
-        : null;
-    const joinsNames = token.word === "and" && isPerson(token.previous) && isPerson(token.next);
-    const isBreak =
-      token.kind !== "word" && !(token.word === "," && token.next.phrase) && !/^['&@()/]$/.test(token.word);
-    if (isBreak || (CONNECTORS.has(token.word) && !joinsNames)) return null;
+  let token = head;
+  for (; !token.phrase; token = token.next) {
+    if (words.length > MAX_WORD_COUNT || isBreak(token) || (token !== head && startsOtherItem(token)))
+      return null;
     words.push(token);
   }
-  return null;
+  const { phrase } = token;
+  if (phrase.kind !== "schedule" || phrase.isCorrection) return null;
+  const mayLastDays = phrase.parts.some(
+    ({ reading }) => reading.endDate ?? reading.absence ?? reading.duration,
+  );
+  const hasVerb = phrase.first.word === "due" || words.some(({ word }) => STATEMENT_VERBS.has(word));
+  return { words, phrase, event: readEvent(words, mayLastDays), hasVerb };
 }
 
-function mayLastDays({ parts }: SchedulePhrase): boolean {
-  return parts.some(({ reading }) => reading.endDate ?? reading.absence ?? reading.duration);
+function hasRange({ phrase }: Statement): boolean {
+  return phrase.parts.some(({ reading }) => reading.endDate ?? reading.absence);
 }
 
-/** With nothing before it, only a person's absence or birthday, or a plain occasion, starts an item. */
-function startsUnlinkedEvent(clause: Clause, head: Token): boolean {
-  const isOccasion = STANDALONE_OCCASIONS.has(head.word);
-  const isSubject =
-    PERSONAL_SUBJECT_STARTS.has(head.word) ||
-    isPossessive(head) ||
-    isPerson(head) ||
-    (isContentWord(head) && PREDICATE_STARTS.has(head.next.word) && !head.next.phrase);
-  const dated = isOccasion || isSubject ? readDatedWords(head) : null;
-  const event = dated && readEvent(dated.words, mayLastDays(dated.phrase));
-  if (!event) return false;
-  if (event.kind !== "other") {
-    // "Drop the parcel off", "put the toys away" and "give Sam the day off" have no absent person.
-    const isStated = dated.words.some(({ word }) => /^(?:is|are|am|i'm|im|we're|turns|be)$/.test(word));
-    return isStated || (isKnownPerson(head) && (mayLastDays(dated.phrase) || event.kind === "birthday"));
-  }
+function isComplete(clause: Clause): boolean {
+  return clause.isQuestion || clause.hasDate || (clause.verb !== null && clause.hasObject);
+}
+
+/** True for "dentist" and "lunch with" when they are not the end of the clause's own object. */
+function isStandaloneOccasion(clause: Clause, head: Token): boolean {
+  if (!STANDALONE_OCCASIONS.has(head.word) || !isComplete(clause)) return false;
   const verb = clause.verb?.word ?? "";
-  const isObject =
-    (ARRANGING_VERBS.has(verb) && !CONTACT_VERBS.has(verb)) ||
-    PREPOSITIONS.has(head.previous.previous.word) ||
-    isPossessive(head.previous);
-  const isMeal = /^(?:lunch|dinner|brunch|coffee|drinks)$/.test(head.word);
-  const isComplete = clause.verb !== null || clause.isQuestion || clause.hasDate;
-  return isOccasion && isComplete && !isObject && (!isMeal || head.next.word === "with");
+  const isArranged = ARRANGING_VERBS.has(verb) && !CONTACT_VERBS.has(verb);
+  const isModified = PREPOSITIONS.has(head.previous.previous.word) || isPossessive(head.previous);
+  return !isArranged && !isModified && (!MEALS.has(head.word) || head.next.word === "with");
+}
+
+/** With nothing before it, only somebody's event or a plain occasion starts an item. */
+function startsUnlinkedEvent(clause: Clause, head: Token): boolean {
+  const isOccasion = isStandaloneOccasion(clause, head);
+  const isBeforePredicate = isContentWord(head) && PREDICATE_STARTS.has(head.next.word) && !head.next.phrase;
+  const isPersonal = PERSONAL_SUBJECT_STARTS.has(head.word) || isPossessive(head) || isPerson(head);
+  const statement =
+    isOccasion || isPersonal || isBeforePredicate || head.word === "the" ? readStatement(head) : null;
+  if (!statement?.event) return false;
+  const { event, hasVerb } = statement;
+  if (event.kind === "other") return isOccasion || (hasVerb && !isBeforePredicate && isComplete(clause));
+  // Without a verb, "drop the parcel off" and "put the toys away" would have an absent person.
+  return hasVerb || (isKnownPerson(head) && (hasRange(statement) || event.kind === "birthday"));
+}
+
+/** True for the haircut of "book the dentist and a haircut on Friday". */
+function isSecondObject(clause: Clause, { words, phrase, hasVerb }: Statement): boolean {
+  const verb = clause.verb?.word ?? "";
+  const takesOccasions =
+    ARRANGING_VERBS.has(verb) || SHOPPING_VERBS.has(verb) || /^(?:make|cook|pack)$/.test(verb);
+  return takesOccasions && !clause.hasDate && words.length <= 2 && !hasVerb && !hasTime(phrase);
 }
 
 function startsLinkedStatement(clause: Clause, head: Token, link: Link): boolean {
-  const dated = readDatedWords(head);
-  if (!dated) return false;
-  const { words, phrase } = dated;
+  const statement = readStatement(head);
+  if (!statement) return false;
+  const { phrase, event, hasVerb } = statement;
   const hasSecondDate = hasDate(phrase) ? clause.hasDate : clause.hasTime && hasTime(phrase);
-  if (hasSecondDate && !(clause.opensWithDate && link === "and") && !/^(?:for|to)$/.test(phrase.first.word))
-    return true;
+  const isOwnDate = phrase.first.word !== "for" && phrase.first.word !== "to";
+  if (hasSecondDate && isOwnDate && !(clause.opensWithDate && link === "and")) return true;
 
-  // "Sam and Priya away" and "book the dentist and a haircut" are one item each.
-  const isComplete =
-    clause.isQuestion ||
-    clause.hasDate ||
-    (clause.verb !== null && clause.hasObject) ||
-    link !== "and" ||
-    clause.wordCount > 3;
-  if (!isComplete) return false;
-  const event = readEvent(words, mayLastDays(phrase));
-  const isStated = phrase.first.word === "due" || words.some(({ word }) => /^(?:is|are)$/.test(word));
-  if (!event)
-    return (
-      isStated ||
-      link === "connector" ||
-      (phrase.parts.some(({ reading }) => reading.endDate) &&
-        link === "comma" &&
-        !isPerson(head.previous.previous))
-    );
-  const verb = clause.verb?.word ?? "";
-  const isSecondObject =
-    link === "and" &&
-    !clause.hasDate &&
-    (ARRANGING_VERBS.has(verb) || /^(?:buy|get|order|make|cook|pack)$/.test(verb)) &&
-    words.length <= 2 &&
-    !isStated &&
-    !hasTime(phrase);
-  return event.kind !== "other"
-    ? clause.verb !== null || clause.hasDate || clause.isQuestion || !isPerson(head.previous.previous)
-    : !isSecondObject;
+  // "Sam and Priya away" and "Sam, Jo and Priya away" are one item each.
+  const followsName = isPerson(head.previous.previous);
+  if (!isComplete(clause) && (link === "and" ? clause.wordCount <= 3 : followsName && isPerson(head)))
+    return false;
+  if (event) return link !== "and" || event.kind !== "other" || !isSecondObject(clause, statement);
+  if (hasVerb || link === "connector" || (clause.isQuestion && !clause.awaitsVerb && link === "comma"))
+    return true;
+  return statement.phrase.parts.some(({ reading }) => reading.endDate) && link === "comma" && !followsName;
+}
+
+function startsShortage(head: Token, link: Link, reference: Reference): boolean {
+  if (head.word === "out") return link !== "none" && head.next.word === "of";
+  const shortage = SHORTAGE.match(head, reference);
+  // "The milk we need for the cake" has no object after "need".
+  return (
+    shortage !== null && (link !== "none" || isContentWord(shortage.next) || startsObject(shortage.next))
+  );
 }
 
 /** True when an event, a dated noun phrase or a shortage ("we're out of milk") starts a new item at `head`. */
 export function startsWithStatement(clause: Clause, head: Token, link: Link, reference: Reference): boolean {
   if (!isExplicit(link) && clause.isEmbedding) return false;
-  if (
-    SHORTAGE.match(head, reference) ||
-    (link !== "none" && head.word === "out" && head.next.word === "of")
-  ) {
-    // "The milk we need for the cake" has no object after "need".
-    return (
-      link !== "none" ||
-      head.next.word !== "need" ||
-      isContentWord(head.next.next) ||
-      /^(?:more|some|a)$/.test(head.next.next.word)
-    );
-  }
+  if (startsShortage(head, link, reference)) return true;
   const introduction = EVENT_INTRODUCTION.match(head, reference);
-  if (introduction) {
-    const dated = readDatedWords(introduction.next);
-    if (dated && (link !== "none" || readEvent(dated.words, mayLastDays(dated.phrase)))) return true;
-  }
+  const introduced = introduction && readStatement(introduction.next);
+  if (introduced && (link !== "none" || introduced.event)) return true;
   if (link === "none") return startsUnlinkedEvent(clause, head);
-  const canBeSubject =
-    isContentWord(head) || SUBJECT_STARTS.has(head.word) || /^(?:will|may)$/.test(head.word);
-  return canBeSubject && startsLinkedStatement(clause, head, link);
+
+  const isSubject =
+    isContentWord(head) || PERSONAL_SUBJECT_STARTS.has(head.word) || OTHER_SUBJECT_STARTS.has(head.word);
+  const continuesVerb =
+    clause.verb !== null && isImperative(head) && !isContentWord(head.next) && !head.next.phrase;
+  return isSubject && !continuesVerb && startsLinkedStatement(clause, head, link);
 }

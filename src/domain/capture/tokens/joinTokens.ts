@@ -1,11 +1,11 @@
+import { type Token, TOKEN_CLASS } from "./token";
+import { isCapitalized, isNumeric, isSpelledNumber, isVerb } from "./wordClasses";
 import {
   FUNCTION_WORDS,
   HESITATIONS,
   OTHER_ABBREVIATIONS,
   PREFIX_ABBREVIATIONS,
 } from "../vocabulary/functionWords";
-import { type Token, TOKEN_CLASS } from "./token";
-import { isCapitalized, isNumeric, isSpelledNumber, isVerb } from "./wordClasses";
 
 const MAX_CALENDAR_ABBREVIATION_LENGTH = 5;
 

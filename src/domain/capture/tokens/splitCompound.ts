@@ -1,5 +1,5 @@
-import { CARDINALS, MONTHS, NUMBER_SUFFIXES, ORDINALS, WEEKDAYS } from "../vocabulary/calendarWords";
 import { TOKEN_CLASS } from "./token";
+import { CARDINALS, MONTHS, NUMBER_SUFFIXES, ORDINALS, WEEKDAYS } from "../vocabulary/calendarWords";
 
 export type Piece = { word: string; key: string | null };
 

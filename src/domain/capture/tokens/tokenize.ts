@@ -1,9 +1,9 @@
-import { normalizeText } from "../../normalizeText";
-import { CARDINALS, MONTHS, ORDINALS, PLURAL_WEEKDAYS, WEEKDAYS } from "../vocabulary/calendarWords";
 import { joinTokens } from "./joinTokens";
 import { splitCompound } from "./splitCompound";
 import { type Token, TOKEN_CLASS } from "./token";
 import { isNumeric } from "./wordClasses";
+import { normalizeText } from "../../normalizeText";
+import { CARDINALS, MONTHS, ORDINALS, PLURAL_WEEKDAYS, WEEKDAYS } from "../vocabulary/calendarWords";
 
 /** Letters and digits of every script, with combining accents; no punctuation, symbols or emoji. */
 const LETTER = String.raw`0-9A-Za-z\u00aa\u00ba\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\u3040-\ud7ff\uf900-\ufdff\uff10-\uff19\uff21-\uff5a`;
@@ -16,7 +16,7 @@ const URL = String.raw`(?:[Hh]ttps?://|HTTPS?://|www\.)\S*[^\s.,;:!?)]`;
 const JOINER = String.raw`[${HYPHEN}'’‘./@_&+\u00ad]|:(?=\d)|,(?=\d{3}(?!\d))`;
 const WORD = String.raw`[Ww]/(?![Oo]\b)|[#$£€]?[${LETTER}]+(?:(?:${JOINER})[${LETTER}]+)*(?:["”″](?=\s))?`;
 const STOP = String.raw`[.;。；]+|[?？][?!]*|!+\?[?!]*|!(?!!)`;
-const MARK = String.raw`!+|[\ud800-\udfff\u2600-\u27bf\ufe0f\u200d]+|[^${SPACE}]`;
+const MARK = String.raw`!+|(?:[\ud800-\udfff\u2600-\u27bf]|\ufe0f|\u200d)+|[^${SPACE}]`;
 /** Groups: line break, quotation or URL, word, stop. A mark has no group. */
 const TOKEN = new RegExp(`(${LINE_BREAK})|(${QUOTATION}|${URL})|(${WORD})|(${STOP})|${MARK}`, "g");
 

@@ -1,8 +1,8 @@
+import { isFreeWord, type Token, TOKEN_CLASS } from "./token";
 import { DETERMINERS, FUNCTION_WORDS, OBJECT_PRONOUNS, PARTICLES } from "../vocabulary/functionWords";
 import { OCCASIONS } from "../vocabulary/occasions";
 import { GIVEN_NAMES, PERSON_NOUNS } from "../vocabulary/people";
 import { COMMON_VERBS, NOUN_LIKE_VERBS, PLAIN_VERBS } from "../vocabulary/verbs";
-import { isFreeWord, type Token, TOKEN_CLASS } from "./token";
 
 const VERBS = new Set([...PLAIN_VERBS, ...COMMON_VERBS, ...NOUN_LIKE_VERBS]);
 const DERIVED_VERB = /^(?:re|un|de|pre)-?(.{3,})$|^.{4,}(?:ize|ify)$/;

@@ -43,6 +43,8 @@ export const MODIFIED_OCCASIONS = defineWords(
 export const STANDALONE_OCCASIONS = defineWords(`
   dentist doctor doctor's doctors haircut lunch dinner brunch coffee drinks flight interview`);
 
+export const MEALS = defineWords("breakfast brunch lunch dinner supper coffee drinks");
+
 export const BIRTHDAY_WORDS = defineWords("birthday bday b-day b'day birthdays");
 
 /** Say that their subject is away: "Dad out of town". */

@@ -1,0 +1,45 @@
+import { parseItem, parseText } from "../../../../test/fixtures/capture/parseText";
+
+describe("a repeat, at 10:00 on Wednesday 2027-01-13", () => {
+  test.each([
+    ["daily", "daily", "2027-01-13"],
+    ["every morning", "daily", "2027-01-14"],
+    ["each night", "daily", "2027-01-13"],
+    ["on weekdays", "weekdays", "2027-01-13"],
+    ["every Monday to Friday", "weekdays", "2027-01-13"],
+    ["once a week", "weekly", "2027-01-13"],
+    ["on Tuesdays", "weekly", "2027-01-19"],
+    ["every Wednesday", "weekly", "2027-01-13"],
+    ["every Wednesday at 9am", "weekly", "2027-01-20"],
+    ["every 2 weeks", "biweekly", "2027-01-13"],
+    ["every other Friday", "biweekly", "2027-01-15"],
+    ["fortnightly starting Feb 1", "biweekly", "2027-02-01"],
+    ["on the 1st of every month", "monthly", "2027-02-01"],
+    ["monthly on the 20th", "monthly", "2027-01-20"],
+    ["annually", "yearly", "2027-01-13"],
+    ["every March 3", "yearly", "2027-03-03"],
+  ])("%s is %s from %s", (phrase, repeat, date) => {
+    expect(parseItem(`Feed the fish ${phrase}`)).toMatchObject({ title: "Feed the fish", repeat, date });
+  });
+
+  test("a weekday repeat said on a Saturday starts on Monday", () => {
+    expect(parseItem("Feed the fish every weekday", { referenceDateTime: "2027-01-16T09:00" }).date).toBe(
+      "2027-01-18",
+    );
+  });
+
+  test("several weekdays make one weekly task each", () => {
+    expect(parseText("Feed the fish every Monday and Thursday")).toMatchObject([
+      { title: "Feed the fish", repeat: "weekly", date: "2027-01-18" },
+      { title: "Feed the fish", repeat: "weekly", date: "2027-01-14" },
+    ]);
+  });
+
+  test.each(["every 3 days", "every other day at 8am", "twice daily", "the first Monday of every month"])(
+    "%s cannot be stored, so it stays in the title",
+    (phrase) => {
+      const text = `Feed the fish ${phrase}`;
+      expect(parseItem(text)).toMatchObject({ title: text, repeat: null, date: null });
+    },
+  );
+});
