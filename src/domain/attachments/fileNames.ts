@@ -1,9 +1,14 @@
+import { optionalTitleSchema } from "../textFields";
+
 const MAX_BASE_NAME_BYTES = 200;
 const DEFAULT_BASE_NAME = "Attachment";
 const EXTENSION_PATTERN = /\.[a-z0-9]{1,10}$/i;
 const RELATIVE_PATH_PATTERN = /^[\w-]+(\.[a-z0-9]{1,10})?$/;
 /** Path separators, control characters, and the bidirectional overrides that can disguise an extension. */
 const UNSAFE_CHARACTERS = /[/\\\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
+
+/** A file name that the user types, without its extension. */
+export const baseNameSchema = optionalTitleSchema.min(1, "Add a name.");
 
 /** Splits "Lease.PDF" into "Lease" and ".PDF". The extension is empty when there is none. */
 export function splitFileName(fileName: string): { baseName: string; extension: string } {

@@ -1,8 +1,13 @@
 import { selectEntitiesById } from "../../database/entities";
-import { addExtension, normalizeFileName, splitFileName } from "../../domain/attachments/fileNames";
+import {
+  addExtension,
+  baseNameSchema,
+  normalizeFileName,
+  splitFileName,
+} from "../../domain/attachments/fileNames";
 import { createChange, DISCARDED_AT } from "../../domain/changes";
 import { createEntityChange, type NewEntityFields } from "../../domain/newEntities";
-import { parseText, titleSchema } from "../../domain/textFields";
+import { parseText } from "../../domain/textFields";
 import type { AttachmentOwner } from "../../types/attachments";
 import type { Change } from "../../types/changes";
 import { requireEntity } from "../commands/entityCommands";
@@ -34,7 +39,7 @@ export function renameAttachment(attachmentId: string, baseName: string): Comman
   return async ({ transaction }) => {
     const attachment = await requireEntity(transaction, "attachment", attachmentId);
     const { extension } = splitFileName(attachment.fileName);
-    const fileName = normalizeFileName(addExtension(parseText(titleSchema, baseName), extension));
+    const fileName = normalizeFileName(addExtension(parseText(baseNameSchema, baseName), extension));
     return [createChange("attachment", attachmentId, { fileName })];
   };
 }

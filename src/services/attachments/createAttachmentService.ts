@@ -1,4 +1,4 @@
-import { createFileCleanup, type FileCleanup } from "./fileCleanup";
+import { createFileCleanup, type FileCleanup, subscribeToPurges } from "./fileCleanup";
 import {
   type AttachJob,
   type AttachOutcome,
@@ -35,9 +35,12 @@ export function createAttachmentService(core: Core): AttachmentService {
     );
   }
 
+  const stop = subscribeToPurges(core, () => void cleanup.removeOrphanedFiles());
+
   return {
     ...cleanup,
     pending,
+    stop,
     onForeground: cleanup.removeOrphanedFiles,
     attachFile: (owner, source) => {
       const name = normalizeFileName(source.name);

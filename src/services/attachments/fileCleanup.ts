@@ -1,4 +1,5 @@
-import { selectUnreferencedPaths } from "../../database/queries/attachments";
+import { countAttachmentRows, selectUnreferencedPaths } from "../../database/queries/attachments";
+import type { Unsubscribe } from "../../types/adapters/device";
 import { coalesceCalls } from "../coalesceCalls";
 import type { Core } from "../core";
 
@@ -8,6 +9,26 @@ export type FileCleanup = {
   /** No file is removed while `operation` runs. Write files and then commit their rows inside it. */
   protectFiles: <Result>(operation: () => Promise<Result>) => Promise<Result>;
 };
+
+/** Calls `listener` when the number of rows may have dropped, so that other changes cost no directory listing. */
+export function subscribeToPurges(
+  { adapters, database, invalidations }: Core,
+  listener: () => void,
+): Unsubscribe {
+  let previousRowCount = Infinity;
+
+  function compareRowCount(rowCount: number): void {
+    if (rowCount < previousRowCount) listener();
+    previousRowCount = rowCount;
+  }
+
+  return invalidations.subscribe((topics) => {
+    if (!topics.includes("attachment")) return;
+    database
+      .read(countAttachmentRows)
+      .then(compareRowCount, (error) => adapters.logError("The attachments could not be counted.", error));
+  });
+}
 
 export function createFileCleanup({ adapters, database }: Core): FileCleanup {
   const { storage } = adapters.attachments;

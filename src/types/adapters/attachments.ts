@@ -68,7 +68,7 @@ export type DocumentAdapter = {
   /** Returns null when the PDF is damaged or needs a password. */
   readPdf: (pdfUri: string) => Promise<{ text: string; pageCount: number } | null>;
   renderPdfPage: (pdfUri: string, pageIndex: number, width: number) => Promise<PageImage>;
-  /** Releases a result of preparePage or createPdf. */
+  /** Releases a result of preparePage, createPdf or renderPdfPage. */
   deleteTemporaryFile: (uri: string) => void;
 };
 
