@@ -53,14 +53,15 @@ function createConnector(adapters: Adapters): () => Promise<SqlConnection> {
 }
 
 function createServices(core: Core): Services {
+  const attachments = createAttachmentService(core);
   return {
     reminders: createReminderService(core),
     purge: createPurgeService(core),
-    attachments: createAttachmentService(core),
+    attachments,
     sharing: createSharingService(core),
     system: createSystemService(core),
     calendar: createCalendarService(core),
-    backup: createBackupService(core),
+    backup: createBackupService(core, attachments),
   };
 }
 

@@ -23,7 +23,7 @@ test("capture, spoken", async ({ page }) => {
 
   await page.getByRole("button", { name: "Type, Trip · Dad" }).tap();
   await saveScreenshots(page, "capture-edit-type");
-  await page.getByRole("button", { name: "Done" }).tap();
+  await page.getByRole("button", { name: "Done", exact: true }).tap();
 
   await page.getByRole("button", { name: "Date, Tomorrow" }).tap();
   await saveScreenshots(page, "capture-edit-date");

@@ -55,7 +55,7 @@ export async function advanceClock(page: Page, minuteCount: number) {
 
 /** Puts a finger on the center of `target`, and returns that finger. */
 export async function startTouch(target: Locator) {
-  await target.click({ trial: true });
+  await target.scrollIntoViewIfNeeded();
   const box = await target.boundingBox();
   if (box === null) throw new Error("The touch target has no bounding box.");
   const session = await target.page().context().newCDPSession(target.page());

@@ -38,7 +38,7 @@ export function CaptureHelpSheet({ onClose }: { onClose: () => void }): ReactEle
         tap it.
       </Text>
       {TOPICS.map(({ title, examples }) => (
-        <Card key={title} variant="padded">
+        <Card key={title} variant="padded" tabIndex={0}>
           <Text role="heading" variant="label" color="accent">
             {title}
           </Text>
