@@ -1,16 +1,18 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ItemRow, type ItemRowProps } from "./ItemRow";
+import { type RowDetail, RowDetails } from "./RowDetails";
 import { countDaysBetween } from "../../domain/calendarDates";
 import type { DateFormatter } from "../../domain/dateFormatter";
-import type { EventSchedule } from "../../types/entities";
+import { sizes, spacing } from "../../theme";
+import type { ExternalEvent } from "../../types/calendar";
+import type { CalendarDate, EventSchedule } from "../../types/entities";
 import type { EventSummary } from "../../types/summaries";
 import { IconBadge } from "../base/IconBadge";
 import { Text } from "../base/Text";
 import { EVENT_KIND_BADGES } from "../entityIcons";
 import { useDateFormatter } from "../useDateFormatter";
-import { ItemRow, type ItemRowProps } from "./ItemRow";
-import type { RowDetail } from "./RowDetails";
 
 const MAX_COUNTDOWN_DAYS = 14;
 
@@ -29,39 +31,61 @@ function describeSchedule(schedule: EventSchedule, formatter: DateFormatter): Ro
   return { text: isCountdown ? `In ${dayCount} days` : formatter.formatRelativeDay(startDate) };
 }
 
+function DateBlock({ date }: { date: CalendarDate }): ReactElement {
+  const { formatParts } = useDateFormatter();
+  return (
+    <View style={styles.date}>
+      <Text variant="label" color="accent" style={styles.weekday}>
+        {formatParts(date, { weekday: "short" })}
+      </Text>
+      <Text variant="heading" style={styles.day}>
+        {Number(date.slice(8))}
+      </Text>
+    </View>
+  );
+}
+
 type Props = Pick<ItemRowProps, "onPress" | "actions" | "titleContent" | "children"> & {
   event: EventSummary;
   showsList?: boolean;
+  /** For a row with no month or week heading above it. */
+  showsDate?: boolean;
 };
 
-export function EventRow({ event, showsList = true, ...rowProps }: Props): ReactElement {
+export function EventRow({ event, showsList = true, showsDate = false, ...rowProps }: Props): ReactElement {
   const formatter = useDateFormatter();
   const { title, kind, person, schedule, listName, listColor } = event;
   const details: (RowDetail | false)[] = [
-    describeSchedule(schedule, formatter),
+    showsDate ? { text: formatter.formatSchedule(schedule) } : describeSchedule(schedule, formatter),
     kind === "birthday" && { text: "Yearly", icon: "repeat" },
     person !== null &&
       !title.toLowerCase().includes(person.toLowerCase()) && { text: person, icon: "person-outline" },
     showsList && listName !== null && listColor !== null && { text: listName, dotColor: listColor },
   ];
-  const dateBlock = (
-    <View style={styles.date}>
-      <Text variant="label" color="accent" style={styles.weekday}>
-        {formatter.formatParts(schedule.startDate, { weekday: "short" })}
-      </Text>
-      <Text variant="heading" style={styles.day}>
-        {Number(schedule.startDate.slice(8))}
-      </Text>
-    </View>
-  );
   return (
     <ItemRow
       {...rowProps}
       title={title}
       details={details.filter((detail) => detail !== false)}
-      leading={dateBlock}
+      leading={<DateBlock date={schedule.startDate} />}
       trailing={<IconBadge {...EVENT_KIND_BADGES[kind]} />}
     />
+  );
+}
+
+/** An event of one of the user's other calendars. It is read-only, so the row cannot be pressed. */
+export function ExternalEventRow({ event }: { event: ExternalEvent }): ReactElement {
+  const schedule = describeSchedule(event.schedule, useDateFormatter());
+  return (
+    <View accessible style={styles.externalRow}>
+      <DateBlock date={event.schedule.startDate} />
+      <View style={styles.externalTexts}>
+        <Text color="textSecondary" numberOfLines={3}>
+          {event.title}
+        </Text>
+        <RowDetails details={[schedule, { text: event.calendarName, icon: "calendar-clear-outline" }]} />
+      </View>
+    </View>
   );
 }
 
@@ -69,4 +93,13 @@ const styles = StyleSheet.create({
   date: { minWidth: 32, marginLeft: -5, marginRight: -5, alignItems: "center" },
   weekday: { fontSize: 10.5, lineHeight: 14, letterSpacing: 0.4 },
   day: { fontSize: 22, marginBottom: -3 },
+  externalRow: {
+    minHeight: sizes.row,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 9,
+  },
+  externalTexts: { flex: 1, gap: 1 },
 });

@@ -5,13 +5,14 @@ import { IconBadge } from "../base/IconBadge";
 import { useDateFormatter } from "../useDateFormatter";
 import { ItemRow, type ItemRowProps } from "./ItemRow";
 import type { RowDetail } from "./RowDetails";
+import { RowPreview } from "./RowPreview";
 
 type Props = Pick<ItemRowProps, "onPress" | "actions" | "titleContent" | "children"> & {
   question: QuestionSummary;
   showsList?: boolean;
 };
 
-export function QuestionRow({ question, showsList = true, ...rowProps }: Props): ReactElement {
+export function QuestionRow({ question, showsList = true, children, ...rowProps }: Props): ReactElement {
   const formatter = useDateFormatter();
   const { text, status, dueDate, taskTitle, listName, listColor } = question;
   const details: (RowDetail | false)[] = [
@@ -30,6 +31,8 @@ export function QuestionRow({ question, showsList = true, ...rowProps }: Props):
       title={text}
       details={details.filter((detail) => detail !== false)}
       leading={<IconBadge icon="help-circle-outline" color="violet" />}
-    />
+    >
+      {children ?? (status === "answered" && <RowPreview text={question.answer ?? ""} />)}
+    </ItemRow>
   );
 }

@@ -14,9 +14,6 @@ import {
   selectTaskSummaries,
 } from "../queries/summaries";
 
-/** Counting every match would take a second scan. */
-const MAX_MATCH_COUNT = 99;
-
 type SearchItem = SearchResult["item"];
 type ItemSource = {
   tableName: string;
@@ -75,16 +72,10 @@ export async function selectSearchGroups(reader: SqlReader, request: SearchReque
   for (const name of Object.keys(ITEM_SOURCES) as SearchGroupName[]) {
     const limit = request.limits[name];
     if (limit === undefined) continue;
-    const countLimit = Math.max(limit, MAX_MATCH_COUNT);
-    const matches = await selectMatches(reader, name, terms, countLimit + 1);
+    const { matches, ...counts } = await selectMatches(reader, name, terms, limit);
     if (!matches[0]) continue;
-    const group = {
-      name,
-      results: await selectResults(reader, name, matches.slice(0, limit), terms),
-      matchCount: Math.min(matches.length, countLimit),
-      isCountCapped: matches.length > countLimit,
-    };
-    rankedGroups.push({ rank: matches[0].rank, group });
+    const results = await selectResults(reader, name, matches, terms);
+    rankedGroups.push({ rank: matches[0].rank, group: { name, results, ...counts } });
   }
   return rankedGroups.sort((first, second) => first.rank - second.rank).map(({ group }) => group);
 }

@@ -39,10 +39,11 @@ async function upsertEntries(transaction: SqlTransaction, entities: SearchableEn
     return [entity.id, groupName, isDone, toIndexText(title), toIndexText(body)];
   });
   await transaction.runStatement(
-    `INSERT INTO searchEntries (entityId, groupName, isDone, title, body)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4 FROM json_each(?) WHERE true
-     ON CONFLICT (entityId) DO UPDATE SET
-       groupName = excluded.groupName, isDone = excluded.isDone, title = excluded.title, body = excluded.body`,
+    `INSERT INTO searchEntries (entityId, groupName, isDone, title, text)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, (value ->> 3) || (value ->> 4)
+     FROM json_each(?) WHERE true
+     ON CONFLICT (entityId) DO UPDATE SET groupName = excluded.groupName, isDone = excluded.isDone,
+       title = excluded.title, text = excluded.text`,
     [JSON.stringify(rows)],
   );
 }
@@ -57,7 +58,7 @@ async function updateAttachmentTexts(
   const ownerIds = [...new Set([...changedOwnerIds, ...textsByOwnerId.keys()])];
   if (ownerIds.length === 0) return;
   await transaction.runStatement(
-    `UPDATE searchEntries SET attachmentText = owners.value ->> 1
+    `UPDATE searchEntries SET attachmentText = owners.value ->> 1, hasAttachmentText = (owners.value ->> 1) <> ''
      FROM json_each(?) AS owners WHERE entityId = owners.value ->> 0`,
     [JSON.stringify(ownerIds.map((id) => [id, toIndexText(textsByOwnerId.get(id) ?? "")]))],
   );

@@ -2,6 +2,8 @@ import type { CalendarDate, CalendarEvent, EventKind } from "../../types/entitie
 import { addDays, countDaysBetween } from "../calendarDates";
 import { getNextOccurrence } from "../tasks/repeats";
 
+export type Scheduled = Pick<CalendarEvent, "schedule">;
+
 export const EVENT_KIND_LABELS: Record<EventKind, string> = {
   other: "Event",
   trip: "Trip",
@@ -22,8 +24,8 @@ export function getOccurrenceFrom<Event extends CalendarEvent>(event: Event, fro
 }
 
 /** Orders by first day, then all-day events before timed ones. */
-export function compareEventStarts(first: CalendarEvent, second: CalendarEvent): number {
-  const getSortKey = ({ schedule }: CalendarEvent): string => schedule.startDate + (schedule.startTime ?? "");
+export function compareEventStarts(first: Scheduled, second: Scheduled): number {
+  const getSortKey = ({ schedule }: Scheduled): string => schedule.startDate + (schedule.startTime ?? "");
   const [firstKey, secondKey] = [getSortKey(first), getSortKey(second)];
   return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }

@@ -30,9 +30,10 @@ export function getSearchTerms(query: string): string[] {
 }
 
 /**
- * Puts one space before every word of `foldedText`, also after punctuation, so that SQL finds a word start
- * as a substring: "(12-month" becomes " ( 12- month". The index and the terms both take this form.
+ * Puts a space before every word of `foldedText`, and a tab too after punctuation, so that SQL finds a word
+ * start as a substring: "12-month" becomes " 12-\t month". The index and the terms both take this form, and
+ * only the tab tells "12-month" from "12- month".
  */
 export function markWordStarts(foldedText: string): string {
-  return ` ${foldedText.replace(PUNCTUATION_BEFORE_WORD, "$1 ").replace(/\s+/g, " ")}`;
+  return ` ${foldedText.replace(/\s+/g, " ").replace(PUNCTUATION_BEFORE_WORD, "$1\t ")}`;
 }

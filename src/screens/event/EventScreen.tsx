@@ -1,12 +1,53 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { Screen } from "../../components/layout/Screen";
+import { EventForm } from "./EventForm";
+import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { MissingItem } from "../../components/states/MissingItem";
+import { QueryContent } from "../../components/states/QueryContent";
+import { personSchema, titleSchema } from "../../domain/textFields";
+import { useGetEventQuery, useUpdateEvent } from "../../hooks/events/useEventEditor";
+import { useAutosavedText } from "../../hooks/useAutosavedText";
+import { useDeleteItem } from "../../hooks/useDeleteItem";
+import type { CalendarEvent } from "../../types/entities";
+import type { ScreenProps } from "../../types/navigation";
+import { createDeleteAction } from "../common/createDeleteAction";
+import { OptionsButton } from "../common/OptionsButton";
 
-export function EventScreen(): ReactElement {
+type Props = { event: CalendarEvent };
+
+function EventOptions({ event }: Props): ReactElement {
+  const navigation = useNavigation();
+  const deleteEvent = useDeleteItem("event");
+  const deleteAction = createDeleteAction(() => {
+    navigation.goBack();
+    deleteEvent(event.id, event.title);
+  }, "Delete event");
+  return <OptionsButton label="Event options" title={event.title} actions={[deleteAction]} />;
+}
+
+function EventBody({ event }: Props): ReactElement {
+  const updateEvent = useUpdateEvent(event.id);
+  const title = useAutosavedText(event.title, titleSchema, (text) => updateEvent({ title: text }));
+  const person = useAutosavedText(event.person ?? "", personSchema, (text) =>
+    updateEvent({ person: text || null }),
+  );
+  return (
+    <ScreenScrollView>
+      <EventForm title={title} person={person} details={event} onChange={updateEvent} />
+    </ScreenScrollView>
+  );
+}
+
+export function EventScreen({ route }: ScreenProps<"Event">): ReactElement {
+  const query = useGetEventQuery(route.params.eventId);
   return (
     <Screen>
-      <ScreenHeader title="Event" />
+      <ScreenHeader actions={query.data && <EventOptions event={query.data} />} />
+      <QueryContent query={query}>
+        {(event) => (event ? <EventBody key={event.id} event={event} /> : <MissingItem noun="event" />)}
+      </QueryContent>
     </Screen>
   );
 }

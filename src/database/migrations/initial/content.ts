@@ -19,6 +19,7 @@ CREATE INDEX eventsByList ON events (listId, endDate);
 CREATE INDEX eventsByEnd ON events (endDate) WHERE deletedAt IS NULL;
 CREATE INDEX eventsByStart ON events (startDate, startTime) WHERE deletedAt IS NULL;
 CREATE INDEX birthdays ON events (endDate) WHERE kind = 'birthday' AND deletedAt IS NULL;
+CREATE INDEX eventsByPerson ON events (person, updatedAt) WHERE person IS NOT NULL AND deletedAt IS NULL;
 CREATE INDEX eventsByCalendarEvent ON events (calendarEventId) WHERE calendarEventId IS NOT NULL;
 CREATE INDEX deletedEvents ON events (deletedAt) WHERE deletedAt IS NOT NULL;
 

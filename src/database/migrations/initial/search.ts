@@ -15,11 +15,14 @@ CREATE TABLE searchEntries (
   groupName TEXT NOT NULL,
   isDone INTEGER NOT NULL,
   title TEXT NOT NULL,
-  body TEXT NOT NULL,
+  -- The title, then the body, so that ruling out an entry takes one comparison.
+  text TEXT NOT NULL,
+  hasAttachmentText INTEGER NOT NULL DEFAULT 0,
   attachmentText TEXT NOT NULL DEFAULT ''
 ) STRICT;
 
--- In the order that breaks ties between ranks, so that a scan rejects most rows without sorting them.
-CREATE INDEX searchEntriesByGroup ON searchEntries (groupName, isDone, id DESC);
+-- A search scans this index and reads the table only for attachment text, which is too long to store twice.
+-- Its order is the one that breaks ties between ranks, so a search can stop once it has enough of the best rank.
+CREATE INDEX searchEntriesByGroup ON searchEntries (groupName, isDone, id DESC, hasAttachmentText, text, title);
 ${INDEXED_TABLES.map(createDeleteTrigger).join("\n")}
 `;

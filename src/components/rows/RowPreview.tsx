@@ -1,0 +1,16 @@
+import type { ReactElement } from "react";
+
+import { Text } from "../base/Text";
+
+/** More than two lines hold on the widest screen. */
+const MAX_PREVIEW_LENGTH = 400;
+
+/** The start of an item's text, under the title of its row. */
+export function RowPreview({ text }: { text: string }): ReactElement | null {
+  if (text === "") return null;
+  return (
+    <Text variant="detail" color="textSecondary" numberOfLines={2}>
+      {text.slice(0, MAX_PREVIEW_LENGTH).replace(/\s*\n\s*/g, " · ")}
+    </Text>
+  );
+}
