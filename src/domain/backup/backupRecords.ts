@@ -39,7 +39,8 @@ export function toRestoreChange(
   record: BackupRecord,
   updatedAt: Instant,
 ): VersionedChange {
-  const fields = record.id === INBOX_ID ? { isFavorite: record.fields.isFavorite } : { ...record.fields };
+  const fields: BackupRecord["fields"] =
+    record.id === INBOX_ID ? { isFavorite: record.fields.isFavorite } : { ...record.fields };
   const timestamps: FieldTimestamps = {};
   for (const name of Object.keys(fields)) timestamps[name] = record.fieldTimestamps[name] ?? record.timestamp;
   for (const [name, value] of Object.entries(DEVICE_FIELDS[entityType] ?? {})) {
