@@ -19,7 +19,9 @@ export function useUpcomingEvents(today: CalendarDate): PagedRows<AgendaEvent> {
   if (ownEvents.data === undefined) return ownEvents;
   // An external event waits for the page that it belongs in, so that loading a page only appends rows.
   const lastEvent = ownEvents.hasMore ? ownEvents.data.at(-1) : undefined;
-  const shownEvents = externalEvents.filter((event) => !lastEvent || compareEventStarts(event, lastEvent) < 0);
+  const shownEvents = externalEvents.filter(
+    (event) => !lastEvent || compareEventStarts(event, lastEvent) < 0,
+  );
   return { ...ownEvents, data: [...ownEvents.data, ...shownEvents].sort(compareEventStarts) };
 }
 

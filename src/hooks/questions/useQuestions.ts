@@ -33,7 +33,9 @@ export function useAddTaskQuestion(taskId: string): (text: string) => Promise<bo
 
 /** Each action resolves to whether it was saved. */
 type QuestionEditor = {
-  updateFields: (fields: Partial<Pick<Question, "text" | "answer" | "dueDate" | "listId">>) => Promise<boolean>;
+  updateFields: (
+    fields: Partial<Pick<Question, "text" | "answer" | "dueDate" | "listId">>,
+  ) => Promise<boolean>;
   saveAnswer: (answer: string, createsTasks: boolean) => Promise<boolean>;
   createTasks: (answer: string) => Promise<boolean>;
   reopen: () => Promise<boolean>;

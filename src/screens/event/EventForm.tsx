@@ -19,7 +19,12 @@ import { spacing } from "../../theme";
 const NO_LIST_CHOICE = { value: null, label: "None", leading: <Icon name="remove" color="textSecondary" /> };
 
 type TextControl = {
-  inputProps: { value: string; onChangeText: (text: string) => void; onBlur?: () => void; autoFocus?: boolean };
+  inputProps: {
+    value: string;
+    onChangeText: (text: string) => void;
+    onBlur?: () => void;
+    autoFocus?: boolean;
+  };
   error: string | null;
 };
 

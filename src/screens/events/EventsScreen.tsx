@@ -67,7 +67,11 @@ function PastEvents({ onSwitch }: Props): ReactElement {
   const switchButton = <Button variant="link" label="Upcoming events" onPress={onSwitch} />;
   const emptyMessage = (
     <>
-      <EmptyMessage illustration="event" title="No past events" message="Events move here once they’re over." />
+      <EmptyMessage
+        illustration="event"
+        title="No past events"
+        message="Events move here once they’re over."
+      />
       {switchButton}
     </>
   );

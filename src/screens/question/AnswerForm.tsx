@@ -33,7 +33,9 @@ export function AnswerForm({ question }: { question: QuestionSummary }): ReactEl
   const answerError = findTextError(answerSchema, answer);
   const lineCount = getAnswerLines(answer).length;
   const taskDetail =
-    lineCount === 0 ? "One per line" : `${formatCount(lineCount, "task")} in ${question.listName}, one per line`;
+    lineCount === 0
+      ? "One per line"
+      : `${formatCount(lineCount, "task")} in ${question.listName}, one per line`;
 
   /** Stores the typed text first, and leaves once `save` has succeeded. */
   function submit(save: () => Promise<boolean>): void {
@@ -80,7 +82,11 @@ export function AnswerForm({ question }: { question: QuestionSummary }): ReactEl
             detail={taskDetail}
             onPress={() => submit(() => editor.createTasks(answer))}
           />
-          <PropertyRow icon="arrow-undo-outline" label="Reopen question" onPress={() => void editor.reopen()} />
+          <PropertyRow
+            icon="arrow-undo-outline"
+            label="Reopen question"
+            onPress={() => void editor.reopen()}
+          />
         </Card>
       )}
     </View>

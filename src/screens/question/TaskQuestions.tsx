@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Text } from "../../components/base/Text";
@@ -8,8 +8,8 @@ import { Card } from "../../components/layout/Card";
 import { AddRow } from "../../components/rows/AddRow";
 import { RowPreview } from "../../components/rows/RowPreview";
 import { questionSchema } from "../../domain/questions/answers";
-import { findTextError } from "../../domain/textFields";
 import { useAddTaskQuestion, useGetTaskQuestionsQuery } from "../../hooks/questions/useQuestions";
+import { useAddRowDraft } from "../../hooks/tasks/useAddRowDraft";
 import { createThemedStyles, radii, spacing } from "../../theme";
 import type { Question, Task } from "../../types/entities";
 
@@ -45,31 +45,15 @@ function QuestionCard({ question }: { question: Question }): ReactElement {
 /** The questions on a task, and a row to attach another. */
 export function TaskQuestions({ task }: { task: Task }): ReactElement {
   const { currentData: questions = [] } = useGetTaskQuestionsQuery(task.id);
-  const addQuestion = useAddTaskQuestion(task.id);
-  const [text, setText] = useState("");
-  const isBlank = text.trim() === "";
-  const error = isBlank ? null : findTextError(questionSchema, text);
-
-  async function submit(): Promise<void> {
-    if (isBlank || error !== null) return;
-    setText("");
-    if (!(await addQuestion(text))) setText(text);
-  }
-
+  const draft = useAddRowDraft(questionSchema, useAddTaskQuestion(task.id));
   return (
     <>
       {questions.map((question) => (
         <QuestionCard key={question.id} question={question} />
       ))}
       <Card>
-        <AddRow
-          label="Add a question"
-          text={text}
-          error={error}
-          onChangeText={setText}
-          onSubmit={() => void submit()}
-        />
-      </Card>
+        <AddRow label="Add a question" {...draft} />
+</Card>
     </>
   );
 }

@@ -21,7 +21,11 @@ const GROUP_TITLES: Record<SearchGroupName, string> = {
 const NO_MATCHES_SECTION: CardSection = {
   key: "empty",
   header: (
-    <EmptyMessage illustration="search" title="Nothing found" message="Try fewer words, or just part of one." />
+    <EmptyMessage
+      illustration="search"
+      title="Nothing found"
+      message="Try fewer words, or just part of one."
+    />
   ),
 };
 
