@@ -3,7 +3,7 @@ import { buildItems } from "./items/buildItems";
 import { carryDate, draftItem } from "./items/draft";
 import { getListIndex } from "./lists/listIndex";
 import { markListPhrases } from "./lists/markListPhrases";
-import type { Reference } from "./rules/defineRule";
+import type { Reference } from "./matching/defineRule";
 import { markSchedulePhrases } from "./schedule/markSchedulePhrases";
 import type { SchedulePart } from "./schedule/types";
 import { splitItems } from "./splitting/splitItems";

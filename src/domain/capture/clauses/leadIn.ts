@@ -1,4 +1,10 @@
-import { defineChoice, definePhrases, defineRule, makeOptional, type Reference } from "../rules/defineRule";
+import {
+  defineChoice,
+  definePhrases,
+  defineRule,
+  makeOptional,
+  type Reference,
+} from "../matching/defineRule";
 import { isFreeWord, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
 import { isContentWord, isSpelledNumber, isVerb, startsObject } from "../tokens/wordClasses";
 import { defineWords } from "../vocabulary/defineWords";
@@ -145,9 +151,12 @@ const QUESTION_LABEL = defineRule("question label", ["a|one|another|quick? quest
 const REQUEST_LINKS = new Set(["to", "about", "of", "that", "really", "probably"]);
 const PAUSES = new Set([",", ":", "-", "…", "..."]);
 
-export function canStartLeadIn({ key }: Token): boolean {
-  return FILLER.firstKeys.has(key) || REQUEST.firstKeys.has(key) || QUESTION_LABEL.firstKeys.has(key);
-}
+const FIRST_KEYS = new Set([
+  ...FILLER.firstKeys,
+  ...REQUEST.firstKeys,
+  ...QUESTION_LABEL.firstKeys,
+  ...PAUSES,
+]);
 
 /** Skips the connectors, fillers, request phrases and marked phrases from `first`, but not past `end`. */
 export function readLeadIn(first: Token, end: Token, reference: Reference): LeadIn {
@@ -158,6 +167,8 @@ export function readLeadIn(first: Token, end: Token, reference: Reference): Lead
     hasQuestionLabel: false,
     openingPhrase: null,
   };
+  if (!first.phrase && !FIRST_KEYS.has(first.key)) return leadIn;
+
   for (let count = 0; count < MAX_STEP_COUNT && leadIn.head !== end; count += 1) {
     const token = leadIn.head;
     const { phrase } = token;

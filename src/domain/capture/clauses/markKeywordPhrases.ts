@@ -6,7 +6,7 @@ import {
   defineTerminal,
   makeOptional,
   type Reference,
-} from "../rules/defineRule";
+} from "../matching/defineRule";
 import { markPhrase, type Token, type TokenRange } from "../tokens/token";
 import { isContentWord, isDescribedNoun } from "../tokens/wordClasses";
 

@@ -1,7 +1,7 @@
 import type { TextRange } from "../../../types/entities";
 import { guessList } from "../lists/guessList";
 import type { ListIndex } from "../lists/listIndex";
-import type { Reference } from "../rules/defineRule";
+import type { Reference } from "../matching/defineRule";
 import { resolveSchedules } from "../schedule/resolveSchedule";
 import type { Segment } from "../splitting/splitItems";
 import { toTextRange } from "../tokens/token";

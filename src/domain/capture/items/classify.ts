@@ -1,13 +1,13 @@
-import { type EventReading, isAbsence, readEvent } from "../clauses/events";
 import { isImperative } from "../clauses/imperatives";
 import { startsQuestion } from "../clauses/questions";
+import { isAbsence } from "../events/absences";
+import { OTHER_EVENT, readEvent } from "../events/readEvent";
+import type { EventReading } from "../events/types";
 import type { Reading } from "../schedule/types";
 import type { Segment } from "../splitting/splitItems";
 import type { Token } from "../tokens/token";
 import { isContentWord } from "../tokens/wordClasses";
 import { LINKING_VERBS, SUBJECT_PRONOUNS } from "../vocabulary/functionWords";
-
-const OTHER_EVENT: EventReading = { kind: "other", person: null };
 
 export function isQuestion({ leadIn, isAsked }: Segment): boolean {
   const { head, questionHead, hasRequest, hasQuestionLabel, openingPhrase } = leadIn;

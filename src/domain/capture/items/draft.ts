@@ -1,22 +1,15 @@
 import { findEvent, findVerb, isQuestion } from "./classify";
-import { trimTitleTokens } from "./title";
-import type { TextRange } from "../../../types/entities";
-import { EVENT_INTRODUCTION, type EventReading, isAbsence, readEvent } from "../clauses/events";
-import type { Reference } from "../rules/defineRule";
+import { readWords, selectTitleTokens, type Words } from "./words";
+import { isAbsence } from "../events/absences";
+import { EVENT_INTRODUCTION, OTHER_EVENT, readEvent } from "../events/readEvent";
+import type { EventReading } from "../events/types";
+import type { Reference } from "../matching/defineRule";
 import { createRange } from "../schedule/calendar";
 import { canCombine, mergeReadings } from "../schedule/readings";
 import { selectParts } from "../schedule/selectParts";
 import type { Reading, SchedulePart } from "../schedule/types";
 import type { Segment } from "../splitting/splitItems";
-import {
-  type ListPhrase,
-  listTokens,
-  overlapsAny,
-  type PriorityPhrase,
-  type SchedulePhrase,
-  type Token,
-  type TokenRange,
-} from "../tokens/token";
+import type { ListPhrase, PriorityPhrase, Token } from "../tokens/token";
 import type { CaptureContext, CaptureItemType } from "../types";
 import { LINKING_VERBS } from "../vocabulary/functionWords";
 
@@ -33,67 +26,22 @@ export type Draft = {
   list: ListPhrase | null;
 };
 
-type Words = {
-  tokens: Token[];
-  schedules: SchedulePhrase[];
-  priority: PriorityPhrase | null;
-  list: ListPhrase | null;
-  rejectedRanges: readonly TextRange[];
-};
-
-function readWords(segment: Segment, rejectedRanges: readonly TextRange[]): Words {
-  const words: Words = {
-    tokens: listTokens(segment),
-    schedules: [],
-    priority: null,
-    list: null,
-    rejectedRanges,
-  };
-  for (const token of words.tokens) {
-    const { phrase } = token;
-    if (phrase?.first !== token) continue;
-    if (phrase.kind === "schedule") words.schedules.push(phrase);
-    if (phrase.kind === "priority" && !overlapsAny(phrase, rejectedRanges)) words.priority ??= phrase;
-    if (
-      phrase.kind === "list" &&
-      (!words.list || (phrase.first.word.startsWith("#") && !words.list.first.word.startsWith("#")))
-    )
-      words.list = phrase;
-  }
-  words.list ??= segment.leadIn.head.listScope;
-  return words;
+/** True for "this week" and "for 3 days", which date an absence and nothing else. */
+function isOnlyForAbsence({ reading }: SchedulePart): boolean {
+  return !reading.date && (reading.absence ?? reading.duration) !== undefined;
 }
 
-/** Returns the tokens from `start` on, and the unused phrases before it, less those in `removedRanges`. */
-function selectTitleTokens(
-  { tokens, list, priority, rejectedRanges }: Words,
-  start: Token,
-  removedRanges: readonly TokenRange[],
-  isStatement: boolean,
-): Token[] {
-  const removedTokens = new Set(removedRanges.flatMap(listTokens));
-  const kept = tokens.filter((token) => {
-    const { phrase } = token;
-    if (!phrase) return token.startIndex >= start.startIndex;
-    if (phrase.kind === "priority")
-      return !isStatement || phrase.priority !== priority?.priority || overlapsAny(phrase, rejectedRanges);
-    return (
-      phrase.kind !== "add" && phrase !== list && phrase !== start.listScope && !removedTokens.has(token)
-    );
-  });
-  const titleTokens = trimTitleTokens(kept, isStatement);
-  // With nothing left, the text is the title.
-  return titleTokens.length > 0 ? titleTokens : tokens.filter(({ kind }) => kind !== "lineBreak");
-}
-
-function draftQuestion(segment: Segment, words: Words): Draft {
-  const { head, questionHead } = segment.leadIn;
-  const selection = selectParts(words.schedules, { head, verb: null, rejectedRanges: words.rejectedRanges });
+function draftQuestion({ leadIn }: Segment, words: Words): Draft {
+  const { list, rejectedRanges } = words;
+  const selection = selectParts(words.schedules, { head: leadIn.head, verb: null, rejectedRanges });
+  // "Is it open on Sundays?" asks about no particular day.
   const isAboutRepeat = selection.parts.some(({ reading }) => reading.repeat);
-  const parts = isAboutRepeat
-    ? []
-    : selection.parts.filter(({ reading }) => reading.date ?? !(reading.absence ?? reading.duration));
-  const titleTokens = selectTitleTokens(words, questionHead, [], false);
+  const parts = isAboutRepeat ? [] : selection.parts.filter((part) => !isOnlyForAbsence(part));
+  const titleTokens = selectTitleTokens(words, {
+    start: leadIn.questionHead,
+    removedRanges: [],
+    isStatement: false,
+  });
   return {
     type: "question",
     titleTokens,
@@ -102,19 +50,36 @@ function draftQuestion(segment: Segment, words: Words): Draft {
     parts,
     reading: mergeReadings(parts),
     priority: null,
-    list: words.list,
+    list,
   };
 }
 
-/** Drops the parts that the item cannot hold, so that their words stay in its title. */
-function selectUsableParts(parts: SchedulePart[], event: EventReading | null): SchedulePart[] {
-  const hasRepeat = parts.some(({ reading }) => reading.repeat);
-  return parts.filter(({ first, reading }) => {
-    if (reading.repeat)
-      return !event || event.kind === "birthday" || !parts.some((part) => part.reading.endDate);
-    if (isAbsence(event) || !(reading.absence ?? reading.duration)) return true;
-    return reading.date !== undefined && !(hasRepeat && /^(?:until|till|til|through|thru)$/.test(first.word));
+/** Drops the parts that mean nothing for the item, so that their words stay in its title. */
+function selectUsableParts(
+  parts: SchedulePart[],
+  { repeat, endDate }: Reading,
+  event: EventReading | null,
+): SchedulePart[] {
+  return parts.filter((part) => {
+    const { reading } = part;
+    if (reading.repeat) return !(event && endDate);
+    // The "until Friday" of a repeat is its end, and not its first occurrence.
+    const endsRepeat =
+      repeat !== undefined && reading.absence !== undefined && reading.absence.endDate === reading.date;
+    return isAbsence(event) || !(endsRepeat || isOnlyForAbsence(part));
   });
+}
+
+/** A task has no last day and an event no repeat, so those words stay in the title. */
+function isShownInFields({ reading }: SchedulePart, event: EventReading | null): boolean {
+  return event ? !reading.repeat || event.kind === "birthday" : !reading.endDate;
+}
+
+/** Returns `reading` with the days of an absence: "next week" is Monday to Sunday. */
+function extendAbsence(reading: Reading, { today }: Reference): Reading {
+  const extended = { ...reading, ...reading.absence };
+  const { date = today, endDate, duration } = extended;
+  return duration && !endDate ? { ...extended, ...createRange(date, duration) } : extended;
 }
 
 function draftStatement(
@@ -124,40 +89,33 @@ function draftStatement(
   reference: Reference,
 ): Draft {
   const { head, openingPhrase } = segment.leadIn;
+  const { priority, list, rejectedRanges } = words;
   const verb = findVerb(segment);
-  const selection = selectParts(words.schedules, { head, verb, rejectedRanges: words.rejectedRanges });
-  const selectTitle = (start: Token, parts: SchedulePart[]): Token[] =>
-    selectTitleTokens(words, start, [...parts, ...selection.discardedRanges], true);
+  const { parts: allParts, discardedRanges } = selectParts(words.schedules, { head, verb, rejectedRanges });
+  const selectTitle = (start: Token, removedParts: SchedulePart[]): Token[] =>
+    selectTitleTokens(words, {
+      start,
+      removedRanges: [...removedParts, ...discardedRanges],
+      isStatement: true,
+    });
 
-  const start = openingPhrase && LINKING_VERBS.has(head.word) ? head.next : head;
-  const eventStart = EVENT_INTRODUCTION.match(start, reference)?.next ?? start;
-  const eventTokens = selectTitle(eventStart, selection.parts);
-  let event = forcedType === "task" ? null : findEvent(eventTokens, verb, mergeReadings(selection.parts));
-  if (forcedType === "event")
-    event ??= (verb ? null : readEvent(eventTokens, false)) ?? { kind: "other", person: null };
+  // "Friday is Mom's birthday" starts after its "is", and an event after "I have a".
+  const taskStart = openingPhrase && LINKING_VERBS.has(head.word) ? head.next : head;
+  const eventStart = EVENT_INTRODUCTION.match(taskStart, reference)?.next ?? taskStart;
+  const eventTokens = selectTitle(eventStart, allParts);
+  const fullReading = mergeReadings(allParts);
+  let event = forcedType === "task" ? null : findEvent(eventTokens, verb, fullReading);
+  if (forcedType === "event") event ??= (verb ? null : readEvent(eventTokens, false)) ?? OTHER_EVENT;
 
-  const parts = selectUsableParts(selection.parts, event);
-  // A task has no last day and an event no repeat, so those words stay in the title.
-  const removedParts = parts.filter(({ reading }) =>
-    event ? !reading.repeat || event.kind === "birthday" : !reading.endDate,
-  );
-  const isSameTitle = (event ?? eventStart === start) && removedParts.length === selection.parts.length;
-  const titleTokens = isSameTitle ? eventTokens : selectTitle(event ? eventStart : start, removedParts);
+  const parts = selectUsableParts(allParts, fullReading, event);
+  const removedParts = parts.filter((part) => isShownInFields(part, event));
+  const start = event ? eventStart : taskStart;
+  const isSameTitle = start === eventStart && removedParts.length === allParts.length;
+  const titleTokens = isSameTitle ? eventTokens : selectTitle(start, removedParts);
 
-  const reading = mergeReadings(parts);
-  if (isAbsence(event)) Object.assign(reading, reading.absence);
-  if (reading.duration && !reading.endDate)
-    Object.assign(reading, createRange(reading.date ?? reference.today, reading.duration));
-  return {
-    type: event ? "event" : "task",
-    titleTokens,
-    verb,
-    event,
-    parts,
-    reading,
-    priority: words.priority,
-    list: words.list,
-  };
+  const usedReading = parts.length === allParts.length ? fullReading : mergeReadings(parts);
+  const reading = isAbsence(event) ? extendAbsence(usedReading, reference) : usedReading;
+  return { type: event ? "event" : "task", titleTokens, verb, event, parts, reading, priority, list };
 }
 
 /** Decides the segment's type, and which of its words are its title, its schedule, its priority and its list. */
@@ -168,12 +126,13 @@ export function draftItem(segment: Segment, context: CaptureContext, reference: 
   return asksQuestion ? draftQuestion(segment, words) : draftStatement(segment, words, forcedType, reference);
 }
 
-/** Gives `draft` the date that opened its sentence. A clock time belongs to the first item alone. */
+/** Gives `draft` the date that opened its sentence. A clock time or a range belongs to the first item alone. */
 export function carryDate(draft: Draft, openingParts: readonly SchedulePart[]): void {
-  const carriedParts = openingParts.filter(
-    ({ reading }) =>
-      (reading.date ?? !reading.clock) && !reading.endDate && canCombine(draft.reading, reading),
-  );
+  const carriedParts = openingParts.filter(({ reading }) => {
+    const isDay = !reading.endDate && (reading.date !== undefined || !reading.clock);
+    return isDay && canCombine(draft.reading, reading);
+  });
+  if (carriedParts.length === 0) return;
   draft.parts = [...carriedParts, ...draft.parts];
   draft.reading = mergeReadings(draft.parts);
 }

@@ -34,5 +34,5 @@ export function completeSpans(
     }
     gapStartIndex = Math.max(gapStartIndex, range.endIndex);
   }
-  return allSpans.sort(compareRanges);
+  return allSpans.length > 1 ? allSpans.sort(compareRanges) : allSpans;
 }

@@ -16,6 +16,8 @@ const HEAD_STEMS = new Set([...GROCERY_HEADS].map(toStem));
 
 /** Returns the token after the longest grocery term that starts at `first`, or null. */
 export function matchGrocery(first: Token): Token | null {
+  if (!GROCERIES.compoundStarts.has(first.word))
+    return isFreeWord(first) && GROCERY_STEMS.has(toStem(first.word)) ? first.next : null;
   let next: Token | null = null;
   let prefix = "";
   let token = first;

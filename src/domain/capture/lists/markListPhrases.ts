@@ -1,7 +1,7 @@
 import { matchGrocery } from "./groceries";
 import { type ListIndex, matchListName } from "./listIndex";
 import type { TextRange } from "../../../types/entities";
-import { definePhrases, type Reference } from "../rules/defineRule";
+import { definePhrases, type Reference } from "../matching/defineRule";
 import {
   isSentenceBoundary,
   type ListPhrase,

@@ -4,7 +4,11 @@ import type { DateOffset, DateRange, DayQuery } from "./types";
 import type { CalendarDate } from "../../../types/entities";
 import { addDays, toCalendarDate, toMoment } from "../../calendarDates";
 
-export const DAYS_PER_WEEK = 7;
+export const MINUTES_PER_HOUR = 60;
+export const NOON_HOUR = 12;
+export const HOURS_PER_DAY = 24;
+export const MINUTES_PER_DAY = HOURS_PER_DAY * MINUTES_PER_HOUR;
+const DAYS_PER_WEEK = 7;
 export const MONDAY = 1;
 export const FRIDAY = 5;
 export const SATURDAY = 6;

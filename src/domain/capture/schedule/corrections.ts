@@ -1,9 +1,9 @@
 import { findDay, getMonth } from "./calendar";
-import { CLOCK } from "./clockRules";
 import { mergeReadings } from "./readings";
-import { DAY_NUMBER } from "./terminals";
+import { CLOCK } from "./rules/clockRules";
+import { DAY_NUMBER } from "./rules/terminals";
 import type { Reading, SchedulePart } from "./types";
-import { definePhrases, type Reference } from "../rules/defineRule";
+import { definePhrases, type Reference } from "../matching/defineRule";
 import { markPhrase, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
 import { isContentWord, isDescribedNoun } from "../tokens/wordClasses";
 

@@ -1,13 +1,13 @@
 import { markCorrections } from "./corrections";
-import { DATE_RULES } from "./dateRules";
 import { includePrepositions } from "./prepositions";
 import { canCombine } from "./readings";
-import { REPEAT_RULES } from "./repeatRules";
+import { DATE_RULES } from "./rules/dateRules";
+import { REPEAT_RULES } from "./rules/repeatRules";
+import { TIME_AFTER_DATE, TIME_RULES } from "./rules/timeRules";
 import { joinTimedRange } from "./timedRanges";
-import { TIME_AFTER_DATE, TIME_RULES } from "./timeRules";
 import { describesNoun, isAttribute, isTitleWording } from "./titleWording";
 import type { Reading, SchedulePart } from "./types";
-import { defineChoice, definePhrases, type Match, type Reference } from "../rules/defineRule";
+import { defineChoice, definePhrases, type Match, type Reference } from "../matching/defineRule";
 import { markPhrase, type SchedulePhrase, type Token, type TokenRange, unmarkTokens } from "../tokens/token";
 
 const READING = defineChoice([...REPEAT_RULES, ...DATE_RULES, ...TIME_RULES]);
@@ -20,6 +20,11 @@ const CLOCK_SUFFIX = definePhrases(true, [
   "est|edt|pst|pdt|cst|cdt|mst|mdt|et|pt|ct|gmt|bst|utc|cet|cest|ist|aest|aedt",
 ]);
 const DATE_SUFFIX = definePhrases(true, ["at the latest", "all day"]);
+
+/** Dozens of rules start with an optional "the", so its next word decides whether any of them is worth trying. */
+function canStartReading({ key, next }: Token): boolean {
+  return READING.firstKeys.has(key === "the" ? next.key : key);
+}
 
 function matchReading(
   token: Token,
@@ -37,7 +42,7 @@ function findParts(range: TokenRange, reference: Reference): SchedulePart[] {
   const parts: SchedulePart[] = [];
   let lastPart: SchedulePart | undefined;
   for (let token = range.first; token !== range.next;) {
-    const canMatch = token.phrase === null && (READING.firstKeys.has(token.key) || lastPart?.next === token);
+    const canMatch = token.phrase === null && (canStartReading(token) || lastPart?.next === token);
     const match = canMatch ? matchReading(token, lastPart, reference) : null;
     if (!match) {
       token = token.next;

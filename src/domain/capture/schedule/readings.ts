@@ -22,6 +22,7 @@ export function canCombine(left: Reading, right: Reading): boolean {
 
 /** Returns what `parts` say together. */
 export function mergeReadings(parts: readonly SchedulePart[]): Reading {
+  if (parts.length === 1 && parts[0]) return parts[0].reading;
   const reading: Reading = {};
   for (const part of parts) Object.assign(reading, part.reading);
   const weekday = reading.dayQuery?.weekday;

@@ -2,7 +2,7 @@ import { findDay, findWeekday, FRIDAY, getWeekday, MONDAY } from "./calendar";
 import type { Clock, Reading } from "./types";
 import type { CalendarDate, RepeatFrequency, WallClockTime } from "../../../types/entities";
 import { addDays, toWallClockTime } from "../../calendarDates";
-import type { Reference } from "../rules/defineRule";
+import type { Reference } from "../matching/defineRule";
 import type { Token } from "../tokens/token";
 import { type DayPart, EVENING_WORDS, MORNING_WORDS } from "../vocabulary/calendarWords";
 

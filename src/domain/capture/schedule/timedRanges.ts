@@ -1,6 +1,6 @@
 import { findDay } from "./calendar";
 import { mergeReadings } from "./readings";
-import { RANGE_WORDS } from "./terminals";
+import { RANGE_WORDS } from "./rules/terminals";
 import type { SchedulePhrase } from "../tokens/token";
 
 const RANGE_WORD_SET = new Set(RANGE_WORDS.split("|"));

@@ -1,6 +1,6 @@
 import { splitSentence } from "./splitSentence";
 import { type LeadIn, readLeadIn } from "../clauses/leadIn";
-import type { Reference } from "../rules/defineRule";
+import type { Reference } from "../matching/defineRule";
 import { isQuestionMark, isSentenceBoundary, listTokens, type Token, type TokenRange } from "../tokens/token";
 import type { CaptureContext } from "../types";
 import { defineWords } from "../vocabulary/defineWords";
@@ -30,7 +30,8 @@ function findSentenceEnd(first: Token): Token {
 
 /** True when the segment says nothing by itself, as "okay", "thanks" and "#work" do. */
 function isEmpty({ first, next, leadIn }: Segment): boolean {
-  if (leadIn.openingPhrase || leadIn.hasRequest) return false;
+  if (leadIn.openingPhrase || leadIn.hasRequest || (leadIn.head !== next && leadIn.head.kind === "word"))
+    return false;
   const rest = listTokens({ first: leadIn.head, next });
   const isEmoji = leadIn.head === first && first.word.length > 1;
   return !isEmoji && !rest.some(({ kind }) => kind === "word");
@@ -54,14 +55,8 @@ function makesRow(segment: Segment, isPartial: boolean): boolean {
   return !isEmpty(segment) || (last.kind === "word" && !CLOSING_WORDS.has(last.word));
 }
 
-function createSegment({ first, next }: TokenRange, carriesDate: boolean, reference: Reference): Segment {
-  return {
-    first,
-    next,
-    leadIn: readLeadIn(first, next, reference),
-    isAsked: isQuestionMark(next),
-    carriesDate,
-  };
+function createSegment({ first, next }: TokenRange, leadIn: LeadIn, carriesDate: boolean): Segment {
+  return { first, next, leadIn, isAsked: isQuestionMark(next), carriesDate };
 }
 
 /** Splits the whole input into the segments that become items. */
@@ -73,11 +68,11 @@ export function splitItems(range: TokenRange, reference: Reference, context: Cap
   for (let first = range.first; first.kind !== "edge";) {
     const next = findSentenceEnd(first);
     for (const piece of first === next ? [] : splitSentence({ first, next }, reference)) {
-      if (piece.isRetraction) {
+      if (!piece.leadIn) {
         hasRetraction = segments.pop() !== undefined || hasRetraction;
         continue;
       }
-      const segment = createSegment(piece, piece.first !== first, reference);
+      const segment = createSegment(piece, piece.leadIn, piece.first !== first);
       const previous = segments[segments.length - 1];
       if (previous && (joinedIndexes.includes(piece.first.startIndex) || isAfterthought(segment))) {
         previous.next = segment.next;
@@ -93,5 +88,7 @@ export function splitItems(range: TokenRange, reference: Reference, context: Cap
   // When nothing is left ("okay", "Groceries:"), the text is the title.
   const words = listTokens(range).filter(({ kind }) => kind === "word");
   const isFirstKeystroke = isPartial && words.every(({ word }) => FIRST_KEYSTROKE.test(word));
-  return words.length === 0 || isFirstKeystroke ? [] : [createSegment(range, false, reference)];
+  return words.length === 0 || isFirstKeystroke
+    ? []
+    : [createSegment(range, readLeadIn(range.first, range.next, reference), false)];
 }

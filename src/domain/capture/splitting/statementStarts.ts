@@ -1,8 +1,9 @@
 import { type Clause, hasDate, hasTime } from "./clause";
 import { isExplicit, type Link } from "./link";
-import { EVENT_INTRODUCTION, type EventReading, readEvent } from "../clauses/events";
 import { isImperative } from "../clauses/imperatives";
-import { definePhrases, type Reference } from "../rules/defineRule";
+import { EVENT_INTRODUCTION, readEvent } from "../events/readEvent";
+import type { EventReading } from "../events/types";
+import { definePhrases, type Reference } from "../matching/defineRule";
 import type { SchedulePhrase, Token } from "../tokens/token";
 import {
   isContentWord,

@@ -1,4 +1,5 @@
 import { isFreeWord, type Token, TOKEN_CLASS } from "./token";
+import type { Terms } from "../vocabulary/defineWords";
 import { DETERMINERS, FUNCTION_WORDS, OBJECT_PRONOUNS, PARTICLES } from "../vocabulary/functionWords";
 import { OCCASIONS } from "../vocabulary/occasions";
 import { GIVEN_NAMES, PERSON_NOUNS } from "../vocabulary/people";
@@ -19,6 +20,7 @@ const UNDERIVED_NOUNS = new Set([
   "preview",
 ]);
 const CAPITALIZED = /^[A-ZÀ-Þ](?![A-Z])/;
+const INFLECTED_ENDINGS = "sye";
 const MAX_TERM_WORD_COUNT = 4;
 
 /** True for "Sam" and "I", and false for "SAM", whose capitals say nothing about it. */
@@ -46,6 +48,7 @@ export function removePossessive(word: string): string {
 
 /** Returns a form that a word shares with its plural and its possessive. */
 export function toStem(word: string): string {
+  if (!INFLECTED_ENDINGS.includes(word.slice(-1))) return word;
   const singular = word.endsWith("s") ? word.replace(/'s$|([^s])s$/, "$1") : word;
   if (singular.endsWith("y")) return `${singular.slice(0, -1)}i`;
   return singular.endsWith("e") ? singular.replace(/(i|o|x|ch|sh|ss)e$/, "$1") : singular;
@@ -87,7 +90,8 @@ export function startsObject(token: Token): boolean {
 }
 
 /** Returns the token after the longest of `terms` that starts at `first`, or null when none does. */
-export function matchTerm(first: Token, terms: ReadonlySet<string>): Token | null {
+export function matchTerm(first: Token, terms: Terms): Token | null {
+  if (!terms.compoundStarts.has(first.word)) return terms.has(first.word) ? first.next : null;
   let next: Token | null = null;
   let term = first.word;
   let token = first;

@@ -101,4 +101,4 @@ export const DATE_QUALIFIERS = defineWords(
 export const RECORD_NOUNS = defineWords(`
   notes minutes photos photo pictures pics video videos footage recording receipt receipts email emails message messages
   voicemail letter leftovers invoice invoices bill bills results report reports data numbers figures slides feedback
-  items actions expenses homework lecture order charge takings sales call calls meeting logs paperwork dishes samples`);
+  items actions expenses homework order charge takings sales calls logs paperwork dishes samples`);

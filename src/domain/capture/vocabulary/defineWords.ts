@@ -3,9 +3,18 @@ export function defineWords(source: string): ReadonlySet<string> {
   return new Set(source.trim().split(/\s+/));
 }
 
+export type Terms = ReadonlySet<string> & {
+  /** The first word of each term that has several, so that most words need only one lookup. */
+  compoundStarts: ReadonlySet<string>;
+};
+
 /** Returns the comma-separated terms of `source`; a term may have several words. */
-export function defineTerms(source: string): ReadonlySet<string> {
-  return new Set(source.trim().split(/,\s*/));
+export function defineTerms(source: string): Terms {
+  const terms = source.trim().split(/,\s*/);
+  const compoundStarts = terms
+    .filter((term) => term.includes(" "))
+    .map((term) => term.slice(0, term.indexOf(" ")));
+  return Object.assign(new Set(terms), { compoundStarts: new Set(compoundStarts) });
 }
 
 /** Maps each whitespace-separated word of a row to that row's value. */

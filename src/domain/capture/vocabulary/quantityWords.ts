@@ -27,3 +27,10 @@ export const NUMBER_LABELS = defineWords(`
 
 export const STREET_SUFFIXES = defineWords(`
   street st road rd avenue ave lane ln drive boulevard blvd court ct crescent terrace close way place square gardens`);
+
+/** The UNITS that can also start the rest of a sentence: "at 3 drive to the airport". */
+export const AMBIGUOUS_UNITS = defineWords("each class drive try place hand round");
+
+/** Before "at", these make the number a setting or a price: "oven at 180". */
+export const SETTING_WORDS = defineWords(`
+  oven thermostat temperature temp bake roast volume price priced capped cap stay keep rate look looking`);

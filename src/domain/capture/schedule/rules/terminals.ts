@@ -1,15 +1,18 @@
-import type { DateOffset } from "./types";
-import { defineChoice, defineLookup, defineRule, defineTerminal } from "../rules/defineRule";
-import { type Token, TOKEN_CLASS } from "../tokens/token";
-import { isSpelledNumber } from "../tokens/wordClasses";
-import { DAY_PARTS, TIME_UNITS } from "../vocabulary/calendarWords";
-import { UNITS } from "../vocabulary/quantityWords";
+import { defineChoice, defineLookup, defineRule, defineTerminal } from "../../matching/defineRule";
+import { type Token, TOKEN_CLASS } from "../../tokens/token";
+import { isSpelledNumber } from "../../tokens/wordClasses";
+import { DAY_PARTS, TIME_UNITS } from "../../vocabulary/calendarWords";
+import { UNITS } from "../../vocabulary/quantityWords";
+import { MINUTES_PER_HOUR } from "../calendar";
+import type { DateOffset } from "../types";
 
 const MAX_COUNT = 999;
 const LONGEST_MONTH_LENGTH = 31;
-const MINUTES_PER_HOUR = 60;
+
 const CLOCK_SUFFIXES = new Set(["am", "pm", "a.m", "p.m", "o'clock", "oclock", "ish"]);
 
+export const NEXT = "next|nxt";
+export const WEEK = "week|wk";
 /** Words between the two ends of a range of days or times. */
 export const RANGE_WORDS = "-|to|through|thru|until|till|til|untill|~|→";
 

@@ -1,4 +1,4 @@
-import { parseItem, parseText } from "../../../../test/fixtures/capture/parseText";
+import { parseItem, parseText } from "../../../../../test/fixtures/capture/parseText";
 
 describe("a repeat, at 10:00 on Wednesday 2027-01-13", () => {
   test.each([

@@ -1,5 +1,4 @@
 import { NUMBER } from "./terminals";
-import type { Clock } from "./types";
 import {
   defineChoice,
   defineLookup,
@@ -7,10 +6,12 @@ import {
   defineRule,
   defineTerminal,
   makeOptional,
-} from "../rules/defineRule";
-import { type Token, TOKEN_CLASS } from "../tokens/token";
-import { isSpelledNumber } from "../tokens/wordClasses";
-import { defineValues } from "../vocabulary/defineWords";
+} from "../../matching/defineRule";
+import { type Token, TOKEN_CLASS } from "../../tokens/token";
+import { isSpelledNumber } from "../../tokens/wordClasses";
+import { defineValues } from "../../vocabulary/defineWords";
+import { HOURS_PER_DAY, MINUTES_PER_HOUR, NOON_HOUR } from "../calendar";
+import type { Clock } from "../types";
 
 /**
  * How surely the words are a time. "3pm" is certain; "3:30" is likely; "three thirty" and "3.30" are possible;
@@ -19,10 +20,6 @@ import { defineValues } from "../vocabulary/defineWords";
 export type Certainty = "certain" | "likely" | "possible" | "number";
 
 export type SpokenClock = Clock & { certainty: Certainty };
-
-export const NOON_HOUR = 12;
-const HOURS_PER_DAY = 24;
-const MINUTES_PER_HOUR = 60;
 
 function createClock(
   hour: number,

@@ -10,17 +10,23 @@ import {
   MONDAY,
   SATURDAY,
   SUNDAY,
-} from "./calendar";
-import { DAY, NEXT, WEEK } from "./dayRules";
-import { DATE_OFFSET, DAY_NUMBER, RANGE_WORDS } from "./terminals";
-import type { DayQuery, Reading } from "./types";
-import type { CalendarDate } from "../../../types/entities";
-import { addDays } from "../../calendarDates";
-import { defineChoice, defineLookup, defineRule, type Matcher, type RuleScope } from "../rules/defineRule";
-import { type Token, TOKEN_CLASS } from "../tokens/token";
-import { isSpelledNumber, isVerb } from "../tokens/wordClasses";
-import { AMBIGUOUS_WEEKDAYS, WEEKDAYS } from "../vocabulary/calendarWords";
-import { NUMBER_LABELS, UNITS } from "../vocabulary/quantityWords";
+} from "../calendar";
+import { DAY } from "./dayRules";
+import { DATE_OFFSET, DAY_NUMBER, NEXT, RANGE_WORDS, WEEK } from "./terminals";
+import type { CalendarDate } from "../../../../types/entities";
+import { addDays } from "../../../calendarDates";
+import {
+  defineChoice,
+  defineLookup,
+  defineRule,
+  type Matcher,
+  type RuleScope,
+} from "../../matching/defineRule";
+import { type Token, TOKEN_CLASS } from "../../tokens/token";
+import { isSpelledNumber, isVerb } from "../../tokens/wordClasses";
+import { AMBIGUOUS_WEEKDAYS, WEEKDAYS } from "../../vocabulary/calendarWords";
+import { NUMBER_LABELS, UNITS } from "../../vocabulary/quantityWords";
+import type { DayQuery, Reading } from "../types";
 
 const UNSUPPORTED: Reading = { isUnsupported: true };
 const DAY_PREPOSITIONS = new Set(["on", "by", "due", "before", "until", "till", "starting", "from"]);

@@ -1,5 +1,6 @@
-import { FRIDAY, getMonthEnd, MONDAY, SATURDAY } from "./calendar";
-import { CALENDAR_DAY, DAY, POSITION } from "./dayRules";
+import { FRIDAY, getMonthEnd, MONDAY, SATURDAY } from "../calendar";
+import { DAY } from "./dayRules";
+import { POSITION } from "./periodRules";
 import {
   DAY_NUMBER,
   DAY_PART,
@@ -11,8 +12,7 @@ import {
   TIME_UNIT,
   WEEKDAY,
 } from "./terminals";
-import type { Reading } from "./types";
-import type { RepeatFrequency } from "../../../types/entities";
+import type { RepeatFrequency } from "../../../../types/entities";
 import {
   defineChoice,
   defineLookup,
@@ -20,9 +20,10 @@ import {
   defineRule,
   makeOptional,
   type Matcher,
-} from "../rules/defineRule";
-import { TOKEN_CLASS } from "../tokens/token";
-import { defineValues } from "../vocabulary/defineWords";
+} from "../../matching/defineRule";
+import { TOKEN_CLASS } from "../../tokens/token";
+import { defineValues } from "../../vocabulary/defineWords";
+import type { Reading } from "../types";
 
 const EVERY = "every|each";
 const UNSUPPORTED: Reading = { isUnsupported: true };
@@ -180,7 +181,7 @@ export const REPEAT_RULES: Matcher<Reading>[] = [
     repeat: "monthly",
     repeatDays: [{ date: getMonthEnd(reference.today) }],
   })),
-  defineRule("every date", [EVERY, defineChoice([CALENDAR_DAY, DAY])], (day) =>
+  defineRule("every date", [EVERY, DAY], (day) =>
     day.month && !day.year ? { repeat: "yearly", repeatDays: [day] } : null,
   ),
 

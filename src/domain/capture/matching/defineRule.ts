@@ -33,27 +33,30 @@ export type RuleScope = TokenRange & { reference: Reference };
 /** `matcher` is null for a literal word. */
 type Step = { firstKeys: ReadonlySet<string>; isOptional: boolean; matcher: Matcher<unknown> | null };
 
-function compileSteps(element: Element): Step[] {
-  if (typeof element !== "string") {
-    return [{ firstKeys: element.firstKeys, isOptional: element.isOptional, matcher: element }];
-  }
-  return element.split(" ").map((source) => {
-    const isOptional = source.endsWith("?");
-    return {
-      firstKeys: new Set((isOptional ? source.slice(0, -1) : source).split("|")),
-      isOptional,
-      matcher: null,
-    };
-  });
+/** Many patterns share words such as "the?", and every pattern is compiled when the module loads. */
+const stepsByWord = new Map<string, Step>();
+
+function compileWord(source: string): Step {
+  const isOptional = source.endsWith("?");
+  const step = {
+    firstKeys: new Set((isOptional ? source.slice(0, -1) : source).split("|")),
+    isOptional,
+    matcher: null,
+  };
+  stepsByWord.set(source, step);
+  return step;
 }
 
-function collectFirstKeys(steps: readonly Step[]): Set<string> {
-  const keys = new Set<string>();
-  for (const step of steps) {
-    step.firstKeys.forEach((key) => keys.add(key));
-    if (!step.isOptional) break;
-  }
-  return keys;
+function compileSteps(element: Element): Step[] {
+  return typeof element === "string"
+    ? element.split(" ").map((source) => stepsByWord.get(source) ?? compileWord(source))
+    : [{ firstKeys: element.firstKeys, isOptional: element.isOptional, matcher: element }];
+}
+
+function collectFirstKeys(steps: readonly Step[]): ReadonlySet<string> {
+  const requiredIndex = steps.findIndex(({ isOptional }) => !isOptional);
+  if (steps[0] && requiredIndex === 0) return steps[0].firstKeys;
+  return new Set(steps.slice(0, requiredIndex + 1).flatMap(({ firstKeys }) => [...firstKeys]));
 }
 
 /**
@@ -72,12 +75,17 @@ export function defineRule<const Pattern extends readonly Element[], Value>(
     let next = first;
     // An indexed loop, because this is the parser's hottest one and an iterator is slow without a JIT.
     for (let index = 0, step = steps[0]; step; index += 1, step = steps[index]) {
-      const canStart = step.firstKeys.has(next.key);
-      const result = canStart && step.matcher ? step.matcher.match(next, reference) : null;
-      const isMatched = step.matcher ? result !== null : canStart;
-      if (!isMatched && !step.isOptional) return null;
-      if (step.matcher) values.push(result?.value);
-      if (isMatched) next = result ? result.next : next.next;
+      const { firstKeys, isOptional, matcher } = step;
+      const canStart = firstKeys.has(next.key);
+      if (!canStart && !isOptional) return null;
+      if (matcher) {
+        const result = canStart ? matcher.match(next, reference) : null;
+        if (!result && !isOptional) return null;
+        values.push(result?.value);
+        next = result?.next ?? next;
+      } else if (canStart) {
+        next = next.next;
+      }
     }
     values.push({ first, next, reference });
     const value = read(...(values as [...ValuesOf<Pattern>, RuleScope]));
@@ -91,7 +99,11 @@ export function defineRule<const Pattern extends readonly Element[], Value>(
 export function defineChoice<Value>(rules: readonly Matcher<Value>[]): Matcher<Value> {
   const rulesByKey = new Map<string, Matcher<Value>[]>();
   for (const rule of rules) {
-    rule.firstKeys.forEach((key) => rulesByKey.set(key, [...(rulesByKey.get(key) ?? []), rule]));
+    rule.firstKeys.forEach((key) => {
+      const candidates = rulesByKey.get(key);
+      if (candidates) candidates.push(rule);
+      else rulesByKey.set(key, [rule]);
+    });
   }
   // Several rules ask for the same choice at the same token in turn. A token belongs to one parse only.
   let cachedToken: Token | null = null;

@@ -1,0 +1,149 @@
+import { addDays } from "../../../calendarDates";
+import {
+  defineChoice,
+  definePhrases,
+  defineRule,
+  type Matcher,
+  type Reference,
+  type RuleScope,
+} from "../../matching/defineRule";
+import { TOKEN_CLASS } from "../../tokens/token";
+import { NUMBER_LABELS } from "../../vocabulary/quantityWords";
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from "../calendar";
+import type { Reading } from "../types";
+import { hasTimePreposition, isValidClock, isValidClockRange, opensRange } from "./clockContext";
+import { CLOCK, type SpokenClock } from "./clockRules";
+import { DAY } from "./dayRules";
+import { DAY_PART, MINUTE_COUNT, RANGE_WORDS } from "./terminals";
+
+/** A smaller number before a date is more often a count or a sequel than an hour. */
+const MIN_UNMARKED_HOUR = 5;
+/** These precede amounts as often as hours. */
+const WEAK_PREPOSITIONS = new Set(["from", "after", "until", "till"]);
+
+const TODAY_PART = defineChoice<Reading>([
+  defineRule("this morning", ["early|late|later? this", DAY_PART], (dayPart, { reference }) => ({
+    date: reference.today,
+    dayPart,
+  })),
+  defineRule("tonight", ["early|late|later? tonight|tonite|2nite|tn"], ({ reference }) => ({
+    date: reference.today,
+    dayPart: "night",
+  })),
+]);
+
+const ANY_DAY_PART = defineChoice<Reading>([
+  defineRule("in the morning", ["early|late? in|during the early|late?", DAY_PART], (dayPart) => ({
+    dayPart,
+    isAmbiguous: true,
+  })),
+  defineRule("for the afternoon", ["for the", DAY_PART], (dayPart) =>
+    dayPart === "night" ? null : { dayPart, isAmbiguous: true },
+  ),
+  definePhrases({ dayPart: "night", isAmbiguous: true }, ["late? at night"]),
+]);
+
+const FIRST_THING = defineRule("first thing", [TOKEN_CLASS.ordinal, "thing"], ({ first }): Reading | null =>
+  first.value === 1 ? { dayPart: "morning" } : null,
+);
+
+function precedesDay({ next, reference }: RuleScope): boolean {
+  return DAY.match(next.word === "on" ? next.next : next, reference) !== null;
+}
+
+/** With no preposition, only the words after it can make a number a time: "8 tonight", "3 in the morning". */
+function readUnmarkedClock(clock: SpokenClock, scope: RuleScope): Reading | null {
+  const { first, next, reference } = scope;
+  if (next.word === "in" && ANY_DAY_PART.match(next, reference)) return { clock };
+  if (clock.certainty === "possible") {
+    if (TODAY_PART.match(next, reference) ?? precedesDay(scope)) return { clock };
+    return /^\d/.test(first.word) ? null : { clock, isAmbiguous: true };
+  }
+  if (clock.hour < MIN_UNMARKED_HOUR || first.previous.word === "for") return null;
+  return (TODAY_PART.match(next, reference) ?? (next.word === "tomorrow" && clock.minute === 0))
+    ? { clock }
+    : null;
+}
+
+function readClock(clock: SpokenClock, scope: RuleScope): Reading | null {
+  const { first, next } = scope;
+  const { certainty } = clock;
+  if (!isValidClock(clock, scope)) return null;
+  if (hasTimePreposition(first)) {
+    return { clock, isAmbiguous: certainty === "number" && WEAK_PREPOSITIONS.has(first.previous.word) };
+  }
+  // "5p" may be a price.
+  if (certainty === "certain") return { clock, isAmbiguous: next.previous.word === "p" };
+  if (NUMBER_LABELS.has(first.previous.word)) return null;
+  if (certainty === "likely")
+    return { clock, isAmbiguous: first.key !== TOKEN_CLASS.clock || clock.minute % 5 !== 0 };
+  return readUnmarkedClock(clock, scope);
+}
+
+function readRange(clock: SpokenClock, endClock: SpokenClock, scope: RuleScope): Reading | null {
+  if (!isValidClockRange(clock, endClock, scope)) return null;
+  const isMarked = [clock, endClock].some(
+    ({ certainty }) => certainty === "certain" || certainty === "likely",
+  );
+  if (isMarked) return { clock, endClock };
+  const { first } = scope;
+  const hasPreposition = opensRange(first) || first.previous.word === "at" || first.previous.word === "@";
+  return hasPreposition || (clock.certainty === "possible" && precedesDay(scope))
+    ? { clock, endClock, isAmbiguous: true }
+    : null;
+}
+
+function readMinutesFromNow(minuteCount: number, { today, minuteOfDay }: Reference): Reading {
+  const dayCount = Math.floor((minuteOfDay + minuteCount) / MINUTES_PER_DAY);
+  const minute = (minuteOfDay + minuteCount) % MINUTES_PER_DAY;
+  const clock = {
+    hour: Math.floor(minute / MINUTES_PER_HOUR),
+    minute: minute % MINUTES_PER_HOUR,
+    isExact: true,
+  };
+  return { date: dayCount === 0 ? today : addDays(today, dayCount), clock };
+}
+
+export const TIME_RULES: Matcher<Reading>[] = [
+  defineRule("one time", [CLOCK], readClock),
+  defineRule("time range", ["from?", CLOCK, RANGE_WORDS, CLOCK], readRange),
+  defineRule("time range between", ["between", CLOCK, "and|&|-", CLOCK], readRange),
+  definePhrases({ clock: { hour: 17, minute: 0, isExact: true }, isAmbiguous: true }, [
+    "eod|cob|eob",
+    "the? end of the? work|business? day",
+    "close|end of business|play",
+  ]),
+  defineRule(
+    "in a number of minutes",
+    ["in|within|after about|around|like?", MINUTE_COUNT, "'? time?"],
+    (minuteCount, { reference }) => readMinutesFromNow(minuteCount, reference),
+  ),
+  defineRule(
+    "minutes from now",
+    ["in?", MINUTE_COUNT, definePhrases(true, ["from right? now", "later|hence"])],
+    (minuteCount, _marker, { reference }) => readMinutesFromNow(minuteCount, reference),
+  ),
+  TODAY_PART,
+  ANY_DAY_PART,
+  defineRule("first thing in the morning", [FIRST_THING, "in the morning"], (reading) => reading),
+  defineRule("first thing on a day", [FIRST_THING], (reading, scope) =>
+    precedesDay(scope) ? reading : null,
+  ),
+  defineRule("morning of a day", ["the?", DAY_PART, "of"], (dayPart, scope) =>
+    precedesDay(scope) ? { dayPart } : null,
+  ),
+];
+
+/** Too weak to count alone, these are times directly after a date or a repeat: "Friday evening", "Monday 2-4". */
+export const TIME_AFTER_DATE = defineChoice<Reading>([
+  defineRule("part of the day", ["early|late?", DAY_PART], (dayPart) => ({ dayPart })),
+  definePhrases({ dayPart: "morning" }, ["am|a.m"]),
+  definePhrases({ dayPart: "afternoon" }, ["pm|p.m"]),
+  FIRST_THING,
+  defineRule("unmarked time", [CLOCK], (clock, scope) =>
+    isValidClock(clock, scope) ? { clock, isAmbiguous: clock.certainty !== "certain" } : null,
+  ),
+  defineRule("unmarked time range", [CLOCK, RANGE_WORDS, CLOCK], (clock, endClock, scope) =>
+    isValidClockRange(clock, endClock, scope) ? { clock, endClock, isAmbiguous: true } : null,
+  ),
+]);
