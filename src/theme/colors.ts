@@ -26,6 +26,8 @@ export const LIGHT_COLORS = {
   toastBackground: "#17223B",
   toastText: "#FFFDF9",
   toastAction: "#A8CBEA",
+  switchTrack: "#2B6291",
+  switchThumb: "#FFFDF9",
   scrim: "#10162A",
   hover: "#17223B0A",
 };
@@ -59,6 +61,8 @@ export const DARK_COLORS: Colors = {
   toastBackground: "#33405F",
   toastText: "#F3EFE7",
   toastAction: "#A8CBEA",
+  switchTrack: "#4A8FCB",
+  switchThumb: "#F3EFE7",
   scrim: "#03050D",
   hover: "#F3EFE70D",
 };

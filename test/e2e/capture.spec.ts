@@ -67,3 +67,15 @@ test("dragging the sheet closed keeps the draft", async ({ page }) => {
 
   await expect(page.getByLabel("What to add")).toHaveValue("Call Sam");
 });
+
+test("letting go of the add button does not press what has appeared under the finger", async ({ page }) => {
+  await openApp(page);
+  await page.evaluate(() => simulator.adapters.speech.setState({ permission: "denied" }));
+  const finger = await startTouch(getAddButton(page));
+  await page.getByText("The microphone is off for Offhand").waitFor();
+
+  await finger.release();
+  await page.getByLabel("What to add").fill("Call Sam");
+
+  await expect(page.getByRole("group", { name: "Call Sam" })).toBeVisible();
+});

@@ -1,8 +1,8 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetView } from "@gorhom/bottom-sheet";
 import { type PropsWithChildren, type ReactElement } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Scrim } from "./Scrim";
 import { createThemedStyles, radii, spacing } from "../../theme";
@@ -28,7 +28,7 @@ type Props = PropsWithChildren<{ onClose: () => void }>;
 export function BottomSheetFrame({ onClose, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const maxHeight = useSafeAreaFrame().height - insets.top - HANDLE_HEIGHT - spacing.lg;
+  const maxHeight = useWindowDimensions().height - insets.top - HANDLE_HEIGHT - spacing.lg;
   const paddingBottom = Math.max(keyboardHeight, insets.bottom) + spacing.md;
   return (
     <>

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { Switch, View } from "react-native";
+import { View } from "react-native";
 
-import { type ColorName, createThemedStyles, sizes, spacing, useTheme } from "../../theme";
+import { type ColorName, createThemedStyles, sizes, spacing } from "../../theme";
 import { Icon, type IconName } from "../base/Icon";
 import { Text } from "../base/Text";
 import { Touchable } from "../base/Touchable";
+import { Toggle } from "../inputs/Toggle";
 
 type LabelProps = { icon: IconName; label: string; detail?: string; isDestructive?: boolean };
 
@@ -66,20 +67,10 @@ export function PropertyRow({
 type SwitchRowProps = LabelProps & { isOn: boolean; disabled?: boolean; onChange: (isOn: boolean) => void };
 
 export function SwitchRow({ isOn, disabled, onChange, ...labelProps }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
-  // react-native-web has a prop of its own for the thumb of a switch that is on.
-  const thumbColors = { thumbColor: colors.surface, activeThumbColor: colors.surface };
   return (
     <View style={useStyles().row}>
       <RowLabel {...labelProps} />
-      <Switch
-        aria-label={labelProps.label}
-        value={isOn}
-        disabled={disabled}
-        onValueChange={onChange}
-        trackColor={{ false: colors.controlBorder, true: colors.primary }}
-        {...thumbColors}
-      />
+      <Toggle label={labelProps.label} isOn={isOn} disabled={disabled} onChange={onChange} />
     </View>
   );
 }

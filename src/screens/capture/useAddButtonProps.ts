@@ -1,3 +1,6 @@
+import { useRef } from "react";
+import { Platform } from "react-native";
+
 import type { TouchableProps } from "../../components/base/Touchable";
 import { useCaptureLauncher } from "../../hooks/capture/useCaptureLauncher";
 
@@ -8,6 +11,7 @@ const HOLD_RETENTION_OFFSET = 2_000;
 /** The behavior of an add button: a tap opens capture, and a hold dictates until it is let go. */
 export function useAddButtonProps(): TouchableProps {
   const { openCapture, startDictation, releaseHold } = useCaptureLauncher();
+  const isHoldingRef = useRef(false);
   return {
     label: "Add",
     accessibilityHint: "Hold to dictate",
@@ -16,7 +20,15 @@ export function useAddButtonProps(): TouchableProps {
     delayLongPress: HOLD_DELAY_MS,
     pressRetentionOffset: HOLD_RETENTION_OFFSET,
     onPress: () => openCapture(),
-    onLongPress: () => startDictation("hold"),
-    onPressOut: releaseHold,
+    onLongPress: () => {
+      isHoldingRef.current = true;
+      startDictation("hold");
+    },
+    onPressOut: (event) => {
+      // A browser follows the end of a touch with a click, which would land on the sheet now under the finger.
+      if (isHoldingRef.current && Platform.OS === "web") event.preventDefault();
+      isHoldingRef.current = false;
+      releaseHold();
+    },
   };
 }

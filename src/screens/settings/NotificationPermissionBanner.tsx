@@ -12,8 +12,8 @@ export function NotificationPermissionBanner(): ReactElement | null {
       <Banner
         tone="primary"
         icon="notifications-outline"
-        title="Get a reminder when something is due"
-        message="At its time, or at 9 in the morning."
+        title="Never miss a due date"
+        message="Offhand can remind you at a task’s time, or at 9 in the morning."
         action={{ label: "Turn on reminders", onPress: request }}
       />
     );
