@@ -1,12 +1,24 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "../../components/layout/Screen";
+import { AutomaticBackupSection } from "./AutomaticBackupSection";
+import { ManualBackupSection } from "./ManualBackupSection";
+import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { QueryContent } from "../../components/states/QueryContent";
+import { useGetBackupSettingsQuery } from "../../hooks/backup/useBackup";
 
 export function BackupScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Backup" />
+      <QueryContent query={useGetBackupSettingsQuery()}>
+        {(settings) => (
+          <ScreenScrollView>
+            <AutomaticBackupSection settings={settings} />
+            <ManualBackupSection />
+          </ScreenScrollView>
+        )}
+      </QueryContent>
     </Screen>
   );
 }
