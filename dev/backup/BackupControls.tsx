@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { setUsesBrowserDirectory, usesBrowserDirectory } from "./createDevBackupAdapters";
 import type { MemoryFile } from "./simulatedDestination";
 import { Card } from "../../src/components/layout/Card";
 import { Section } from "../../src/components/layout/Section";
@@ -9,7 +10,7 @@ import type { ControlProps } from "../controls/controlProps";
 import { useObservableState } from "../controls/useObservableState";
 
 export function BackupControls({ simulator }: ControlProps): ReactElement {
-  const { destination, createExport } = simulator.adapters.backup;
+  const { simulatedDestination: destination, createExport } = simulator.adapters.backup;
   const { isConnected, isFull, files } = useObservableState(destination);
 
   async function downloadFile({ fileName, bytes }: MemoryFile): Promise<void> {
@@ -35,6 +36,13 @@ export function BackupControls({ simulator }: ControlProps): ReactElement {
           label="Cloud storage is full"
           isOn={isFull}
           onChange={(isOn) => destination.setState({ isFull: isOn })}
+        />
+        <SwitchRow
+          icon="folder-outline"
+          label="Use a real folder instead"
+          detail="As the desktop app does. Reloads the page."
+          isOn={usesBrowserDirectory()}
+          onChange={setUsesBrowserDirectory}
         />
         {files.map((file) => (
           <PropertyRow

@@ -40,7 +40,13 @@ export function addAttachment(device: TestDevice, ownerId: string, relativePath:
 
 /** Adds one entity of each type, and a subtask. */
 export async function addEveryEntityType(device: TestDevice) {
-  const listId = await device.add("list", { name: "Move", kind: "project", color: "teal", isFavorite: true, sortIndex: 0 });
+  const listId = await device.add("list", {
+    name: "Move",
+    kind: "project",
+    color: "teal",
+    isFavorite: true,
+    sortIndex: 0,
+  });
   const taskId = await device.add("task", {
     listId,
     title: "Sign the lease ✍️",
@@ -50,12 +56,33 @@ export async function addEveryEntityType(device: TestDevice) {
     priority: "high",
     repeatRule: { frequency: "monthly", anchorDate: "2027-01-31" },
   });
-  await device.add("task", { listId, parentTaskId: taskId, title: "Print it", status: "done", completedAt: "2027-01-12T08:00:00.000Z" });
-  await device.add("event", { listId, title: "Dad away", kind: "trip", person: "Dad", schedule: createAllDaySchedule("2027-12-03", "2027-12-05") });
-  await device.add("question", { listId, taskId, text: "Are pets allowed?", status: "answered", answer: "Cats only", answeredAt: "2027-01-12T09:00:00.000Z" });
+  await device.add("task", {
+    listId,
+    parentTaskId: taskId,
+    title: "Print it",
+    status: "done",
+    completedAt: "2027-01-12T08:00:00.000Z",
+  });
+  await device.add("event", {
+    listId,
+    title: "Dad away",
+    kind: "trip",
+    person: "Dad",
+    schedule: createAllDaySchedule("2027-12-03", "2027-12-05"),
+  });
+  await device.add("question", {
+    listId,
+    taskId,
+    text: "Are pets allowed?",
+    status: "answered",
+    answer: "Cats only",
+    answeredAt: "2027-01-12T09:00:00.000Z",
+  });
   const noteId = await device.add("note", {
     title: "Lisbon",
-    blocks: [{ type: "check", text: "Book the hotel", boldRanges: [{ startIndex: 0, endIndex: 4 }], checked: true }],
+    blocks: [
+      { type: "check", text: "Book the hotel", boldRanges: [{ startIndex: 0, endIndex: 4 }], checked: true },
+    ],
   });
   await addAttachment(device, taskId, "lease.txt", strToU8("The tenant may keep a cat."));
   return { listId, taskId, noteId };
@@ -64,7 +91,10 @@ export async function addEveryEntityType(device: TestDevice) {
 /** Returns every live entity, and the hash of every stored file. */
 export async function readContents(device: TestDevice) {
   const entities = await Promise.all(ENTITY_TYPES.map((entityType) => device.getAll(entityType)));
-  const fileHashes = [...device.adapters.attachments.storage.files].map(([path, bytes]) => [path, computeHash(bytes)]);
+  const fileHashes = [...device.adapters.attachments.storage.files].map(([path, bytes]) => [
+    path,
+    computeHash(bytes),
+  ]);
   return { entities: entities.flat(), fileHashes: Object.fromEntries(fileHashes) };
 }
 
@@ -77,6 +107,8 @@ export function editBackup(bytes: Uint8Array, path: string, edit: (json) => void
     entries[entryPath] = strToU8(JSON.stringify(json));
   }
   editEntry(path, edit);
-  editEntry("manifest.json", ({ pages }) => pages.forEach((page) => (page.sha256 = computeHash(entries[page.path]))));
+  editEntry("manifest.json", ({ pages }) =>
+    pages.forEach((page) => (page.sha256 = computeHash(entries[page.path]))),
+  );
   return zipSync(entries);
 }

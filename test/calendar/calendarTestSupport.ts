@@ -2,7 +2,11 @@ import { createAllDaySchedule } from "../../src/domain/events/eventSchedule";
 import type { NewEntityFields } from "../../src/domain/newEntities";
 import { createTestDevice, type TestDevice } from "../support/createTestDevice";
 
-export const TRIP = { title: "Dad away", kind: "trip", schedule: createAllDaySchedule("2027-12-03", "2027-12-05") } as const;
+export const TRIP = {
+  title: "Dad away",
+  kind: "trip",
+  schedule: createAllDaySchedule("2027-12-03", "2027-12-05"),
+} as const;
 
 export function createAllDayTiming(startDate: string, endDate = startDate) {
   return { isAllDay: true as const, startDate, endDate };
@@ -19,5 +23,11 @@ export async function createSyncedDevice(fields: NewEntityFields<"event"> = TRIP
   await device.runtime.calendar.setSyncEnabled(true);
   await device.runtime.reconcile();
   const [entry] = getEntries(device);
-  return { device, eventId, entry, store: device.adapters.calendar.calendarStore, calendar: device.runtime.calendar };
+  return {
+    device,
+    eventId,
+    entry,
+    store: device.adapters.calendar.calendarStore,
+    calendar: device.runtime.calendar,
+  };
 }

@@ -3,4 +3,6 @@ import { fromNativeDates, toNativeDates } from "../../src/platform/calendar/nati
 
 const { convention, timing, nativeDates } = JSON.parse(process.argv[2]);
 
-console.log(JSON.stringify(timing ? toNativeDates(timing, convention) : fromNativeDates(nativeDates, convention)));
+console.log(
+  JSON.stringify(timing ? toNativeDates(timing, convention) : fromNativeDates(nativeDates, convention)),
+);

@@ -28,7 +28,13 @@ export function InfoRow({ icon, label, detail, value }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: sizes.row, flexDirection: "row", gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: 15 },
+  row: {
+    minHeight: sizes.row,
+    flexDirection: "row",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 15,
+  },
   icon: { paddingTop: 1 },
   texts: { flex: 1, gap: 1 },
 });

@@ -44,7 +44,8 @@ export function useBackupActions(): BackupActions {
   }
 
   return {
-    exportBackup: () => reportFailure(exportBackup(), "The backup couldn’t be made. Check your free storage."),
+    exportBackup: () =>
+      reportFailure(exportBackup(), "The backup couldn’t be made. Check your free storage."),
     enableAutomatic: () => reportFailure(backup.automatic.enable(), "That folder couldn’t be opened."),
     disableAutomatic: () => reportFailure(backup.automatic.disable()),
     backUpNow: () => reportFailure(backup.automatic.backUpNow()),

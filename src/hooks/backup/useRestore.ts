@@ -5,7 +5,8 @@ import type { BackupSummary } from "../../types/backup";
 import { useFeedback } from "../useFeedback";
 import { useRuntime } from "../useRuntime";
 
-export type RestoreOutcome = { status: "restored"; summary: BackupSummary } | { status: "rejected" | "interrupted"; message: string };
+export type RestoreOutcome =
+  { status: "restored"; summary: BackupSummary } | { status: "rejected" | "interrupted"; message: string };
 
 type Restore = {
   /** Set while the user is asked to confirm. */
@@ -29,7 +30,10 @@ export function useRestore(): Restore {
       setOutcome(null);
       setCheckedBackup(await backup.checkBackup(source));
     } catch (error) {
-      setOutcome({ status: "rejected", message: describeError(error, "That file couldn’t be opened. Choose it again.") });
+      setOutcome({
+        status: "rejected",
+        message: describeError(error, "That file couldn’t be opened. Choose it again."),
+      });
     }
   }
 
@@ -40,7 +44,10 @@ export function useRestore(): Restore {
       await checkedBackup.restore();
       setOutcome({ status: "restored", summary: checkedBackup.summary });
     } catch (error) {
-      const message = describeError(error, "Check your free storage, then restore again. Nothing is added twice.");
+      const message = describeError(
+        error,
+        "Check your free storage, then restore again. Nothing is added twice.",
+      );
       setOutcome({ status: "interrupted", message });
     }
   }

@@ -35,7 +35,8 @@ export function useReminderImport(): ReminderImport {
 
   function startImport(lists: ReminderListSummary[]): void {
     if (reminderStore === null) return;
-    const reportProgress = (finishedCount: number): void => setProgress({ finishedCount, listCount: lists.length });
+    const reportProgress = (finishedCount: number): void =>
+      setProgress({ finishedCount, listCount: lists.length });
     reportProgress(0);
     importReminders(runtime, reminderStore, lists, reportProgress)
       .then(setResult)

@@ -8,7 +8,12 @@ import { InfoRow } from "../../components/rows/InfoRow";
 import { PropertyRow, SwitchRow } from "../../components/rows/PropertyRow";
 import { ProgressCard } from "../../components/states/ProgressCard";
 import { useDateFormatter } from "../../components/useDateFormatter";
-import { type AutomaticBackupSettings, useBackupActions, useBackupActivity, useBackupDestinationKind } from "../../hooks/backup/useBackup";
+import {
+  type AutomaticBackupSettings,
+  useBackupActions,
+  useBackupActivity,
+  useBackupDestinationKind,
+} from "../../hooks/backup/useBackup";
 
 const TITLE = "Automatic";
 
@@ -24,7 +29,11 @@ export function AutomaticBackupSection({ settings }: { settings: AutomaticBackup
     return (
       <Section title={TITLE}>
         <Card>
-          <InfoRow icon="cloud-offline-outline" label="Not in this browser" detail="Chrome and Edge can back up to a folder every day. Here, export a backup now and then." />
+          <InfoRow
+            icon="cloud-offline-outline"
+            label="Not in this browser"
+            detail="Chrome and Edge can back up to a folder every day. Here, export a backup now and then."
+          />
         </Card>
       </Section>
     );
@@ -35,11 +44,18 @@ export function AutomaticBackupSection({ settings }: { settings: AutomaticBackup
     <Section
       title={TITLE}
       footnote={`Offhand backs up on each day that you open it, and keeps the last seven.${
-        usesDirectory ? " Choose a folder that your cloud storage syncs." : " Find them in Files, under iCloud Drive."
+        usesDirectory
+          ? " Choose a folder that your cloud storage syncs."
+          : " Find them in Files, under iCloud Drive."
       }`}
     >
       {failureMessage !== null && activity === null && (
-        <Banner icon="cloud-offline-outline" title="The last backup didn’t work" message={failureMessage} action={{ label: "Try again", onPress: backUpNow }} />
+        <Banner
+          icon="cloud-offline-outline"
+          title="The last backup didn’t work"
+          message={failureMessage}
+          action={{ label: "Try again", onPress: backUpNow }}
+        />
       )}
       <Card>
         <SwitchRow
@@ -49,7 +65,14 @@ export function AutomaticBackupSection({ settings }: { settings: AutomaticBackup
           isOn={isEnabled}
           onChange={(isOn) => (isOn ? enableAutomatic() : disableAutomatic())}
         />
-        {isEnabled && usesDirectory && <PropertyRow icon="folder-outline" label="Folder" value={locationName ?? "Choose"} onPress={enableAutomatic} />}
+        {isEnabled && usesDirectory && (
+          <PropertyRow
+            icon="folder-outline"
+            label="Folder"
+            value={locationName ?? "Choose"}
+            onPress={enableAutomatic}
+          />
+        )}
         {isEnabled && (
           <PropertyRow
             icon="time-outline"

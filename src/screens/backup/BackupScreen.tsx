@@ -8,10 +8,11 @@ import { QueryContent } from "../../components/states/QueryContent";
 import { useGetBackupSettingsQuery } from "../../hooks/backup/useBackup";
 
 export function BackupScreen(): ReactElement {
+  const query = useGetBackupSettingsQuery();
   return (
     <Screen>
       <ScreenHeader title="Backup" />
-      <QueryContent query={useGetBackupSettingsQuery()}>
+      <QueryContent query={query}>
         {(settings) => (
           <ScreenScrollView>
             <AutomaticBackupSection settings={settings} />

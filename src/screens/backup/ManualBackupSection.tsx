@@ -10,7 +10,11 @@ import { formatCount } from "../../domain/formatCount";
 import { useBackupActions, useBackupActivity } from "../../hooks/backup/useBackup";
 import { type RestoreOutcome, useRestore } from "../../hooks/backup/useRestore";
 
-const ACTIVITY_LABELS = { exporting: "Making your backup…", checking: "Checking the backup…", restoring: "Restoring…" };
+const ACTIVITY_LABELS = {
+  exporting: "Making your backup…",
+  checking: "Checking the backup…",
+  restoring: "Restoring…",
+};
 
 function RestoreBanner({ outcome }: { outcome: RestoreOutcome }): ReactElement {
   if (outcome.status !== "restored") {
@@ -18,7 +22,8 @@ function RestoreBanner({ outcome }: { outcome: RestoreOutcome }): ReactElement {
     return <Banner tone="danger" icon="alert-circle-outline" title={title} message={outcome.message} />;
   }
   const addedCount = outcome.summary.newCount + outcome.summary.deletedCount;
-  const message = addedCount > 0 ? `${formatCount(addedCount, "item")} added.` : "Every item was here already.";
+  const message =
+    addedCount > 0 ? `${formatCount(addedCount, "item")} added.` : "Every item was here already.";
   return <Banner tone="success" icon="checkmark-circle-outline" title="Backup restored" message={message} />;
 }
 
@@ -27,17 +32,34 @@ export function ManualBackupSection(): ReactElement {
   const { summary, outcome, pickBackup, confirmRestore, cancelRestore } = useRestore();
   const activity = useBackupActivity();
   return (
-    <Section title="Export and restore" footnote="A backup isn’t encrypted, so keep it somewhere private. It never holds your share ID.">
+    <Section
+      title="Export and restore"
+      footnote="A backup isn’t encrypted, so keep it somewhere private. It never holds your share ID."
+    >
       {outcome !== null && <RestoreBanner outcome={outcome} />}
       {activity === null || activity.kind === "backingUp" ? (
         <Card>
-          <PropertyRow opensScreen icon="share-outline" label="Export a backup" detail="One file, with all your attachments" onPress={exportBackup} />
-          <PropertyRow opensScreen icon="download-outline" label="Restore from a backup" detail="You see what’s in it first" onPress={() => void pickBackup()} />
+          <PropertyRow
+            opensScreen
+            icon="share-outline"
+            label="Export a backup"
+            detail="One file, with all your attachments"
+            onPress={exportBackup}
+          />
+          <PropertyRow
+            opensScreen
+            icon="download-outline"
+            label="Restore from a backup"
+            detail="You see what’s in it first"
+            onPress={() => void pickBackup()}
+          />
         </Card>
       ) : (
         <ProgressCard label={ACTIVITY_LABELS[activity.kind]} percent={activity.percent} />
       )}
-      {summary !== null && <RestoreSheet summary={summary} onConfirm={() => void confirmRestore()} onClose={cancelRestore} />}
+      {summary !== null && (
+        <RestoreSheet summary={summary} onConfirm={() => void confirmRestore()} onClose={cancelRestore} />
+      )}
     </Section>
   );
 }

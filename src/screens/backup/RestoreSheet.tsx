@@ -16,7 +16,10 @@ const LISTED_TYPES: EntityType[] = ["list", "task", "event", "note", "question",
 
 function describeContents(entityCounts: EntityCounts): string {
   const presentTypes = LISTED_TYPES.filter((entityType) => entityCounts[entityType] > 0);
-  return presentTypes.map((entityType) => formatCount(entityCounts[entityType], entityType)).join(", ") || "No items";
+  return (
+    presentTypes.map((entityType) => formatCount(entityCounts[entityType], entityType)).join(", ") ||
+    "No items"
+  );
 }
 
 type Props = { summary: BackupSummary; onConfirm: () => void; onClose: () => void };
@@ -32,12 +35,28 @@ export function RestoreSheet({ summary, onConfirm, onClose }: Props): ReactEleme
   return (
     <Sheet title="Restore this backup?" footer={buttons} onClose={onClose}>
       <Card>
-        <InfoRow icon="archive-outline" label={formatBackupTime(createdAt, useDateFormatter())} detail={describeContents(entityCounts)} />
+        <InfoRow
+          icon="archive-outline"
+          label={formatBackupTime(createdAt, useDateFormatter())}
+          detail={describeContents(entityCounts)}
+        />
       </Card>
       <Card>
         <InfoRow icon="add-circle-outline" label="New to this device" value={newCount.toLocaleString()} />
-        {deletedCount > 0 && <InfoRow icon="arrow-undo-outline" label="Deleted, and coming back" value={deletedCount.toLocaleString()} />}
-        {existingCount > 0 && <InfoRow icon="checkmark-circle-outline" label="Already here" value={existingCount.toLocaleString()} />}
+        {deletedCount > 0 && (
+          <InfoRow
+            icon="arrow-undo-outline"
+            label="Deleted, and coming back"
+            value={deletedCount.toLocaleString()}
+          />
+        )}
+        {existingCount > 0 && (
+          <InfoRow
+            icon="checkmark-circle-outline"
+            label="Already here"
+            value={existingCount.toLocaleString()}
+          />
+        )}
       </Card>
       {missingFileCount > 0 && (
         <Banner

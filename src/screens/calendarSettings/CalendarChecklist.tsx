@@ -64,7 +64,13 @@ const useStyles = createThemedStyles((colors) => ({
     outlineOffset: -2,
   },
   hovered: { backgroundColor: colors.hover },
-  dot: { width: 12, height: 12, margin: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.controlBorder },
+  dot: {
+    width: 12,
+    height: 12,
+    margin: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlBorder,
+  },
   texts: { flex: 1, gap: 1 },
   box: {
     width: 22,

@@ -24,19 +24,33 @@ function OtherCalendars({ status: { otherCalendars, shownCalendarIds } }: Props)
   if (otherCalendars === null) {
     return (
       <Card>
-        <PropertyRow opensScreen icon="albums-outline" label="Choose calendars to show" onPress={requestAccess} />
+        <PropertyRow
+          opensScreen
+          icon="albums-outline"
+          label="Choose calendars to show"
+          onPress={requestAccess}
+        />
       </Card>
     );
   }
   if (otherCalendars.length === 0) {
     return (
       <Card>
-        <InfoRow icon="albums-outline" label="No other calendars" detail="Add an account in your calendar app, and its calendars appear here." />
+        <InfoRow
+          icon="albums-outline"
+          label="No other calendars"
+          detail="Add an account in your calendar app, and its calendars appear here."
+        />
       </Card>
     );
   }
   return (
-    <CalendarChecklist calendars={otherCalendars} selectedIds={shownCalendarIds} getDetail={({ accountName }) => accountName} onChange={setShownCalendars} />
+    <CalendarChecklist
+      calendars={otherCalendars}
+      selectedIds={shownCalendarIds}
+      getDetail={({ accountName }) => accountName}
+      onChange={setShownCalendars}
+    />
   );
 }
 
@@ -60,7 +74,10 @@ function CalendarSettings({ status }: Props): ReactElement {
           />
         </Card>
       </Section>
-      <Section title="Your other calendars" footnote="The ones you tick show in Events and the week planner. Offhand never changes them.">
+      <Section
+        title="Your other calendars"
+        footnote="The ones you tick show in Events and the week planner. Offhand never changes them."
+      >
         <OtherCalendars status={status} />
       </Section>
     </ScreenScrollView>

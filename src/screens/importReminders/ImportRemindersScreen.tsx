@@ -6,7 +6,11 @@ import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
 import { QueryContent } from "../../components/states/QueryContent";
-import { type ReminderSource, useGetReminderSourceQuery, useReminderImport } from "../../hooks/calendar/useReminderImport";
+import {
+  type ReminderSource,
+  useGetReminderSourceQuery,
+  useReminderImport,
+} from "../../hooks/calendar/useReminderImport";
 import { useOpenSystemSettings } from "../../hooks/useOpenSystemSettings";
 
 function ImportSteps({ permission, lists }: ReminderSource): ReactElement {
@@ -15,7 +19,13 @@ function ImportSteps({ permission, lists }: ReminderSource): ReactElement {
   if (result !== null) return <ImportSummary result={result} />;
   switch (permission) {
     case "unsupported":
-      return <EmptyMessage illustration="list" title="Import on an iPhone or iPad" message="Apple Reminders can only be read there. A backup then brings your lists to this device." />;
+      return (
+        <EmptyMessage
+          illustration="list"
+          title="Import on an iPhone or iPad"
+          message="Apple Reminders can only be read there. A backup then brings your lists to this device."
+        />
+      );
     case "undetermined":
       return (
         <EmptyMessage
@@ -26,10 +36,21 @@ function ImportSteps({ permission, lists }: ReminderSource): ReactElement {
         />
       );
     case "denied":
-      return <EmptyMessage illustration="problem" title="Reminders access is off" message="Allow Offhand to read your reminders, then come back to choose your lists." action={openSettingsAction} />;
+      return (
+        <EmptyMessage
+          illustration="problem"
+          title="Reminders access is off"
+          message="Allow Offhand to read your reminders, then come back to choose your lists."
+          action={openSettingsAction}
+        />
+      );
     case "granted":
       return lists.length === 0 ? (
-        <EmptyMessage illustration="list" title="No lists in Reminders" message="If you keep them in iCloud, check that Reminders is turned on for your account." />
+        <EmptyMessage
+          illustration="list"
+          title="No lists in Reminders"
+          message="If you keep them in iCloud, check that Reminders is turned on for your account."
+        />
       ) : (
         <ReminderListPicker lists={lists} progress={progress} onImport={startImport} />
       );
@@ -37,10 +58,11 @@ function ImportSteps({ permission, lists }: ReminderSource): ReactElement {
 }
 
 export function ImportRemindersScreen(): ReactElement {
+  const query = useGetReminderSourceQuery();
   return (
     <Screen>
       <ScreenHeader title="Import reminders" />
-      <QueryContent query={useGetReminderSourceQuery()}>
+      <QueryContent query={query}>
         {(source) => (
           <ScreenScrollView>
             <ImportSteps {...source} />

@@ -33,7 +33,9 @@ export function ImportSummary({ result }: { result: ImportResult }): ReactElemen
     <>
       <EmptyMessage
         illustration="capture"
-        title={importedCount > 0 ? `${formatCount(importedCount, "reminder")} imported` : "Nothing new to import"}
+        title={
+          importedCount > 0 ? `${formatCount(importedCount, "reminder")} imported` : "Nothing new to import"
+        }
         message={`${formatCount(completedCount + duplicateCount, "reminder")} skipped. Reminders itself is unchanged.`}
       />
       {shownRows.length > 0 && (
@@ -43,7 +45,10 @@ export function ImportSummary({ result }: { result: ImportResult }): ReactElemen
           ))}
         </Card>
       )}
-      <Button label="See my lists" onPress={() => navigation.navigate("Tabs", { screen: "Lists" }, { pop: true })} />
+      <Button
+        label="See my lists"
+        onPress={() => navigation.navigate("Tabs", { screen: "Lists" }, { pop: true })}
+      />
     </>
   );
 }

@@ -48,7 +48,10 @@ export function ReminderListPicker({ lists, progress, onImport }: Props): ReactE
           onPress={() => onImport(selectedLists)}
         />
       ) : (
-        <ProgressCard label="Importing…" percent={Math.round((100 * progress.finishedCount) / progress.listCount)} />
+        <ProgressCard
+          label="Importing…"
+          percent={Math.round((100 * progress.finishedCount) / progress.listCount)}
+        />
       )}
     </>
   );

@@ -7,7 +7,11 @@ import { PropertyRow } from "../../components/rows/PropertyRow";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import type { DateFormatter } from "../../domain/dateFormatter";
 import { type AutomaticBackupSettings, useGetBackupSettingsQuery } from "../../hooks/backup/useBackup";
-import { type CalendarStatus, useCalendarSupport, useGetCalendarStatusQuery } from "../../hooks/calendar/useCalendarSettings";
+import {
+  type CalendarStatus,
+  useCalendarSupport,
+  useGetCalendarStatusQuery,
+} from "../../hooks/calendar/useCalendarSettings";
 import { formatBackupTime } from "../backup/formatBackupTime";
 
 function describeBackup(settings: AutomaticBackupSettings, formatter: DateFormatter): string {
@@ -50,7 +54,14 @@ export function DataSettings(): ReactElement {
             onPress={() => navigation.navigate("CalendarSettings")}
           />
         )}
-        {hasReminders && <PropertyRow opensScreen icon="enter-outline" label="Import from Reminders" onPress={() => navigation.navigate("ImportReminders")} />}
+        {hasReminders && (
+          <PropertyRow
+            opensScreen
+            icon="enter-outline"
+            label="Import from Reminders"
+            onPress={() => navigation.navigate("ImportReminders")}
+          />
+        )}
       </Card>
     </Section>
   );

@@ -24,7 +24,7 @@ export type BackupService = Service &
 
 export function createBackupService(
   core: Core,
-  { protectFiles }: Pick<FileCleanup, "protectFiles"> = { protectFiles: (operation) => operation() },
+  { protectFiles }: Pick<FileCleanup, "protectFiles">,
 ): BackupService {
   const tracker = createActivityTracker();
   const { runActivity, ...activityState } = tracker;

@@ -11,26 +11,30 @@ export type CalendarStatus = CalendarSettings & { otherCalendars: DeviceCalendar
 
 export type ReminderSource = { permission: PermissionStatus | "unsupported"; lists: ReminderListSummary[] };
 
-export const { useGetCalendarStatusQuery, useGetExternalEventsQuery, useGetReminderSourceQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    getCalendarStatus: build.query<CalendarStatus, void>(
-      defineRuntimeQuery(["calendar"], async ({ calendar }) => ({
-        ...(await calendar.getSettings()),
-        otherCalendars: await calendar.listOtherCalendars(),
-      })),
-    ),
-    getReminderSource: build.query<ReminderSource, void>(
-      defineRuntimeQuery(["calendar"], async ({ adapters }): Promise<ReminderSource> => {
-        const { reminderStore } = adapters.calendar;
-        if (reminderStore === null) return { permission: "unsupported", lists: [] };
-        const permission = await reminderStore.getPermission();
-        return { permission, lists: permission === "granted" ? await summarizeReminderLists(reminderStore) : [] };
-      }),
-    ),
-    getExternalEvents: build.query(
-      defineRuntimeQuery(["calendar"], ({ calendar }, range: DateRange) =>
-        calendar.listExternalEvents(range),
+export const { useGetCalendarStatusQuery, useGetExternalEventsQuery, useGetReminderSourceQuery } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      getCalendarStatus: build.query<CalendarStatus, void>(
+        defineRuntimeQuery(["calendar"], async ({ calendar }) => ({
+          ...(await calendar.getSettings()),
+          otherCalendars: await calendar.listOtherCalendars(),
+        })),
       ),
-    ),
-  }),
-});
+      getReminderSource: build.query<ReminderSource, void>(
+        defineRuntimeQuery(["calendar"], async ({ adapters }): Promise<ReminderSource> => {
+          const { reminderStore } = adapters.calendar;
+          if (reminderStore === null) return { permission: "unsupported", lists: [] };
+          const permission = await reminderStore.getPermission();
+          return {
+            permission,
+            lists: permission === "granted" ? await summarizeReminderLists(reminderStore) : [],
+          };
+        }),
+      ),
+      getExternalEvents: build.query(
+        defineRuntimeQuery(["calendar"], ({ calendar }, range: DateRange) =>
+          calendar.listExternalEvents(range),
+        ),
+      ),
+    }),
+  });

@@ -2,7 +2,15 @@ import fc from "fast-check";
 import { strToU8, unzipSync, zipSync } from "fflate";
 
 import { InvalidBackupError } from "../../../src/domain/backup/backupErrors";
-import { addAttachment, addEveryEntityType, checkBackup, editBackup, exportBackup, readContents, restoreBackup } from "../../backup/backupTestSupport";
+import {
+  addAttachment,
+  addEveryEntityType,
+  checkBackup,
+  editBackup,
+  exportBackup,
+  readContents,
+  restoreBackup,
+} from "../../backup/backupTestSupport";
 import { createTestDevice } from "../../support/createTestDevice";
 
 async function createBackup() {
@@ -58,31 +66,49 @@ test("a missing page changes nothing", async () => {
 test.each([{ dueDate: "2027-02-30" }, { priority: "urgent" }, { title: null }, { sharedId: "shared" }])(
   "a record with %j changes nothing",
   async (fields) => {
-    const backup = editBackup(await createBackup(), "records/task-1.json", ([task]) => Object.assign(task.fields, fields));
+    const backup = editBackup(await createBackup(), "records/task-1.json", ([task]) =>
+      Object.assign(task.fields, fields),
+    );
 
     await expectRejection(backup, "damaged");
   },
 );
 
-describe.each(["../offhand.db", "/tmp/file", "a/../../b", "..", "a\\b"])("the path %s is refused", (relativePath) => {
-  test("in a record", async () => {
-    const backup = editBackup(await createBackup(), "records/attachment-1.json", ([{ fields }]) => (fields.relativePath = relativePath));
+describe.each(["../offhand.db", "/tmp/file", "a/../../b", "..", "a\\b"])(
+  "the path %s is refused",
+  (relativePath) => {
+    test("in a record", async () => {
+      const backup = editBackup(
+        await createBackup(),
+        "records/attachment-1.json",
+        ([{ fields }]) => (fields.relativePath = relativePath),
+      );
 
-    await expectRejection(backup, "damaged");
-  });
+      await expectRejection(backup, "damaged");
+    });
 
-  test("in the manifest", async () => {
-    const entries = unzipSync(await createBackup());
-    const withEntry = zipSync({ ...entries, [`attachments/${relativePath}`]: entries["attachments/lease.txt"] });
+    test("in the manifest", async () => {
+      const entries = unzipSync(await createBackup());
+      const withEntry = zipSync({
+        ...entries,
+        [`attachments/${relativePath}`]: entries["attachments/lease.txt"],
+      });
 
-    await expectRejection(editBackup(withEntry, "manifest.json", ({ files }) => (files[0].relativePath = relativePath)), "damaged");
-  });
-});
+      await expectRejection(
+        editBackup(withEntry, "manifest.json", ({ files }) => (files[0].relativePath = relativePath)),
+        "damaged",
+      );
+    });
+  },
+);
 
 test("an entry that the manifest does not list is never extracted", async () => {
   const device = await createTestDevice();
 
-  await restoreBackup(device, zipSync({ ...unzipSync(await createBackup()), "attachments/../extra": strToU8("x") }));
+  await restoreBackup(
+    device,
+    zipSync({ ...unzipSync(await createBackup()), "attachments/../extra": strToU8("x") }),
+  );
 
   expect([...device.adapters.attachments.storage.files.keys()]).toEqual(["lease.txt"]);
 });

@@ -9,7 +9,15 @@ import { createAllDaySchedule } from "../../../src/domain/events/eventSchedule";
 import { createEntityChange, INBOX_ID } from "../../../src/domain/newEntities";
 import { deleteEntity, updateEntity, writeChanges } from "../../../src/services/commands/entityCommands";
 import { moveTask } from "../../../src/services/commands/taskEdits";
-import { addAttachment, addEveryEntityType, checkBackup, computeHash, exportBackup, readContents, restoreBackup } from "../../backup/backupTestSupport";
+import {
+  addAttachment,
+  addEveryEntityType,
+  checkBackup,
+  computeHash,
+  exportBackup,
+  readContents,
+  restoreBackup,
+} from "../../backup/backupTestSupport";
 import { createTestDevice } from "../../support/createTestDevice";
 
 async function createBackedUpDevice() {
@@ -29,7 +37,12 @@ async function restoreOnEmptyInstall(backup: Uint8Array) {
 
 function createTaskChanges(device, taskCount: number) {
   return Array.from({ length: taskCount }, (_, index) =>
-    createEntityChange("task", device.adapters.createId(), { title: `Task ${index}` }, device.adapters.clock.getNow()),
+    createEntityChange(
+      "task",
+      device.adapters.createId(),
+      { title: `Task ${index}` },
+      device.adapters.clock.getNow(),
+    ),
   );
 }
 
@@ -37,17 +50,26 @@ describe("export", () => {
   test("a backup is one versioned zip with the attachments", async () => {
     const entries = unzipSync((await createBackedUpDevice()).backup);
 
-    expect(JSON.parse(strFromU8(entries["manifest.json"]))).toMatchObject({ format: "offhand-backup", version: 1 });
+    expect(JSON.parse(strFromU8(entries["manifest.json"]))).toMatchObject({
+      format: "offhand-backup",
+      version: 1,
+    });
     expect(strFromU8(entries["attachments/lease.txt"])).toBe("The tenant may keep a cat.");
   });
 
   test("a backup holds no share ID, sharedId or calendarEventId", async () => {
     const device = await createTestDevice();
     await device.add("list", { name: "Family", sortIndex: 0, sharedId: "secret-shared-id" });
-    await device.add("event", { title: "Fair", schedule: createAllDaySchedule("2027-02-01"), calendarEventId: "entry-17" });
-    const { shareId } = await device.runtime.sharing.getSettings();
+    await device.add("event", {
+      title: "Fair",
+      schedule: createAllDaySchedule("2027-02-01"),
+      calendarEventId: "entry-17",
+    });
+    const shareId = await device.runtime.sharing.preferences.getShareId();
 
-    const text = Object.values(unzipSync(await exportBackup(device))).map((bytes) => strFromU8(bytes)).join();
+    const text = Object.values(unzipSync(await exportBackup(device)))
+      .map((bytes) => strFromU8(bytes))
+      .join();
 
     expect(text).toContain("Family");
     expect(text).not.toMatch(new RegExp(`${shareId}|secret-shared-id|entry-17`));
@@ -99,7 +121,8 @@ describe("export", () => {
       const writer = await createExport(fileName);
       const write = async (chunk) => {
         device.adapters.clock.advanceMinutes(1);
-        if (strFromU8(chunk, true).includes("records/task-1")) await device.runtime.executeCommand(deleteEntity("list", listId));
+        if (strFromU8(chunk, true).includes("records/task-1"))
+          await device.runtime.executeCommand(deleteEntity("list", listId));
         await writer.write(chunk);
       };
       return { ...writer, write };
@@ -114,7 +137,9 @@ describe("export", () => {
   test("attachments over 4 GB are refused before any is read", async () => {
     const { device } = await createBackedUpDevice();
     const [attachment] = await device.getAll("attachment");
-    await device.runtime.executeCommand(updateEntity("attachment", attachment.id, { sizeBytes: 4_100_000_000 }));
+    await device.runtime.executeCommand(
+      updateEntity("attachment", attachment.id, { sizeBytes: 4_100_000_000 }),
+    );
 
     await expect(device.runtime.backup.exportBackup()).rejects.toThrow("A backup holds up to 4 GB");
   });
@@ -123,7 +148,9 @@ describe("export", () => {
     const device = await createTestDevice();
     await device.runtime.executeCommand(writeChanges(createTaskChanges(device, 1_200)));
     const percents: unknown[] = [];
-    device.runtime.backup.subscribeToActivity(() => percents.push(device.runtime.backup.getActivity()?.percent));
+    device.runtime.backup.subscribeToActivity(() =>
+      percents.push(device.runtime.backup.getActivity()?.percent),
+    );
 
     await exportBackup(device);
 
@@ -180,13 +207,18 @@ describe("on an empty install", () => {
 
   test("a backup that was unpacked and compressed again restores", async () => {
     const { device, backup } = await createBackedUpDevice();
-    const repacked = zipSync({ "__MACOSX/._manifest.json": strToU8("x"), "Offhand-2027-01-13": unzipSync(backup) });
+    const repacked = zipSync({
+      "__MACOSX/._manifest.json": strToU8("x"),
+      "Offhand-2027-01-13": unzipSync(backup),
+    });
 
     expect(await readContents(await restoreOnEmptyInstall(repacked))).toEqual(await readContents(device));
   });
 
   test("a backup in format 1 restores", async () => {
-    const restored = await restoreOnEmptyInstall(readFileSync(path.join(__dirname, "../../backup/fixtures/format-1.zip")));
+    const restored = await restoreOnEmptyInstall(
+      readFileSync(path.join(__dirname, "../../backup/fixtures/format-1.zip")),
+    );
 
     const { entities, fileHashes } = await readContents(restored);
     expect(entities).toMatchObject([
@@ -240,7 +272,9 @@ describe("over existing data", () => {
   test("each field takes its newer value", async () => {
     const { device, backup, taskId } = await createBackedUpDevice();
     const otherDevice = await restoreOnEmptyInstall(backup);
-    await device.runtime.executeCommand(updateEntity("task", taskId, { title: "Older", notes: "From the backup" }));
+    await device.runtime.executeCommand(
+      updateEntity("task", taskId, { title: "Older", notes: "From the backup" }),
+    );
     await otherDevice.runtime.executeCommand(updateEntity("task", taskId, { title: "Newer" }));
 
     await restoreBackup(otherDevice, await exportBackup(device));
@@ -315,7 +349,12 @@ describe("over existing data", () => {
 
     const { summary } = await checkBackup(target, await exportBackup(device));
 
-    expect(summary).toMatchObject({ newCount: 1, deletedCount: 1, existingCount: 6, entityCounts: { list: 1, task: 3 } });
+    expect(summary).toMatchObject({
+      newCount: 1,
+      deletedCount: 1,
+      existingCount: 6,
+      entityCounts: { list: 1, task: 3 },
+    });
     expect(await readContents(target)).toEqual(before);
   });
 });

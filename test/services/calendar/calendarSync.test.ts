@@ -6,14 +6,21 @@ import { createAllDayTiming, createSyncedDevice, getEntries, TRIP } from "../../
 import { createTestAdapters } from "../../support/createTestAdapters";
 import { createTestDevice } from "../../support/createTestDevice";
 
-const BIRTHDAY = { title: "Mia’s birthday", kind: "birthday", schedule: createAllDaySchedule("2019-03-16") } as const;
+const BIRTHDAY = {
+  title: "Mia’s birthday",
+  kind: "birthday",
+  schedule: createAllDaySchedule("2019-03-16"),
+} as const;
 
 describe("from the app to the calendar", () => {
   test("turning sync on writes the events to one calendar named Offhand", async () => {
     const { store, entry } = await createSyncedDevice();
 
     expect(store.getState().calendars).toMatchObject([{ id: entry.calendarId, name: "Offhand" }]);
-    expect(entry).toMatchObject({ title: "Dad away", timing: createAllDayTiming("2027-12-03", "2027-12-05") });
+    expect(entry).toMatchObject({
+      title: "Dad away",
+      timing: createAllDayTiming("2027-12-03", "2027-12-05"),
+    });
   });
 
   test("syncing three times leaves one entry and one event", async () => {
@@ -81,7 +88,9 @@ describe("from the app to the calendar", () => {
 
     await calendar.sync();
 
-    expect(getEntries(device)).toMatchObject([{ recurrence: "yearly", timing: createAllDayTiming("2019-03-16") }]);
+    expect(getEntries(device)).toMatchObject([
+      { recurrence: "yearly", timing: createAllDayTiming("2019-03-16") },
+    ]);
     expect(await device.getAll("event")).toMatchObject([BIRTHDAY]);
   });
 
@@ -128,12 +137,19 @@ describe("from the app to the calendar", () => {
 describe("from the calendar to the app", () => {
   test("a new entry becomes one event", async () => {
     const { device, store, calendar, entry } = await createSyncedDevice();
-    await store.createEntry(entry.calendarId, { title: "Fair", timing: createAllDayTiming("2027-02-01"), recurrence: "none" }, "");
+    await store.createEntry(
+      entry.calendarId,
+      { title: "Fair", timing: createAllDayTiming("2027-02-01"), recurrence: "none" },
+      "",
+    );
 
     await calendar.sync();
     await calendar.sync();
 
-    expect(await device.getAll("event")).toMatchObject([TRIP, { title: "Fair", schedule: createAllDaySchedule("2027-02-01") }]);
+    expect(await device.getAll("event")).toMatchObject([
+      TRIP,
+      { title: "Fair", schedule: createAllDaySchedule("2027-02-01") },
+    ]);
     expect(getEntries(device)).toHaveLength(2);
   });
 
@@ -143,7 +159,10 @@ describe("from the calendar to the app", () => {
 
     await calendar.onForeground?.();
 
-    expect(await device.get("event", eventId)).toMatchObject({ kind: "trip", schedule: createAllDaySchedule("2027-12-10", "2027-12-12") });
+    expect(await device.get("event", eventId)).toMatchObject({
+      kind: "trip",
+      schedule: createAllDaySchedule("2027-12-10", "2027-12-12"),
+    });
   });
 
   test("a deleted entry sends its event to Recently deleted", async () => {
@@ -157,7 +176,11 @@ describe("from the calendar to the app", () => {
 
   test("a weekly series is left alone", async () => {
     const { device, store, calendar, entry } = await createSyncedDevice();
-    await store.createEntry(entry.calendarId, { title: "Yoga", timing: createAllDayTiming("2027-02-01"), recurrence: "other" }, "");
+    await store.createEntry(
+      entry.calendarId,
+      { title: "Yoga", timing: createAllDayTiming("2027-02-01"), recurrence: "other" },
+      "",
+    );
 
     await calendar.sync();
 
@@ -171,7 +194,9 @@ describe("from the calendar to the app", () => {
     store.editEntry(entry.id, { title });
     await calendar.sync();
 
-    await device.runtime.executeCommand(updateEntity("event", eventId, { schedule: createAllDaySchedule("2027-06-01") }));
+    await device.runtime.executeCommand(
+      updateEntity("event", eventId, { schedule: createAllDaySchedule("2027-06-01") }),
+    );
     await device.runtime.reconcile();
 
     expect((await device.get("event", eventId)).title).toHaveLength(199);
@@ -179,7 +204,10 @@ describe("from the calendar to the app", () => {
   });
 
   test("an event outside the synced years is not taken for deleted", async () => {
-    const { device, calendar } = await createSyncedDevice({ title: "Wedding", schedule: createAllDaySchedule("2015-06-06") });
+    const { device, calendar } = await createSyncedDevice({
+      title: "Wedding",
+      schedule: createAllDaySchedule("2015-06-06"),
+    });
 
     await calendar.sync();
 
@@ -201,20 +229,26 @@ describe("edits on both sides", () => {
   test("a rename in the app and a move in the calendar are both kept", async () => {
     const timing = createAllDayTiming("2027-12-20");
 
-    const { events, entries } = await editOffline({ title: "Dad in Oslo" }, ({ store, entry }) => store.editEntry(entry.id, { timing }));
+    const { events, entries } = await editOffline({ title: "Dad in Oslo" }, ({ store, entry }) =>
+      store.editEntry(entry.id, { timing }),
+    );
 
     expect(events).toMatchObject([{ title: "Dad in Oslo", schedule: createAllDaySchedule("2027-12-20") }]);
     expect(entries).toMatchObject([{ title: "Dad in Oslo", timing }]);
   });
 
   test("the app's title wins when both renamed", async () => {
-    const { events, entries } = await editOffline({ title: "Dad in Oslo" }, ({ store, entry }) => store.editEntry(entry.id, { title: "Dad in Rome" }));
+    const { events, entries } = await editOffline({ title: "Dad in Oslo" }, ({ store, entry }) =>
+      store.editEntry(entry.id, { title: "Dad in Rome" }),
+    );
 
     expect([...events, ...entries].map(({ title }) => title)).toEqual(["Dad in Oslo", "Dad in Oslo"]);
   });
 
   test("an event edited in the app survives the deletion of its entry", async () => {
-    const { events, entries } = await editOffline({ title: "Dad in Oslo" }, ({ store, entry }) => store.deleteEntry(entry));
+    const { events, entries } = await editOffline({ title: "Dad in Oslo" }, ({ store, entry }) =>
+      store.deleteEntry(entry),
+    );
 
     expect([...events, ...entries].map(({ title }) => title)).toEqual(["Dad in Oslo", "Dad in Oslo"]);
   });
@@ -227,7 +261,10 @@ describe("failures", () => {
 
     await device.runtime.calendar.setSyncEnabled(true);
 
-    expect(await device.runtime.calendar.getSettings()).toMatchObject({ isSyncEnabled: false, problem: "permissionDenied" });
+    expect(await device.runtime.calendar.getSettings()).toMatchObject({
+      isSyncEnabled: false,
+      problem: "permissionDenied",
+    });
   });
 
   test("a permission that is revoked later turns sync off", async () => {
@@ -312,7 +349,10 @@ describe("failures", () => {
     const { device, eventId } = await createSyncedDevice({ ...TRIP, person: "Dad" });
     const backup = await exportBackup(device);
     device.runtime.stop();
-    const reinstalled = await createTestDevice({ ...createTestAdapters(), calendar: device.adapters.calendar });
+    const reinstalled = await createTestDevice({
+      ...createTestAdapters(),
+      calendar: device.adapters.calendar,
+    });
 
     await reinstalled.runtime.calendar.setSyncEnabled(true);
     await restoreBackup(reinstalled, backup);
@@ -329,9 +369,20 @@ describe("other calendars", () => {
   async function createDeviceWithCalendars() {
     const device = await createTestDevice();
     const store = device.adapters.calendar.calendarStore;
-    store.setState({ permission: "granted", calendars: [createDeviceCalendar("work", "Work"), createDeviceCalendar("gym", "Gym")] });
-    for (const [calendarId, title, date] of [["work", "Offsite", "2027-01-31"], ["work", "Review", "2027-02-01"], ["gym", "Spin", "2027-01-20"]]) {
-      await store.createEntry(calendarId, { title, timing: createAllDayTiming(date), recurrence: "none" }, "");
+    store.setState({
+      permission: "granted",
+      calendars: [createDeviceCalendar("work", "Work"), createDeviceCalendar("gym", "Gym")],
+    });
+    for (const [calendarId, title, date] of [
+      ["work", "Offsite", "2027-01-31"],
+      ["work", "Review", "2027-02-01"],
+      ["gym", "Spin", "2027-01-20"],
+    ]) {
+      await store.createEntry(
+        calendarId,
+        { title, timing: createAllDayTiming(date), recurrence: "none" },
+        "",
+      );
     }
     return device;
   }
@@ -341,7 +392,9 @@ describe("other calendars", () => {
 
     await calendar.setShownCalendars(["work"]);
 
-    expect(await calendar.listExternalEvents(JANUARY)).toMatchObject([{ title: "Offsite", calendarName: "Work" }]);
+    expect(await calendar.listExternalEvents(JANUARY)).toMatchObject([
+      { title: "Offsite", calendarName: "Work" },
+    ]);
   });
 
   test("none is listed until a calendar is chosen", async () => {

@@ -1,10 +1,16 @@
-import { createSimulatedReminderStore, type SimulatedReminderList } from "../../../dev/calendar/simulatedReminderStore";
+import {
+  createSimulatedReminderStore,
+  type SimulatedReminderList,
+} from "../../../dev/calendar/simulatedReminderStore";
 import { INBOX_ID } from "../../../src/domain/newEntities";
 import { importReminders } from "../../../src/services/calendar/importReminders";
 import { createTestDevice, type TestDevice } from "../../support/createTestDevice";
 
 const FRIDAY = new Date("2027-01-15T00:00").toISOString();
-const SHOPPING = { name: "Shopping", reminders: [{ title: "Milk" }, { title: "Eggs" }, { title: "Rice", isCompleted: true }] };
+const SHOPPING = {
+  name: "Shopping",
+  reminders: [{ title: "Milk" }, { title: "Eggs" }, { title: "Rice", isCompleted: true }],
+};
 
 async function runImport(device: TestDevice, lists: SimulatedReminderList[], onProgress = jest.fn()) {
   const store = createSimulatedReminderStore(lists);
@@ -24,7 +30,10 @@ test("a reminder list becomes a list with its open reminders", async () => {
 
   const [, list] = await device.getAll("list");
   expect(list.name).toBe("Shopping");
-  expect(await device.getAll("task")).toMatchObject([{ title: "Milk", listId: list.id }, { title: "Eggs", listId: list.id }]);
+  expect(await device.getAll("task")).toMatchObject([
+    { title: "Milk", listId: list.id },
+    { title: "Eggs", listId: list.id },
+  ]);
   expect(result).toMatchObject({ importedCount: 2, completedCount: 1, duplicateCount: 0, newListCount: 1 });
 });
 

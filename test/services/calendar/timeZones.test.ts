@@ -16,8 +16,14 @@ function convertInTimeZone(timeZone: string, input: object) {
 test("on Android, Dec 3–5 written in Auckland is Dec 3–5 in Los Angeles", () => {
   const nativeDates = convertInTimeZone("Pacific/Auckland", { convention: "android", timing: DECEMBER_TRIP });
 
-  expect(nativeDates).toEqual({ allDay: true, startDate: "2027-12-03T00:00:00.000Z", endDate: "2027-12-06T00:00:00.000Z" });
-  expect(convertInTimeZone("America/Los_Angeles", { convention: "android", nativeDates })).toEqual(DECEMBER_TRIP);
+  expect(nativeDates).toEqual({
+    allDay: true,
+    startDate: "2027-12-03T00:00:00.000Z",
+    endDate: "2027-12-06T00:00:00.000Z",
+  });
+  expect(convertInTimeZone("America/Los_Angeles", { convention: "android", nativeDates })).toEqual(
+    DECEMBER_TRIP,
+  );
 });
 
 test.each([
