@@ -1,35 +1,58 @@
+// Lets this file and the local plugins import TypeScript.
+import "tsx/cjs";
+
 import type { ExpoConfig } from "expo/config";
 
+import { IOS_QUICK_ACTIONS } from "./plugins/iconShortcuts";
+import { createWidgetPlugins } from "./plugins/widgetPlugins";
+import { LINK_SCHEME } from "./src/domain/system/links";
+import { DARK_COLORS, LIGHT_COLORS } from "./src/theme/colors";
+
 const APPLICATION_ID = "app.offhand";
-const LIGHT_BACKGROUND = "#F7F3EC";
-const DARK_BACKGROUND = "#10162A";
+const APP_GROUP_ID = `group.${APPLICATION_ID}`;
+const MAX_SHARED_FILE_COUNT = 20;
 
 const config: ExpoConfig = {
   name: "Offhand",
   slug: "offhand",
   version: "1.0.0",
-  scheme: "offhand",
+  scheme: LINK_SCHEME,
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: "./assets/adaptive-icon.png",
       monochromeImage: "./assets/monochrome-icon.png",
-      backgroundColor: LIGHT_BACKGROUND,
+      backgroundColor: LIGHT_COLORS.background,
     },
     permissions: ["android.permission.SCHEDULE_EXACT_ALARM"],
+    // Libraries add these. Files come from the system's pickers, and nothing is pushed.
+    blockedPermissions: [
+      "android.permission.READ_EXTERNAL_STORAGE",
+      "android.permission.SYSTEM_ALERT_WINDOW",
+      "com.google.android.c2dm.permission.RECEIVE",
+    ],
   },
   web: { favicon: "./assets/favicon.png" },
   plugins: [
+    // A plugin's changes apply after those of the plugins below it.
+    "./plugins/withPrivacyDefaults.ts",
+    "./plugins/withIosDisplayNames.ts",
+    "./plugins/withIosIntents.ts",
+    "./plugins/withAndroidEntryPoints.ts",
     [
       "expo-splash-screen",
       {
         image: "./assets/splash-icon.png",
         imageWidth: 160,
-        backgroundColor: LIGHT_BACKGROUND,
-        dark: { backgroundColor: DARK_BACKGROUND },
+        backgroundColor: LIGHT_COLORS.background,
+        dark: { backgroundColor: DARK_COLORS.background },
       },
     ],
     [
@@ -39,7 +62,43 @@ const config: ExpoConfig = {
         speechRecognitionPermission: "Offhand turns what you say into text on this device.",
       },
     ],
-    ["expo-notifications", { icon: "./assets/notification-icon.png", color: "#2B6291" }],
+    ["expo-notifications", { icon: "./assets/notification-icon.png", color: LIGHT_COLORS.primary }],
+    "expo-background-task",
+    [
+      "expo-image-picker",
+      {
+        cameraPermission: "Offhand uses the camera to attach photos and scan documents.",
+        photosPermission: "Offhand attaches the photos that you choose.",
+      },
+    ],
+    [
+      "expo-calendar",
+      {
+        calendarPermission: "Offhand keeps your events in a calendar of its own, and can show your other calendars beside them.",
+        remindersPermission: "Offhand reads your reminders when you import them. It changes nothing in Reminders.",
+      },
+    ],
+    ["react-native-cloud-storage", { iCloudContainerEnvironment: "Production" }],
+    [
+      "expo-sharing",
+      {
+        ios: {
+          enabled: true,
+          extensionBundleIdentifier: `${APPLICATION_ID}.share`,
+          appGroupId: APP_GROUP_ID,
+          activationRule: {
+            supportsText: true,
+            supportsWebUrlWithMaxCount: 1,
+            supportsImageWithMaxCount: MAX_SHARED_FILE_COUNT,
+            supportsMovieWithMaxCount: MAX_SHARED_FILE_COUNT,
+            supportsFileWithMaxCount: MAX_SHARED_FILE_COUNT,
+          },
+        },
+        android: { enabled: true, singleShareMimeTypes: ["*/*"], multipleShareMimeTypes: ["*/*"] },
+      },
+    ],
+    ["expo-quick-actions", { iosActions: IOS_QUICK_ACTIONS }],
+    ...createWidgetPlugins(APPLICATION_ID, APP_GROUP_ID),
   ],
 };
 

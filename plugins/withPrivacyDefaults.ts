@@ -15,8 +15,8 @@ const { addMetaDataItemToMainApplication, ensureToolsAvailable, getMainApplicati
 /** AsyncStorage, which holds the share ID, is in this domain. The app's own database is in the file domain. */
 const BACKUP_EXCLUSION = '<exclude domain="database" path="." />';
 
-/** Notifications are local and there is no Live Activity, but expo-notifications and expo-widgets declare both. */
-const withoutPushCapabilities: ConfigPlugin = (config) =>
+/** Libraries declare push notifications, Live Activities and background fetch. The app uses none of them. */
+const withoutUnusedCapabilities: ConfigPlugin = (config) =>
   withInfoPlist(
     withEntitlementsPlist(config, (modConfig) => {
       delete modConfig.modResults["aps-environment"];
@@ -24,9 +24,20 @@ const withoutPushCapabilities: ConfigPlugin = (config) =>
     }),
     (modConfig) => {
       modConfig.modResults.NSSupportsLiveActivities = false;
+      modConfig.modResults.UIBackgroundModes = ["processing"];
       return modConfig;
     },
   );
+
+/** expo-image-picker needs this permission for the camera up to Android 9, and nothing needs it after. */
+const withLegacyStorageLimit: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (modConfig) => {
+    const permission = modConfig.modResults.manifest["uses-permission"]?.find(
+      ({ $ }) => $["android:name"] === "android.permission.WRITE_EXTERNAL_STORAGE",
+    );
+    if (permission) Object.assign(permission.$, { "android:maxSdkVersion": "28" });
+    return modConfig;
+  });
 
 /** expo-notifications links Firebase Messaging, which by default registers the device with Google. */
 const withoutFirebaseAutoInit: ConfigPlugin = (config) =>
@@ -72,7 +83,8 @@ const withoutPublicWidgetImages: ConfigPlugin = (config) =>
 /** Takes back what libraries add by default. List it first, because the first plugin's changes apply last. */
 const withPrivacyDefaults: ConfigPlugin = (config) =>
   withPlugins(config, [
-    withoutPushCapabilities,
+    withoutUnusedCapabilities,
+    withLegacyStorageLimit,
     withoutFirebaseAutoInit,
     withBackupRules,
     withoutPublicWidgetImages,

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from "react";
 
 import { LINKS } from "../../domain/system/links";
+import { hasSharedContent } from "../../domain/system/shareDraft";
 import { useRuntime } from "../useRuntime";
 
 /** Calls `openLink` for each link that does not arrive as a URL, and at launch for a share that is waiting. */
@@ -10,7 +11,7 @@ export function useSystemLinks(openLink: (link: string) => void): void {
 
   useEffect(() => {
     const content = incomingShares?.readContent();
-    if (content && content.texts.length + content.files.length > 0) handleLink(LINKS.incomingShare);
+    if (content && hasSharedContent(content)) handleLink(LINKS.incomingShare);
     return subscribeToLinks((link) => handleLink(link));
   }, [subscribeToLinks, incomingShares]);
 }

@@ -19,9 +19,9 @@ export function createIncomingShareAdapter(getFileName: (uri: string) => string)
       const payloads = getSharedPayloads();
       return {
         texts: payloads.filter((payload) => !isFile(payload)).map(({ value }) => value),
-        files: payloads.filter(isFile).map(({ value: uri, mimeType = "application/octet-stream" }) => ({
+        files: payloads.filter(isFile).map(({ value: uri, mimeType = null }) => ({
           uri,
-          fileName: getFileName(uri),
+          name: getFileName(uri),
           mimeType,
           sizeBytes: new File(uri).size,
         })),

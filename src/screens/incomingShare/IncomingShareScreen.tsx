@@ -1,12 +1,63 @@
-import type { ReactElement } from "react";
+import { type NavigationAction, usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useEffect, useState } from "react";
 
+import { ShareDraftForm } from "./ShareDraftForm";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
+import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
+import { EmptyMessage } from "../../components/states/EmptyMessage";
+import { useIncomingShare } from "../../hooks/system/useIncomingShare";
+import type { ScreenProps } from "../../types/navigation";
 
-export function IncomingShareScreen(): ReactElement {
+/** Task detail, prefilled with what another app shared. */
+export function IncomingShareScreen({ navigation }: ScreenProps<"IncomingShare">): ReactElement {
+  const { draft, isSaving, savedTaskId, editDraft, saveDraft, discardDraft } = useIncomingShare();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(draft !== null && savedTaskId === null, ({ data }) => {
+    if (!isSaving) setBlockedAction(data.action);
+  });
+
+  useEffect(() => {
+    if (savedTaskId !== null) navigation.replace("Task", { taskId: savedTaskId });
+  }, [savedTaskId, navigation]);
+
+  if (draft === null) {
+    return (
+      <Screen>
+        <ScreenHeader />
+        <EmptyMessage
+          illustration="list"
+          title="Nothing came through"
+          message="Share a web page, some text, photos or files from another app, and they open here as a new task."
+          action={{ label: "Go to today", onPress: () => navigation.popTo("Tabs", { screen: "Overview" }) }}
+        />
+      </Screen>
+    );
+  }
+
   return (
     <Screen>
-      <ScreenHeader title="IncomingShare" />
+      <ShareDraftForm
+        draft={draft}
+        isSaving={isSaving}
+        onChange={editDraft}
+        onSave={() => void saveDraft()}
+      />
+      {blockedAction && (
+        <ConfirmSheet
+          title="Discard this task?"
+          message="It hasn’t been saved yet."
+          confirmLabel="Discard"
+          cancelLabel="Keep editing"
+          isDestructive
+          onConfirm={() => {
+            discardDraft();
+            navigation.dispatch(blockedAction);
+          }}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
     </Screen>
   );
 }

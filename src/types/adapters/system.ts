@@ -1,4 +1,5 @@
 import type { CalendarDate } from "../entities";
+import type { SourceFile } from "./attachments";
 import type { Unsubscribe } from "./device";
 
 /** Widget content has no null values, because iOS stores it in a property list. */
@@ -62,10 +63,8 @@ export type SystemSearchAdapter = {
   applyUpdate: (update: SystemSearchUpdate) => Promise<void>;
 };
 
-export type SharedFile = { uri: string; fileName: string; mimeType: string; sizeBytes: number };
-
 /** What another app shared. A web page is a text that holds its URL. */
-export type SharedContent = { texts: string[]; files: SharedFile[] };
+export type SharedContent = { texts: string[]; files: SourceFile[] };
 
 export type IncomingShareAdapter = {
   /** Returns the latest share until it is cleared. Makes no network request. */
