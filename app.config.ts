@@ -74,8 +74,10 @@ const config: ExpoConfig = {
     [
       "expo-calendar",
       {
-        calendarPermission: "Offhand keeps your events in a calendar of its own, and can show your other calendars beside them.",
-        remindersPermission: "Offhand reads your reminders when you import them. It changes nothing in Reminders.",
+        calendarPermission:
+          "Offhand keeps your events in a calendar of its own, and can show your other calendars beside them.",
+        remindersPermission:
+          "Offhand reads your reminders when you import them. It changes nothing in Reminders.",
       },
     ],
     ["react-native-cloud-storage", { iCloudContainerEnvironment: "Production" }],

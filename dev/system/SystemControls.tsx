@@ -47,7 +47,13 @@ export function SystemControls({ simulator, closePanel }: ControlProps): ReactEl
       <Section title="Icon shortcuts" footnote="The control and the quick settings tile open Dictate too.">
         <ChipGroup>
           {ICON_SHORTCUTS.map(({ name, title }) => (
-            <Chip key={name} tone="primary" text={title} label={`${title} shortcut`} onPress={() => openLink(LINKS[name])} />
+            <Chip
+              key={name}
+              tone="primary"
+              text={title}
+              label={`${title} shortcut`}
+              onPress={() => openLink(LINKS[name])}
+            />
           ))}
         </ChipGroup>
       </Section>
@@ -61,7 +67,12 @@ export function SystemControls({ simulator, closePanel }: ControlProps): ReactEl
         {results.length > 0 && (
           <Card>
             {results.map(({ link, title, description }) => (
-              <ItemRow key={link} title={title} details={[{ text: description }]} onPress={() => openLink(link)} />
+              <ItemRow
+                key={link}
+                title={title}
+                details={[{ text: description }]}
+                onPress={() => openLink(link)}
+              />
             ))}
           </Card>
         )}

@@ -28,7 +28,12 @@ export function WidgetControls({ simulator: { runtime, adapters }, onOpenLink }:
   return (
     <Section title="Home screen widget" footnote="Android’s layout, drawn with ordinary views.">
       <View role="group" aria-label="Widget" style={{ height: WIDGET_HEIGHT }}>
-        {day && <WidgetPreview widget={<TodayWidget day={day} colors={WIDGET_COLORS[scheme]} />} onClick={handleClick} />}
+        {day && (
+          <WidgetPreview
+            widget={<TodayWidget day={day} colors={WIDGET_COLORS[scheme]} />}
+            onClick={handleClick}
+          />
+        )}
       </View>
     </Section>
   );

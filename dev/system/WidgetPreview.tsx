@@ -42,7 +42,12 @@ function convertNode(node: ReactNode, onClick: ClickHandler): ReactNode {
   if (type !== FlexWidget) return convertNode((type as (props: WidgetProps) => ReactNode)(props), onClick);
   if (props.clickAction === undefined) return <View style={style}>{children}</View>;
   return (
-    <Pressable role="button" aria-label={props.accessibilityLabel} onPress={() => onClick(props)} style={style}>
+    <Pressable
+      role="button"
+      aria-label={props.accessibilityLabel}
+      onPress={() => onClick(props)}
+      style={style}
+    >
       {children}
     </Pressable>
   );

@@ -33,8 +33,14 @@ export const SAMPLE_SHARES: Record<string, () => Promise<Partial<SharedContent>>
   }),
   "Files, one too large": async () => ({
     files: [
-      createSourceFile("Packing list.txt", new Blob(["Tent, stove, two sleeping bags"], { type: "text/plain" })),
-      createSourceFile("Campsite tour.mov", new Blob([new Uint8Array(31_000_000)], { type: "video/quicktime" })),
+      createSourceFile(
+        "Packing list.txt",
+        new Blob(["Tent, stove, two sleeping bags"], { type: "text/plain" }),
+      ),
+      createSourceFile(
+        "Campsite tour.mov",
+        new Blob([new Uint8Array(31_000_000)], { type: "video/quicktime" }),
+      ),
     ],
   }),
 };

@@ -21,9 +21,14 @@ export const ANDROID_CHECKS: Checks = {
   "the app and its modules request exactly these permissions": (readFile) => {
     const manifests = [readFile(MANIFEST), ...readLibraryManifests()].join("\n");
     const requested = findAll(manifests, /<uses-permission\s+android:name="(.+?)"/g);
-    const blocked = findAll(readFile(MANIFEST), /<uses-permission android:name="([^"]+)" tools:node="remove"/g);
+    const blocked = findAll(
+      readFile(MANIFEST),
+      /<uses-permission android:name="([^"]+)" tools:node="remove"/g,
+    );
     assert.deepEqual(
-      requested.filter((name) => !blocked.includes(name)).map((name) => name.replace("android.permission.", "")),
+      requested
+        .filter((name) => !blocked.includes(name))
+        .map((name) => name.replace("android.permission.", "")),
       [
         "CAMERA",
         "INTERNET",
@@ -48,7 +53,10 @@ export const ANDROID_CHECKS: Checks = {
   "the app opens its links": (readFile) => assert.match(readFile(MANIFEST), /<data android:scheme="offhand"/),
 
   "the app receives single and multiple shares": (readFile) =>
-    assert.deepEqual(findAll(readFile(MANIFEST), /"android\.intent\.action\.(SEND\w*)"/g), ["SEND", "SEND_MULTIPLE"]),
+    assert.deepEqual(findAll(readFile(MANIFEST), /"android\.intent\.action\.(SEND\w*)"/g), [
+      "SEND",
+      "SEND_MULTIPLE",
+    ]),
 
   "the widget has a receiver": (readFile) =>
     assert.match(readFile(MANIFEST), /<receiver android:name="\.widget\.TodayWidget"/),

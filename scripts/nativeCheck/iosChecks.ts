@@ -76,8 +76,14 @@ export const IOS_CHECKS: Checks = {
     ]),
 
   "no permission has a library's default text": (readFile) =>
-    assert.deepEqual(findAll(readFile(INFO_PLIST), /<key>(\w+UsageDescription)<\/key>\s*<string>(?!Offhand )/g), []),
+    assert.deepEqual(
+      findAll(readFile(INFO_PLIST), /<key>(\w+UsageDescription)<\/key>\s*<string>(?!Offhand )/g),
+      [],
+    ),
 
   "the only background mode is processing": (readFile) =>
-    assert.match(readFile(INFO_PLIST), /UIBackgroundModes<\/key>\s*<array>\s*<string>processing<\/string>\s*<\/array>/),
+    assert.match(
+      readFile(INFO_PLIST),
+      /UIBackgroundModes<\/key>\s*<array>\s*<string>processing<\/string>\s*<\/array>/,
+    ),
 };

@@ -4,7 +4,15 @@ import path from "node:path";
 
 export const ROOT_DIRECTORY = path.resolve(__dirname, "../..");
 
-const PREBUILD_INPUTS = ["app.config.ts", "package.json", "tsconfig.json", "assets", "modules", "plugins", "src"];
+const PREBUILD_INPUTS = [
+  "app.config.ts",
+  "package.json",
+  "tsconfig.json",
+  "assets",
+  "modules",
+  "plugins",
+  "src",
+];
 
 /** Reads a generated file by its path from the project's root. */
 export type ReadFile = (relativePath: string) => string;
@@ -50,7 +58,10 @@ export function listLinkedModules(platform: "ios" | "android"): LinkedModule[] {
   return [
     ...modules.map(({ packageName, projects = [], pods = [] }) => ({
       name: packageName,
-      sourceDirectories: [...projects.map(({ sourceDir }) => sourceDir), ...pods.map(({ podspecDir }) => podspecDir)],
+      sourceDirectories: [
+        ...projects.map(({ sourceDir }) => sourceDir),
+        ...pods.map(({ podspecDir }) => podspecDir),
+      ],
     })),
     ...Object.entries(dependencies).map(([name, { root, platforms }]) => ({
       name,
