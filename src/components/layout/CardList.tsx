@@ -1,86 +1,111 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
-import type { ReactElement } from "react";
-import { View } from "react-native";
+import { createContext, type ReactElement, type Ref, useContext, useState } from "react";
+import { type ScrollViewProps, View, type ViewProps } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import Animated, { css } from "react-native-reanimated";
 
 import { RowDivider } from "./Card";
+import type { CardListItem, CardSection } from "./cardListItems";
 import { useScreenContentStyle } from "./Screen";
-import { createThemedStyles, radii, spacing } from "../../theme";
+import { type ItemTransitions, TRANSITION_DURATION_MS, useItemTransitions } from "./useItemTransitions";
+import { createThemedStyles, radii, sizes, spacing } from "../../theme";
 
-export type CardSection = {
-  key: string;
-  /** Drawn above the rows, outside the card: a SectionHeading, or any block of its own. */
-  header?: ReactElement;
-  /** Each needs a key that is unique in its section. Together they are drawn as one card. */
-  rows?: ReactElement[];
-};
+export type { CardSection };
 
-type Item = {
-  key: string;
-  element: ReactElement;
-  isRow: boolean;
-  startsSection: boolean;
-  startsCard: boolean;
-  endsCard: boolean;
-};
+const TransitionsContext = createContext<ItemTransitions>({ items: [], isTransitioning: false });
 
-function flattenSection({ key, header, rows = [] }: CardSection): Item[] {
-  const rowItems = rows.map((element, index) => ({
-    key: `${key}/${element.key}`,
-    element,
-    isRow: true,
-    startsSection: index === 0 && !header,
-    startsCard: index === 0,
-    endsCard: index === rows.length - 1,
-  }));
-  if (!header) return rowItems;
-  return [
-    { key, element: header, isRow: false, startsSection: true, startsCard: false, endsCard: false },
-    ...rowItems,
-  ];
+/** FlashList positions a cell with `top`. The cell slides only while it keeps its item, not when it is recycled. */
+function SlidingCell({
+  index,
+  style,
+  ...props
+}: ViewProps & { index: number; ref?: Ref<View> }): ReactElement {
+  const { items, isTransitioning } = useContext(TransitionsContext);
+  const itemKey = items[index]?.key;
+  const [settledKey, setSettledKey] = useState(itemKey);
+  if (!isTransitioning && settledKey !== itemKey) setSettledKey(itemKey);
+  return (
+    <Animated.View
+      {...props}
+      style={[style, isTransitioning && settledKey === itemKey && motionStyles.sliding]}
+    />
+  );
+}
+
+/** Leaves room below the focused input for a toast, and for the row that the input adds. */
+function InputScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} bottomOffset={2 * sizes.row} />;
 }
 
 type Props = {
   /** False entries are left out. */
   sections: (CardSection | false)[];
+  /** Keeps a focused input above the keyboard. */
+  hasInput?: boolean;
   onEndReached?: () => void;
 };
 
-/** The virtualized body of a screen. */
-export function CardList({ sections, onEndReached }: Props): ReactElement {
+/** The virtualized body of a screen. Rows fade in and out, and the others slide to make room. */
+export function CardList({ sections, hasInput = false, onEndReached }: Props): ReactElement {
   const styles = useStyles();
   const contentStyle = useScreenContentStyle();
+  const transitions = useItemTransitions(sections);
+  const { items } = transitions;
 
-  function renderItem({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+  function renderItem({ item, index }: ListRenderItemInfo<CardListItem>): ReactElement {
+    const isRowOfSection = (other?: CardListItem): boolean =>
+      other?.isRow === true && other.sectionKey === item.sectionKey;
+    const startsSection = index > 0 && items[index - 1]?.sectionKey !== item.sectionKey;
+    const startsCard = item.isRow && !isRowOfSection(items[index - 1]);
+    const endsCard = item.isRow && !isRowOfSection(items[index + 1]);
     return (
-      <View key={item.key} style={item.startsSection && index > 0 && styles.sectionStart}>
-        <View
-          style={[
-            item.isRow && styles.row,
-            item.startsCard && styles.cardStart,
-            item.endsCard && styles.cardEnd,
-          ]}
-        >
-          {item.isRow && !item.startsCard && <RowDivider />}
-          {item.element}
+      <View key={`${item.key}/${item.mountCount}`} style={startsSection && styles.sectionStart}>
+        <View style={[item.isRow && styles.row, startsCard && styles.cardStart, endsCard && styles.cardEnd]}>
+          {item.isRow && !startsCard && <RowDivider />}
+          <Animated.View aria-hidden={item.phase === "leaving"} style={motionStyles[item.phase]}>
+            {item.element}
+          </Animated.View>
         </View>
       </View>
     );
   }
 
   return (
-    <FlashList
-      data={sections.flatMap((section) => (section ? flattenSection(section) : []))}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => (item.isRow ? "row" : "header")}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      contentContainerStyle={contentStyle}
-    />
+    <TransitionsContext value={transitions}>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={(item) => item.key}
+        getItemType={(item) => (item.isRow ? "row" : "header")}
+        CellRendererComponent={SlidingCell}
+        renderScrollComponent={hasInput ? InputScrollView : undefined}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        contentContainerStyle={contentStyle}
+      />
+    </TransitionsContext>
   );
 }
+
+const motionStyles = css.create({
+  sliding: {
+    transitionProperty: "top",
+    transitionDuration: TRANSITION_DURATION_MS,
+    transitionTimingFunction: "ease-out",
+  },
+  entering: { animationName: { from: { opacity: 0 } }, animationDuration: TRANSITION_DURATION_MS },
+  present: {},
+  leaving: {
+    pointerEvents: "none",
+    animationName: { to: { opacity: 0 } },
+    animationDuration: TRANSITION_DURATION_MS,
+    // Starts slowly, so that a tick is seen before its row goes.
+    animationTimingFunction: "ease-in",
+    animationFillMode: "forwards",
+  },
+});
 
 const useStyles = createThemedStyles((colors) => ({
   sectionStart: { paddingTop: spacing.md },

@@ -62,6 +62,7 @@ export function ListSections({ detail, onEndReached }: Props): ReactElement {
     taskRows.length + list.doneCount + eventRows.length + questionRows.length + pastEventCount === 0;
   return (
     <CardList
+      hasInput
       onEndReached={onEndReached}
       sections={[
         { key: "heading", header: <ListHeading list={list} /> },
