@@ -81,6 +81,7 @@ export function ReorderableLists({ lists, onReorder }: Props): ReactElement {
         scrollableRef={scrollViewRef}
         overDrag="vertical"
         dragActivationDelay={0}
+        dragActivationFailOffset={sizes.row}
         enableActiveItemSnap={false}
         activeItemScale={1.03}
         inactiveItemOpacity={1}
