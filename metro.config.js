@@ -1,8 +1,8 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
-const { copyRecognitionAssets } = require("./scripts/copyRecognitionAssets");
+const { copyVendorFiles } = require("./scripts/copyVendorFiles");
 
-copyRecognitionAssets(__dirname);
+copyVendorFiles(__dirname);
 
 const config = getDefaultConfig(__dirname);
 

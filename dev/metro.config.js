@@ -3,9 +3,9 @@ const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 
 const rootConfig = require("../metro.config");
-const { copyRecognitionAssets } = require("../scripts/copyRecognitionAssets");
+const { copyVendorFiles } = require("../scripts/copyVendorFiles");
 
-copyRecognitionAssets(__dirname);
+copyVendorFiles(__dirname);
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];

@@ -58,6 +58,8 @@ export type RecognizedLine = { text: string; left: number; top: number; width: n
 
 export type RecognizedPage = { image: PageImage; lines: RecognizedLine[] };
 
+export type PdfContent = { text: string; pageCount: number };
+
 /** Works on the device only. */
 export type DocumentAdapter = {
   /** Returns a temporary, upright JPEG copy of an image, at a size that suits recognition. */
@@ -66,7 +68,7 @@ export type DocumentAdapter = {
   /** Returns the URI of a temporary PDF that shows each image over an invisible text layer. */
   createPdf: (pages: RecognizedPage[]) => Promise<string>;
   /** Returns null when the PDF is damaged or needs a password. */
-  readPdf: (pdfUri: string) => Promise<{ text: string; pageCount: number } | null>;
+  readPdf: (pdfUri: string) => Promise<PdfContent | null>;
   renderPdfPage: (pdfUri: string, pageIndex: number, width: number) => Promise<PageImage>;
   /** Releases a result of preparePage, createPdf or renderPdfPage. */
   deleteTemporaryFile: (uri: string) => void;

@@ -1,5 +1,6 @@
 import { createWhiteCanvas, encodeJpeg } from "./canvas.web";
 import { getPageImageSize, PAGE_JPEG_QUALITY } from "./pageSizes";
+import { readPdf, renderPdfPage } from "./pdfReader.web";
 import { recognizeLines } from "./recognizeLines.web";
 import type { DocumentAdapter, PageImage } from "../../../types/adapters/attachments";
 import { readBlob } from "../readBlob.web";
@@ -22,8 +23,7 @@ export const documents: DocumentAdapter = {
     const { createSearchablePdf } = await import("./createSearchablePdf.web");
     return URL.createObjectURL(await createSearchablePdf(pages));
   },
-  readPdf: async (pdfUri) => (await import("./pdfReader.web")).readPdf(pdfUri),
-  renderPdfPage: async (pdfUri, pageIndex, width) =>
-    (await import("./pdfReader.web")).renderPdfPage(pdfUri, pageIndex, width),
+  readPdf,
+  renderPdfPage,
   deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
 };

@@ -2,7 +2,7 @@ import type { Worker } from "tesseract.js";
 
 import type { PageImage, RecognizedLine } from "../../../types/adapters/attachments";
 
-/** scripts/copyRecognitionAssets.js fills this directory. The library's defaults would load from a CDN. */
+/** scripts/copyVendorFiles.js fills this directory. The library's defaults would load from a CDN. */
 const ASSET_PATH = "/vendor/tesseract";
 
 async function startWorker(): Promise<Worker> {

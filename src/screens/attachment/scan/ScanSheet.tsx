@@ -76,7 +76,7 @@ export function ScanSheet({ draft, pickers }: Props): ReactElement {
         onChangeText={draft.setName}
       />
       <Text variant="detail" color="textSecondary">
-        The text is read on this device, so you can search for it later.
+        Text is read on this device, for search.
       </Text>
     </Sheet>
   );
