@@ -1,6 +1,8 @@
-import type { PropsWithChildren, ReactNode } from "react";
+import type { ReactNode } from "react";
+
+import type { RichTextFrameProps } from "./frameProps";
 
 /** On a phone the editor needs no frame: it takes its label and styles as props. */
-export function RichTextFrame({ children }: PropsWithChildren<{ label: string }>): ReactNode {
+export function RichTextFrame({ children }: RichTextFrameProps): ReactNode {
   return children;
 }

@@ -1,10 +1,13 @@
-import { type CSSProperties, type PropsWithChildren, type ReactNode, useEffect, useRef } from "react";
+import { type CSSProperties, type KeyboardEvent, type ReactNode, useEffect, useRef } from "react";
 
 import "./richText.css";
+import type { RichTextFrameProps } from "./frameProps";
 import { fontFamilies, useTheme } from "../../theme";
 
+const Z_KEY_CODE = 90;
+
 /** Gives the browser's editor what it takes no prop for: its label, fonts and the look of its lists. */
-export function RichTextFrame({ label, children }: PropsWithChildren<{ label: string }>): ReactNode {
+export function RichTextFrame({ label, onUndoToEmpty, children }: RichTextFrameProps): ReactNode {
   const { colors } = useTheme();
   const frameRef = useRef<HTMLDivElement>(null);
 
@@ -15,6 +18,13 @@ export function RichTextFrame({ label, children }: PropsWithChildren<{ label: st
     textbox?.setAttribute("aria-label", label);
   });
 
+  // The editor has handled the key by the time that it bubbles here.
+  function detectUndoToEmpty({ keyCode, ctrlKey, metaKey, shiftKey, target }: KeyboardEvent): void {
+    // Unlike key, keyCode is also that of Z on a layout without Latin letters.
+    const isUndo = keyCode === Z_KEY_CODE && (ctrlKey || metaKey) && !shiftKey;
+    if (isUndo && target instanceof HTMLElement && target.textContent === "") onUndoToEmpty();
+  }
+
   const variables = {
     "--heading-font": fontFamilies.serifSemiBold,
     "--bold-font": fontFamilies.semiBold,
@@ -24,7 +34,7 @@ export function RichTextFrame({ label, children }: PropsWithChildren<{ label: st
     "--text-secondary": colors.textSecondary,
   };
   return (
-    <div ref={frameRef} className="rich-text" style={variables as CSSProperties}>
+    <div ref={frameRef} className="rich-text" onKeyDown={detectUndoToEmpty} style={variables as CSSProperties}>
       {children}
     </div>
   );

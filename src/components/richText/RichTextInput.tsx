@@ -38,7 +38,7 @@ export const RichTextInput = memo(function RichTextInput(props: RichTextInputPro
   const { label, editorRef, initialHtml, onChangeText, onChangeHtml, onChangeFormats } = props;
   const { colors } = useTheme();
   return (
-    <RichTextFrame label={label}>
+    <RichTextFrame label={label} onUndoToEmpty={() => editorRef.current?.setValue(initialHtml)}>
       <EnrichedTextInput
         ref={editorRef}
         accessibilityLabel={label}

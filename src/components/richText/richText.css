@@ -62,9 +62,14 @@
   transform: translateY(-1px) rotate(45deg);
 }
 
+.rich-text label {
+  isolation: isolate;
+}
+
 /* Widens the touch target. */
 .rich-text label::before {
   position: absolute;
+  z-index: -1;
   inset: -5px -11px;
   content: "";
 }

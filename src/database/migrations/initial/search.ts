@@ -24,5 +24,8 @@ CREATE TABLE searchEntries (
 -- A search scans this index and reads the table only for attachment text, which is too long to store twice.
 -- Its order is the one that breaks ties between ranks, so a search can stop once it has enough of the best rank.
 CREATE INDEX searchEntriesByGroup ON searchEntries (groupName, isDone, id DESC, hasAttachmentText, text, title);
+
+-- Inbox is created by the schema, not by the write path.
+INSERT INTO searchEntries (entityId, groupName, isDone, title, text) SELECT id, 'list', 0, ' inbox', ' inbox' FROM lists;
 ${INDEXED_TABLES.map(createDeleteTrigger).join("\n")}
 `;
