@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 
 import { Database } from "node-sqlite3-wasm";
 
@@ -24,7 +25,11 @@ export function openTestConnection(filePath?: string): SqlConnection {
   return {
     selectRows: async <Row>(sql: string, parameters?: SqlValue[]) => database.all(sql, parameters) as Row[],
     runStatement: async (sql, parameters) => void database.run(sql, parameters),
-    runScript: async (sql) => database.exec(sql),
+    runScript: async (sql) => {
+      // After a simulated restart the earlier runtime may be in a transaction. This waits as busy_timeout does.
+      while (sql.startsWith("BEGIN") && database.inTransaction) await setImmediate();
+      database.exec(sql);
+    },
   };
 }
 
