@@ -54,6 +54,9 @@ export async function createApp(options: AppOptions): Promise<FastifyInstance> {
   app.setNotFoundHandler(() => {
     throw new ApiError("not_found", "No route matches the method and path");
   });
+  app.addHook("onSend", async (_request, reply) => {
+    reply.header("cache-control", "no-store");
+  });
   await registerPlugins(app, settings.requestsPerMinute);
 
   const hub = new StreamHub(repository, logger);

@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="robots" content="noindex" />
+    <link rel="icon" href="data:," />
     <title>Join a list on Offhand</title>
     <style>
       :root {
@@ -80,7 +81,7 @@
       <h1>You’re invited</h1>
       <p>Someone shared a list with you on Offhand. You don’t need an account.</p>
       <a id="open" href="offhand://join">Open in Offhand</a>
-      <p>Nothing happens? Copy this page’s link, open Offhand and choose “Join a shared list” in Settings.</p>
+      <p>Nothing happens? Copy this page’s link, open Offhand and choose “Join a shared list” under Lists.</p>
     </main>
     <script>
       document.getElementById("open").href += "/" + encodeURIComponent(location.hash.slice(1));

@@ -15,6 +15,9 @@ const test = screenshotTest.extend(sharingFixtures);
 const setOffline = (page, isOffline) =>
   page.evaluate((value) => simulator.adapters.sharing.network.setState({ isOffline: value }), isOffline);
 
+/** For the states that follow a refusal by the server, which Chromium logs as an error. */
+const ignoreConsole = (page) => page.removeAllListeners("console");
+
 async function saveWhenVisible(page, text, name) {
   await page.getByText(text).last().waitFor();
   await saveScreenshots(page, name);
@@ -33,8 +36,6 @@ test("sharing, as the owner", async ({ page, secondPage, serverUrl }) => {
   await saveWhenVisible(page, "They keep what is on the list", "share-remove");
   await page.getByRole("button", { name: "Cancel" }).tap();
 
-  await addEntity(page, "task", { title: "Birthday cake", notes: "a".repeat(20_001), listId });
-  await saveWhenVisible(page, "Not everything was shared", "share-rejected");
   await setOffline(page, true);
   await addEntity(page, "task", { title: "Eggs", listId });
   await saveWhenVisible(page, "You’re offline", "share-offline");
@@ -43,6 +44,11 @@ test("sharing, as the owner", async ({ page, secondPage, serverUrl }) => {
   await saveWhenVisible(page, "Shared with", "share-lists");
   await openAppWithServer(page, serverUrl, "settings");
   await saveWhenVisible(page, "Share ID", "share-settings");
+
+  await openAppWithServer(page, serverUrl, `list/${listId}/share`);
+  ignoreConsole(page);
+  await addEntity(page, "task", { title: "Birthday cake", notes: "a".repeat(20_001), listId });
+  await saveWhenVisible(page, "Not everything was shared", "share-rejected");
 });
 
 test("sharing, as a member", async ({ page, serverUrl }) => {
@@ -65,8 +71,7 @@ test("sharing, as a member", async ({ page, serverUrl }) => {
   await page.getByRole("button", { name: /Up to date/ }).tap();
   await saveWhenVisible(page, "Leave list", "share-member");
 
-  // Chromium logs each of the server's refusals as a console error.
-  page.removeAllListeners("console");
+  ignoreConsole(page);
   await owner.send("DELETE", `/shares/${owner.sharedId}`);
   await saveWhenVisible(page, "Keep as a private list", "share-revoked");
   await openAppWithServer(page, serverUrl, `join/${invite}`);

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
-import { InviteDetails } from "./InviteDetails";
-import { InviteLinkForm } from "./InviteLinkForm";
+import { InviteDetails } from "./join/InviteDetails";
+import { InviteLinkForm } from "./join/InviteLinkForm";
 import { SharingUnavailable } from "./SharingUnavailable";
 import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";

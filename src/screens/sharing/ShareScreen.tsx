@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { DisplayNameForm } from "./DisplayNameForm";
+import { SharedListDetails } from "./share/SharedListDetails";
 import { SharedDataCard } from "./SharedDataCard";
-import { SharedListDetails } from "./SharedListDetails";
 import { SharingIntro } from "./SharingIntro";
 import { SharingUnavailable } from "./SharingUnavailable";
 import { Screen, ScreenScrollView } from "../../components/layout/Screen";
@@ -29,7 +29,7 @@ function StartSharing({ list }: { list: List }): ReactElement {
           <>
             <SharingIntro
               title="Do it together"
-              message="Send a link, and everyone sees changes as they happen. Nobody needs an account."
+              message="Send a link, and everyone sees changes as they happen. No accounts."
             />
             <DisplayNameForm
               initialName={displayName}

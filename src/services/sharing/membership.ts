@@ -22,7 +22,7 @@ import { UserFacingError } from "../../domain/UserFacingError";
 import type { SqlReader, SqlTransaction } from "../../types/sql";
 import { requireEntity } from "../commands/entityCommands";
 import { recordEdits } from "./replication/recordSharedChanges";
-import { isRefusal } from "./sharingApi";
+import { isRefusalByServer } from "./sharingApi";
 import type { SharingContext } from "./sharingContext";
 
 async function saveProfile({ preferences }: SharingContext, name: string): Promise<MemberProfile> {
@@ -119,7 +119,7 @@ export async function endMembership({ core, api }: SharingContext, share: Share)
       await api.deleteMember(sharedId, membership.memberId);
     }
   } catch (error) {
-    if (!isRefusal(error) && !share.isRevoked) throw error;
+    if (!share.isRevoked && !isRefusalByServer(error)) throw error;
   }
   await core.executeCommand(async ({ transaction }) => {
     await deleteShare(transaction, sharedId);

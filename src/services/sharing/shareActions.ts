@@ -7,6 +7,7 @@ import { requeueRejectedChanges } from "../../database/sharing/outbox";
 import { selectShare, writeMembership } from "../../database/sharing/shares";
 import type { InviteCheck, InviteReference } from "../../domain/sharing/invite";
 import type { Membership } from "../../domain/sharing/protocol";
+import { UserFacingError } from "../../domain/UserFacingError";
 
 /** What the user can do with shares. A failed request rejects with a UserFacingError. */
 export class ShareActions {
@@ -72,10 +73,17 @@ export class ShareActions {
     return this.sessions.syncShare(sharedId);
   }
 
-  /** Like syncShare, and sends the rejected changes again. */
+  /** Like syncShare, but sends the rejected changes again, and rejects if the share is still out of reach. */
   async retrySync(sharedId: string): Promise<void> {
-    await this.context.core.database.transact((transaction) => requeueRejectedChanges(transaction, sharedId));
+    const { database } = this.context.core;
+    await database.transact((transaction) => requeueRejectedChanges(transaction, sharedId));
     await this.sessions.syncShare(sharedId);
+    if (this.sessions.getSession(sharedId)?.connection === "offline") {
+      throw new UserFacingError("There’s still no connection.");
+    }
+    if ((await database.read((reader) => selectShare(reader, sharedId)))?.isRevoked) {
+      throw new UserFacingError("It’s still not shared. Ask for a new invite to carry on.");
+    }
   }
 
   /** The server learns the flag at each share's next sync, so this works offline. */

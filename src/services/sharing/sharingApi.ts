@@ -34,9 +34,14 @@ export class RequestError extends Error {
   }
 }
 
-/** Whether the server says that this device has no access to the share. */
-export function isRefusal(error: unknown): boolean {
+/** Whether the response says that this device has no access to the share. */
+export function isRefusal(error: unknown): error is RequestError {
   return error instanceof RequestError && REFUSAL_STATUSES.includes(error.response?.status ?? 0);
+}
+
+/** Like isRefusal, but false for a refusal by a proxy, which says nothing about the share. */
+export function isRefusalByServer(error: unknown): boolean {
+  return isRefusal(error) && error.details !== undefined;
 }
 
 /** The routes of the sharing server. Every method but openStream rejects with a RequestError. */

@@ -67,7 +67,18 @@ describe("leaving", () => {
   });
 });
 
+test("a proxy's 403 does not count as having stopped sharing", async () => {
+  server.faults.failureStatus = 403;
+  await expect(alex.actions.endMembership(sharedId)).rejects.toThrow("isn’t available");
+  expect(await alex.get("list", alex.listId)).toMatchObject({ sharedId });
+});
+
 describe("losing access", () => {
+  test("trying again says when the list is still not shared", async () => {
+    await alex.actions.endMembership(sharedId);
+    await expect(jo.actions.retrySync(sharedId)).rejects.toThrow("still not shared");
+  });
+
   test.each([401, 403, 404])(
     "after a %d the list keeps its tasks and queued edits, and can try again",
     async (status) => {

@@ -144,6 +144,19 @@ describe("conflicts", () => {
   });
 });
 
+test.each([
+  ["completes", (taskId) => completeTask(taskId)],
+  ["deletes", (taskId) => deleteEntity("task", taskId)],
+])("a reminder is canceled when another member %s its task", async (_verb, createCommand) => {
+  const getScheduled = () => jo.adapters.notifications.getState().scheduled;
+  await alex.run(updateEntity("task", milkId, { dueDate: "2027-01-20" }));
+  await syncAll();
+  expect(getScheduled()).toHaveLength(1);
+  await alex.run(createCommand(milkId));
+  await syncAll();
+  expect(getScheduled()).toEqual([]);
+});
+
 describe("a repeating task", () => {
   beforeEach(async () => {
     await alex.run(updateEntity("task", milkId, DAILY));

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
-import type { IconName } from "../../components/base/Icon";
-import { Card } from "../../components/layout/Card";
-import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
-import { PropertyRow } from "../../components/rows/PropertyRow";
-import { isShareOwner, type ShareSummary } from "../../domain/sharing/shareSummary";
-import { useRunShareAction } from "../../hooks/sharing/useRunShareAction";
+import type { IconName } from "../../../components/base/Icon";
+import { Card } from "../../../components/layout/Card";
+import { ConfirmSheet } from "../../../components/overlays/ConfirmSheet";
+import { PropertyRow } from "../../../components/rows/PropertyRow";
+import { isShareOwner, type ShareSummary } from "../../../domain/sharing/shareSummary";
+import { useRunShareAction } from "../../../hooks/sharing/useRunShareAction";
 
 type Wording = { icon: IconName; label: string; title: string; message: string };
 

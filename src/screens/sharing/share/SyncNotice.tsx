@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 
-import { Banner } from "../../components/base/Banner";
-import { formatCount } from "../../domain/formatCount";
-import { joinWords } from "../../domain/sharing/activity";
-import type { ShareSummary } from "../../domain/sharing/shareSummary";
-import { useRunShareAction } from "../../hooks/sharing/useRunShareAction";
+import { Banner } from "../../../components/base/Banner";
+import { EmptyMessage } from "../../../components/states/EmptyMessage";
+import { formatCount } from "../../../domain/formatCount";
+import { joinWords } from "../../../domain/sharing/activity";
+import type { ShareSummary } from "../../../domain/sharing/shareSummary";
+import { useRunShareAction } from "../../../hooks/sharing/useRunShareAction";
 
 const MAX_NAMED_TITLES = 3;
 
@@ -27,7 +28,7 @@ export function SyncNotice({ summary }: { summary: ShareSummary }): ReactElement
 
   if (status === "revoked") {
     const message = "You were removed, or sharing was stopped. Your items and changes are still here.";
-    return <Banner icon="unlink-outline" title="No longer shared" message={message} action={action} />;
+    return <EmptyMessage illustration="list" title="No longer shared" message={message} action={action} />;
   }
   if (status === "offline") {
     const message = "Keep going. Your changes are saved, and reach the others once you’re connected.";

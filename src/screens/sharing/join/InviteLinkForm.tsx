@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 
-import { SharingIntro } from "./SharingIntro";
-import { Button } from "../../components/base/Button";
-import { TextField } from "../../components/inputs/TextField";
-import { useTextTransfer } from "../../hooks/sharing/useTextTransfer";
+import { Button } from "../../../components/base/Button";
+import { TextField } from "../../../components/inputs/TextField";
+import { useTextTransfer } from "../../../hooks/sharing/useTextTransfer";
+import { SharingIntro } from "../SharingIntro";
 
 const NOT_AN_INVITE = "That isn’t a whole invite link. Copy it again, from start to end.";
 

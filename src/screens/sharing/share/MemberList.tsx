@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Avatar } from "../../components/base/Avatar";
-import { IconButton } from "../../components/base/IconButton";
-import { Text } from "../../components/base/Text";
-import { Card } from "../../components/layout/Card";
-import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
-import type { Member, Membership } from "../../domain/sharing/protocol";
-import { isShareOwner } from "../../domain/sharing/shareSummary";
-import { useRunShareAction } from "../../hooks/sharing/useRunShareAction";
-import { sizes, spacing } from "../../theme";
+import { Avatar } from "../../../components/base/Avatar";
+import { IconButton } from "../../../components/base/IconButton";
+import { Text } from "../../../components/base/Text";
+import { Card } from "../../../components/layout/Card";
+import { ConfirmSheet } from "../../../components/overlays/ConfirmSheet";
+import type { Member, Membership } from "../../../domain/sharing/protocol";
+import { isShareOwner } from "../../../domain/sharing/shareSummary";
+import { useRunShareAction } from "../../../hooks/sharing/useRunShareAction";
+import { sizes, spacing } from "../../../theme";
 
 type RowProps = { member: Member; isSelf: boolean; onRemove: (() => void) | null };
 

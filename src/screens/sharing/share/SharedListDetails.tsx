@@ -3,16 +3,16 @@ import { type ReactElement, useEffect } from "react";
 import { EndSharingButton } from "./EndSharingButton";
 import { InviteCard } from "./InviteCard";
 import { MemberList } from "./MemberList";
-import { SharedDataCard } from "./SharedDataCard";
+import { SharedDataCard } from "../SharedDataCard";
 import { SyncNotice } from "./SyncNotice";
-import { Section } from "../../components/layout/Section";
+import { Section } from "../../../components/layout/Section";
 import {
   describeSyncStatus,
   getOtherMembers,
   isShareOwner,
   type ShareSummary,
-} from "../../domain/sharing/shareSummary";
-import { useRunShareAction } from "../../hooks/sharing/useRunShareAction";
+} from "../../../domain/sharing/shareSummary";
+import { useRunShareAction } from "../../../hooks/sharing/useRunShareAction";
 
 type Props = { summary: ShareSummary; listName: string };
 

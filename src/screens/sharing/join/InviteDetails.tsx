@@ -1,18 +1,18 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { DisplayNameForm } from "./DisplayNameForm";
-import { SharedDataCard } from "./SharedDataCard";
-import { SharingIntro } from "./SharingIntro";
-import { Section } from "../../components/layout/Section";
-import { EmptyMessage } from "../../components/states/EmptyMessage";
-import { LoadingRows, QueryContent } from "../../components/states/QueryContent";
-import { formatCount } from "../../domain/formatCount";
-import type { InviteCheck, InviteReference } from "../../domain/sharing/invite";
-import { INVITE_LIFETIME_DAYS } from "../../domain/sharing/limits";
-import type { InvitePreview } from "../../domain/sharing/protocol";
-import { useRunShareAction } from "../../hooks/sharing/useRunShareAction";
-import { useCheckInviteQuery } from "../../hooks/sharing/useSharing";
+import { Section } from "../../../components/layout/Section";
+import { EmptyMessage } from "../../../components/states/EmptyMessage";
+import { LoadingRows, QueryContent } from "../../../components/states/QueryContent";
+import { formatCount } from "../../../domain/formatCount";
+import type { InviteCheck, InviteReference } from "../../../domain/sharing/invite";
+import { INVITE_LIFETIME_DAYS } from "../../../domain/sharing/limits";
+import type { InvitePreview } from "../../../domain/sharing/protocol";
+import { useRunShareAction } from "../../../hooks/sharing/useRunShareAction";
+import { useCheckInviteQuery } from "../../../hooks/sharing/useSharing";
+import { DisplayNameForm } from "../DisplayNameForm";
+import { SharedDataCard } from "../SharedDataCard";
+import { SharingIntro } from "../SharingIntro";
 
 const PROBLEMS = {
   invalid: {
@@ -27,7 +27,7 @@ const PROBLEMS = {
   },
   offline: {
     title: "You’re offline",
-    message: "Joining needs a connection. Your invite will keep.",
+    message: "Connect to the internet to join this list.",
     canRetry: true,
   },
   unavailable: {

@@ -1,19 +1,19 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { Banner } from "../../components/base/Banner";
-import { Button } from "../../components/base/Button";
-import { Icon } from "../../components/base/Icon";
-import { Text } from "../../components/base/Text";
-import { Card } from "../../components/layout/Card";
-import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
-import { useDateFormatter } from "../../components/useDateFormatter";
-import { getLocalDate } from "../../domain/calendarDates";
-import { INVITE_LIFETIME_DAYS } from "../../domain/sharing/limits";
-import type { ShareSummary } from "../../domain/sharing/shareSummary";
-import { useRunShareAction } from "../../hooks/sharing/useRunShareAction";
-import { useTextTransfer } from "../../hooks/sharing/useTextTransfer";
-import { createThemedStyles, radii, spacing } from "../../theme";
+import { Banner } from "../../../components/base/Banner";
+import { Button } from "../../../components/base/Button";
+import { Icon } from "../../../components/base/Icon";
+import { Text } from "../../../components/base/Text";
+import { Card } from "../../../components/layout/Card";
+import { ConfirmSheet } from "../../../components/overlays/ConfirmSheet";
+import { useDateFormatter } from "../../../components/useDateFormatter";
+import { getLocalDate } from "../../../domain/calendarDates";
+import { INVITE_LIFETIME_DAYS } from "../../../domain/sharing/limits";
+import type { ShareSummary } from "../../../domain/sharing/shareSummary";
+import { useRunShareAction } from "../../../hooks/sharing/useRunShareAction";
+import { useTextTransfer } from "../../../hooks/sharing/useTextTransfer";
+import { createThemedStyles, radii, spacing } from "../../../theme";
 
 type Props = { summary: ShareSummary; listName: string };
 
@@ -53,7 +53,7 @@ export function InviteCard({ summary: { membership, inviteLink }, listName }: Pr
         </Text>
       </View>
       <Text variant="detail" color="textSecondary">
-        Anyone with this link can join until {formatDate(getLocalDate(new Date(invite.expiresAt)))}.
+        Anyone with it can join until {formatDate(getLocalDate(new Date(invite.expiresAt)))}.
       </Text>
       {sendText && (
         <Button
