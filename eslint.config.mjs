@@ -3,7 +3,7 @@ import importPlugin from "eslint-plugin-import";
 import reactHooks from "eslint-plugin-react-hooks";
 import typescript from "typescript-eslint";
 
-const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "playwright.config.ts"];
+const TEST_FILES = ["**/*.test.{ts,tsx}", "test/**", "playwright*.config.ts"];
 const JAVASCRIPT_FILES = ["**/*.{js,mjs}"];
 
 /** For each directory of src/, the other directories that it may import besides src/types. */

@@ -4,6 +4,7 @@ import { SystemEntryPoints } from "./SystemEntryPoints";
 import { ToastHost } from "./ToastHost";
 import { CaptureSheet } from "../screens/capture/CaptureSheet";
 import { CompleteAllPrompt } from "../screens/common/CompleteAllPrompt";
+import { NotificationRouter } from "../screens/common/NotificationRouter";
 
 /** What can appear over any screen, and what can open one from outside the app. */
 export function AppOverlays(): ReactElement {
@@ -12,6 +13,7 @@ export function AppOverlays(): ReactElement {
       <ToastHost />
       <CaptureSheet />
       <CompleteAllPrompt />
+      <NotificationRouter />
       <SystemEntryPoints />
     </>
   );

@@ -1,4 +1,3 @@
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
 import { TabNavigator } from "./TabNavigator";
@@ -23,13 +22,15 @@ import { ShareScreen } from "../screens/sharing/ShareScreen";
 import { StarredScreen } from "../screens/starred/StarredScreen";
 import { TaskScreen } from "../screens/task/TaskScreen";
 import { WeekScreen } from "../screens/week/WeekScreen";
-import type { RootParamList } from "../types/navigation";
+import { useIsWide } from "../theme";
+import { createSplitNavigator } from "./wide/createSplitNavigator";
 
-const Stack = createNativeStackNavigator<RootParamList>();
+const Stack = createSplitNavigator();
 
 export function RootStack(): ReactElement {
+  const animation = useIsWide() ? "fade" : "default";
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Week" component={WeekScreen} />
       <Stack.Screen name="List" component={ListScreen} getId={({ params }) => params.listId} />

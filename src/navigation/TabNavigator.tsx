@@ -18,11 +18,12 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 /** The screens are in swipe order. */
 export function TabNavigator(): ReactElement {
   const isWide = useIsWide();
-  const animation = useReducedMotion() ? "none" : "shift";
+  const animation = useReducedMotion() || isWide ? "none" : "shift";
   return (
     <ScreenPlacementContext value="root">
       <Tabs.Navigator
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => !isWide && <TabBar {...props} />}
+        backBehavior={isWide ? "none" : "firstRoute"}
         screenOptions={{ headerShown: false, animation }}
         screenLayout={({ navigation, children }) => (
           <PageSwipe

@@ -24,7 +24,7 @@ export function ToastHost(): ReactElement | null {
   }, [toast, dismiss]);
 
   if (toast === null) return null;
-  const hasTabBar = !isWide && navigation.getState()?.index === 0;
+  const hasTabBar = !isWide && navigation.getState()?.routes.at(-1)?.name === "Tabs";
   const bottom = Math.max(keyboardHeight, insets.bottom + (hasTabBar ? TAB_BAR_CLEARANCE : 0)) + spacing.lg;
   return (
     <View style={[styles.host, { bottom }]}>

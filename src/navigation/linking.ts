@@ -21,7 +21,7 @@ export const linking: LinkingOptions<RootParamList> = {
       List: "list/:listId",
       Starred: "starred",
       Task: "task/:taskId",
-      IncomingShare: "incoming-share",
+      IncomingShare: { path: "incoming-share", alias: ["expo-sharing"] },
       Event: "event/:eventId",
       NewEvent: "new-event",
       Note: { path: "note/:noteId", parse: { isNew: (value) => value === "true" } },

@@ -8,11 +8,16 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { setMenuAnchor } from "./menuAnchor";
+import { getPressAnchor, getSecondaryClickProps } from "./pressEvents";
+
 export type TouchableProps = Omit<PressableProps, "style" | "children"> & {
   /** What a screen reader says. */
   label: string;
   style?: StyleProp<ViewStyle>;
   hoverStyle?: StyleProp<ViewStyle>;
+  /** A right click, or the keyboard's menu key. */
+  onSecondaryClick?: () => void;
   children?: ReactNode;
   ref?: Ref<View>;
 };
@@ -22,16 +27,28 @@ export function Touchable({
   label,
   style,
   hoverStyle = styles.hovered,
+  onSecondaryClick,
   ...props
 }: TouchableProps): ReactElement {
   const [isHovered, setIsHovered] = useState(false);
+  const secondaryClickProps =
+    onSecondaryClick &&
+    getSecondaryClickProps((anchor) => {
+      setMenuAnchor(anchor);
+      onSecondaryClick();
+    });
   return (
     <Pressable
       role="button"
       aria-label={label}
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
+      {...secondaryClickProps}
       {...props}
+      onPressIn={(event) => {
+        setMenuAnchor(getPressAnchor(event));
+        props.onPressIn?.(event);
+      }}
       style={({ pressed }) => [
         style,
         isHovered && hoverStyle,

@@ -1,14 +1,21 @@
-import { type ReactElement, type ReactNode, useState } from "react";
-import { type AccessibilityActionEvent, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { type RowDetail, RowDetails } from "./RowDetails";
 import { createThemedStyles, sizes, spacing } from "../../theme";
+import type { EntityReference } from "../../types/entities";
 import { Text } from "../base/Text";
-import { Touchable } from "../base/Touchable";
-import { ActionSheet, type MenuAction } from "../overlays/ActionSheet";
+import type { MenuAction } from "../overlays/ActionSheet";
+import { ItemTouchable } from "../selection/ItemTouchable";
+import { useIsSelected } from "../selection/selectionStore";
+import { useHover } from "../selection/useHover";
 
 export type ItemRowProps = {
   title: string;
+  /** What a screen reader says; defaults to the title and details. */
+  label?: string;
+  /** Highlights the row while that entity is open in the side pane, and lets keyboard shortcuts act on it. */
+  entity?: EntityReference;
   /** Replaces the plain title, such as with a HighlightedText. */
   titleContent?: ReactElement;
   isDone?: boolean;
@@ -21,30 +28,28 @@ export type ItemRowProps = {
   /** Decorations inside the pressable area. */
   leading?: ReactElement;
   trailing?: ReactNode;
-  /** Offered on a long press and to screen readers, as the alternative to swiping. */
+  /** Offered on a long press, on a secondary click and to screen readers, as the alternative to swiping. */
   actions?: MenuAction[];
   onPress: () => void;
 };
 
 /** The layout and behavior that the row of every task, event, note, question and list shares. */
 export function ItemRow(props: ItemRowProps): ReactElement {
-  const { title, titleContent, isDone, details = [], actions = [], onPress } = props;
+  const { title, entity, titleContent, isDone, details = [], actions = [], onPress } = props;
   const styles = useStyles();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-
-  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
-    actions.find((action) => action.label === nativeEvent.actionName)?.onPress();
-  }
+  const isSelected = useIsSelected(entity?.entityId);
+  const { isHovered, hoverProps } = useHover();
 
   return (
-    <View style={styles.row}>
+    <View {...hoverProps} style={[styles.row, isSelected && styles.selected]}>
+      {isHovered && !isSelected && <View style={[StyleSheet.absoluteFill, styles.hovered]} />}
       {props.leadingControl && <View style={styles.control}>{props.leadingControl}</View>}
-      <Touchable
-        label={[title, ...details.map((detail) => detail.label ?? detail.text)].join(", ")}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={handleAccessibilityAction}
+      <ItemTouchable
+        label={props.label ?? [title, ...details.map((detail) => detail.label ?? detail.text)].join(", ")}
+        menuTitle={title}
+        entity={entity}
+        actions={actions}
         onPress={onPress}
-        onLongPress={actions.length > 0 ? () => setIsMenuOpen(true) : undefined}
         style={[
           styles.body,
           props.leadingControl && styles.afterControl,
@@ -62,15 +67,16 @@ export function ItemRow(props: ItemRowProps): ReactElement {
           <RowDetails details={details} />
         </View>
         {props.trailing}
-      </Touchable>
+      </ItemTouchable>
       {props.trailingControl && <View style={styles.control}>{props.trailingControl}</View>}
-      {isMenuOpen && <ActionSheet title={title} actions={actions} onClose={() => setIsMenuOpen(false)} />}
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: "row", alignItems: "center", backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.primaryContainer },
+  hovered: { backgroundColor: colors.hover, pointerEvents: "none" },
   control: { paddingHorizontal: 2 },
   body: {
     flex: 1,

@@ -1,0 +1,95 @@
+import { NativeStackView } from "@react-navigation/native-stack";
+import { type ComponentProps, type ReactElement, useContext, useEffect } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { getRouteEntity, type StackRoute } from "./routeLayout";
+import { getSectionId, isSectionRoute } from "./sections";
+import { Sidebar, SIDEBAR_WIDTH } from "./Sidebar";
+import { useRouteAreas } from "./useRouteAreas";
+import { type ScreenPlacement, ScreenPlacementContext } from "../../components/layout/ScreenHeader";
+import { SelectionContext } from "../../components/selection/selectionStore";
+import { COMFORTABLE_BOARD_WIDTH } from "../../screens/week/boardLayout";
+import { createThemedStyles, useIsWide } from "../../theme";
+
+const PANE_WIDTH = 372;
+const MIN_MAIN_WIDTH = 420;
+
+type Props = ComponentProps<typeof NativeStackView>;
+
+/** The sidebar, the main stack and the side pane. The tree is the same at every width, so resizing remounts no screen. */
+export function SplitView({ state, descriptors, ...stackProps }: Props): ReactElement {
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const insets = useSafeAreaInsets();
+  const { mainRoutes, paneRoutes, visiblePaneRoute } = useRouteAreas(state.routes);
+  const mainRoute = mainRoutes.at(-1);
+  const isPaneOpen = visiblePaneRoute !== undefined;
+  const mainWidth = useWindowDimensions().width - SIDEBAR_WIDTH - (isPaneOpen ? PANE_WIDTH : 0);
+  const requiredWidth = mainRoute?.name === "Week" ? COMFORTABLE_BOARD_WIDTH : MIN_MAIN_WIDTH;
+  const { setSelection } = useContext(SelectionContext);
+
+  useEffect(() => {
+    setSelection(isWide && visiblePaneRoute ? getRouteEntity(visiblePaneRoute) : null);
+  }, [setSelection, isWide, visiblePaneRoute, mainRoute]);
+
+  function getPlacement(route: StackRoute): ScreenPlacement {
+    if (!isWide) return "stack";
+    const previousRoute = state.routes[state.routes.indexOf(route) - 1];
+    if (paneRoutes.includes(route))
+      return previousRoute && paneRoutes.includes(previousRoute) ? "stack" : "pane";
+    const isFirst = route === mainRoutes[0] || previousRoute?.name === "Tabs";
+    return isFirst && isSectionRoute(route) ? "root" : "stack";
+  }
+
+  function renderScreen(route: StackRoute): ReactElement {
+    return (
+      <ScreenPlacementContext value={getPlacement(route)}>
+        {descriptors[route.key]?.render()}
+      </ScreenPlacementContext>
+    );
+  }
+
+  const mainDescriptors = Object.fromEntries(
+    mainRoutes.map((route) => [route.key, { ...descriptors[route.key], render: () => renderScreen(route) }]),
+  ) as Props["descriptors"];
+
+  return (
+    <View style={styles.container}>
+      {isWide && (
+        <Sidebar activeSectionId={getSectionId(mainRoutes)} isCollapsed={mainWidth < requiredWidth} />
+      )}
+      <View role="main" style={[styles.fill, !isWide && isPaneOpen && styles.hidden]}>
+        <SafeAreaInsetsContext
+          value={isWide ? { ...insets, left: 0, right: isPaneOpen ? 0 : insets.right } : insets}
+        >
+          <NativeStackView
+            {...stackProps}
+            state={{ ...state, routes: mainRoutes, index: mainRoutes.length - 1 }}
+            descriptors={mainDescriptors}
+          />
+        </SafeAreaInsetsContext>
+      </View>
+      <View
+        role="complementary"
+        aria-label="Details"
+        style={[isWide ? styles.pane : styles.fill, !isPaneOpen && styles.hidden]}
+      >
+        <SafeAreaInsetsContext value={isWide ? { ...insets, left: 0 } : insets}>
+          {paneRoutes.map((route) => (
+            <View key={route.key} style={route === visiblePaneRoute ? styles.fill : styles.hidden}>
+              {renderScreen(route)}
+            </View>
+          ))}
+        </SafeAreaInsetsContext>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
+  fill: { flex: 1 },
+  pane: { width: PANE_WIDTH, borderLeftWidth: 1, borderColor: colors.border },
+  hidden: { display: "none" },
+}));
