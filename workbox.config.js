@@ -5,7 +5,7 @@ module.exports = {
   globDirectory: OUTPUT_DIRECTORY,
   globPatterns: ["**/*"],
   // Replaces the default, which would skip the fonts and SQLite's WebAssembly under assets/node_modules.
-  globIgnores: ["vendor/**", "metadata.json"],
+  globIgnores: ["vendor/tesseract/**", "vendor/pdfjs/*/**", "metadata.json"],
   maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
   swDest: `${OUTPUT_DIRECTORY}/service-worker.js`,
   importScripts: ["/notification-clicks.js"],
@@ -13,7 +13,7 @@ module.exports = {
   sourcemap: false,
   clientsClaim: true,
   navigateFallback: "/index.html",
-  // The OCR engine is large, so it is downloaded and cached on first use.
+  // The OCR engine and PDF.js's data files are large, so they are downloaded and cached on first use.
   runtimeCaching: [
     { urlPattern: /\/vendor\//, handler: "StaleWhileRevalidate", options: { cacheName: "vendor" } },
   ],

@@ -29,8 +29,9 @@ const Stack = createSplitNavigator();
 
 export function RootStack(): ReactElement {
   const animation = useIsWide() ? "fade" : "default";
+  // iOS 26 starts the back gesture anywhere by default, which competes with swiping a row.
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Week" component={WeekScreen} />
       <Stack.Screen name="List" component={ListScreen} getId={({ params }) => params.listId} />

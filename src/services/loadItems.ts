@@ -1,6 +1,6 @@
 import type { Runtime } from "./createRuntime";
 import { selectEntity } from "../database/entities";
-import { selectTaskSummaries } from "../database/queries/summaries";
+import { selectTaskDetail } from "../database/queries/tasks";
 import type { Entity, EntityReference } from "../types/entities";
 import type { TaskSummary } from "../types/summaries";
 
@@ -20,8 +20,6 @@ export async function loadItemTitle(
 }
 
 export async function loadTaskSummary({ database }: Runtime, taskId: string): Promise<TaskSummary | null> {
-  const [task] = await database.read((reader) =>
-    selectTaskSummaries(reader, "WHERE tasks.id = ? AND tasks.deletedAt IS NULL", [taskId]),
-  );
-  return task ?? null;
+  const detail = await database.read((reader) => selectTaskDetail(reader, taskId));
+  return detail?.task ?? null;
 }

@@ -61,6 +61,6 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   hovered: { opacity: 0.88 },
-  pressed: { opacity: 0.6 },
+  pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },
 });

@@ -1,8 +1,8 @@
 import { type Direction, findNeighbor, type Frame } from "./findNeighbor";
 import type { EntityReference, EntityType } from "../../types/entities";
 
-/** ItemTouchable sets this attribute. */
-const ITEM_SELECTOR = "[data-item]";
+/** ItemTouchable sets the attribute. The sidebar's items are not selectable. */
+const ITEM_SELECTOR = "[data-item]:not([role=navigation] *)";
 const TEXT_INPUT_SELECTOR = "input:not([type=checkbox]), textarea, [contenteditable=true]";
 
 export const IS_APPLE_DEVICE = /Mac|iPhone|iPad/.test(navigator.userAgent);

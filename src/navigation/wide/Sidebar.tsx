@@ -14,6 +14,7 @@ import { getProgressPercent } from "../../domain/tasks/progress";
 import { useLists } from "../../hooks/useLists";
 import { useSidebarCounts } from "../../hooks/useSidebarCounts";
 import { useAddButtonProps } from "../../screens/capture/useAddButtonProps";
+import { useListMenu } from "../../screens/lists/useListMenu";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";
 import type { ListKind } from "../../types/entities";
 import type { ListSummary } from "../../types/summaries";
@@ -71,6 +72,7 @@ export function Sidebar({ activeSectionId, isCollapsed }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const openSection = useOpenSection();
   const lists = useLists();
+  const listMenu = useListMenu();
   const counts: Partial<Record<SectionName, number>> = useSidebarCounts(useDateFormatter().today);
 
   function renderSection(name: SectionName): ReactElement {
@@ -112,6 +114,7 @@ export function Sidebar({ activeSectionId, isCollapsed }: Props): ReactElement {
               badgeText={getListBadge(list)}
               isActive={list.id === activeSectionId}
               isCollapsed={false}
+              actions={listMenu.getActions(list, [])}
               onPress={() => openSection({ listId: list.id })}
             />
           ))}
@@ -134,6 +137,7 @@ export function Sidebar({ activeSectionId, isCollapsed }: Props): ReactElement {
         {renderListGroup("Projects", "project")}
       </ScrollView>
       <View style={styles.footer}>{renderSection("Settings")}</View>
+      {listMenu.sheet}
     </View>
   );
 }

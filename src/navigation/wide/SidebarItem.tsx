@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Text } from "../../components/base/Text";
-import { Touchable } from "../../components/base/Touchable";
+import type { MenuAction } from "../../components/overlays/ActionSheet";
+import { ItemTouchable } from "../../components/selection/ItemTouchable";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";
 
 type Props = {
@@ -12,6 +13,7 @@ type Props = {
   badgeText?: string;
   isActive: boolean;
   isCollapsed: boolean;
+  actions?: MenuAction[];
   onPress: () => void;
 };
 
@@ -21,11 +23,14 @@ export function SidebarItem({
   badgeText,
   isActive,
   isCollapsed,
+  actions = [],
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable
+    <ItemTouchable
+      menuTitle={label}
+      actions={actions}
       label={badgeText === undefined ? label : `${label}, ${badgeText}`}
       aria-current={isActive ? "page" : undefined}
       accessibilityState={{ selected: isActive }}
@@ -49,7 +54,7 @@ export function SidebarItem({
           </Text>
         </>
       )}
-    </Touchable>
+    </ItemTouchable>
   );
 }
 

@@ -10,7 +10,7 @@ import { ItemTouchable } from "../../components/selection/ItemTouchable";
 import { useIsSelected } from "../../components/selection/selectionStore";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import type { WeekLayout } from "../../domain/events/weekLayout";
-import { useItemActions } from "../../hooks/useItemActions";
+import { useDeleteItem } from "../../hooks/useDeleteItem";
 import type { PlannerEvent } from "../../hooks/week/useWeek";
 import { getTint, radii, sizes, spacing, TONES, useTheme } from "../../theme";
 
@@ -34,7 +34,7 @@ type FrameProps = PropsWithChildren<{ event: PlannerEvent; style: ViewStyle }>;
 function EventFrame({ event, style, children }: FrameProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { deleteItem } = useItemActions();
+  const deleteEvent = useDeleteItem("event");
   const isSelected = useIsSelected(event.id);
   const label = `${event.title}, ${useDateFormatter().formatSchedule(event.schedule)}`;
   const entity = { entityType: "event", entityId: event.id } as const;
@@ -63,7 +63,7 @@ function EventFrame({ event, style, children }: FrameProps): ReactElement {
           label: "Delete",
           icon: "trash-outline",
           isDestructive: true,
-          onPress: () => void deleteItem(entity),
+          onPress: () => deleteEvent(event.id, event.title),
         },
       ]}
       onPress={() => navigation.navigate("Event", { eventId: event.id })}
