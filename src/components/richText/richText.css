@@ -40,8 +40,7 @@
 }
 
 .rich-text input[type="checkbox"] {
-  display: grid;
-  place-content: center;
+  position: relative;
   border: 1.5px solid var(--control-border);
   border-radius: 7px;
   appearance: none;
@@ -54,12 +53,15 @@
 }
 
 .rich-text input[type="checkbox"]:checked::after {
+  position: absolute;
+  top: 4px;
+  left: 7px;
   width: 4px;
   height: 9px;
   border: solid var(--surface);
   border-width: 0 1.5px 1.5px 0;
   content: "";
-  transform: translateY(-1px) rotate(45deg);
+  transform: rotate(45deg);
 }
 
 .rich-text label {

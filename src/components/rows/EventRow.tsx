@@ -65,6 +65,7 @@ export function EventRow({ event, showsList = true, showsDate = false, ...rowPro
   return (
     <ItemRow
       {...rowProps}
+      entity={{ entityType: "event", entityId: event.id }}
       title={title}
       details={details.filter((detail) => detail !== false)}
       leading={<DateBlock date={schedule.startDate} />}

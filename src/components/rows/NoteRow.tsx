@@ -31,6 +31,7 @@ export function NoteRow({ note, children, ...rowProps }: Props): ReactElement {
   return (
     <ItemRow
       {...rowProps}
+      entity={{ entityType: "note", entityId: note.id }}
       title={title}
       details={details.filter((detail) => detail !== false)}
       leading={<IconBadge icon="document-text-outline" color="gold" />}

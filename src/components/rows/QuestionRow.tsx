@@ -28,6 +28,7 @@ export function QuestionRow({ question, showsList = true, children, ...rowProps 
   return (
     <ItemRow
       {...rowProps}
+      entity={{ entityType: "question", entityId: question.id }}
       title={text}
       details={details.filter((detail) => detail !== false)}
       leading={<IconBadge icon="help-circle-outline" color="violet" />}

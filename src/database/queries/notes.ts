@@ -1,6 +1,6 @@
 import { createNotePreview } from "../../domain/notes/notePreview";
-import type { PageRange, SqlReader, SqlValue } from "../../types/sql";
 import type { NotePreview, NoteSummary } from "../../types/notes";
+import type { PageRange, SqlReader, SqlValue } from "../../types/sql";
 import { decodeRow, formatColumns, type SqlRow } from "../entityTables";
 
 /** `clauses` follows the FROM clause and is a constant; values belong in `parameters`. */

@@ -24,7 +24,7 @@ export function createNotePreview(note: NoteSummary): NotePreview {
     title: getNoteTitle(note),
     text: getFirstLines(note)
       .slice(note.title === "" ? 1 : 0)
-      .join(" · "),
+      .join("\n"),
     updatedAt: note.updatedAt,
     checkCount: checkBlocks.length,
     checkedCount: checkBlocks.filter((block) => block.checked).length,

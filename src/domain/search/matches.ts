@@ -70,13 +70,13 @@ export function findExcerpt(text: string, terms: string[]): string | null {
     const after = [...normalizedPassage.slice(endIndex)];
     const isStartCut = before.length > LEADING_CONTEXT_LENGTH;
     const leadingText = before.slice(-LEADING_CONTEXT_LENGTH).join("");
+    const trailingText = after.slice(0, TRAILING_CONTEXT_LENGTH).join("");
     const hasTextAfter = after.length > TRAILING_CONTEXT_LENGTH || index + passage.length < text.length;
     return [
       isStartCut || index > 0 ? "…" : "",
       isStartCut ? leadingText.replace(/^\S*\s+/, "") : leadingText,
       normalizedPassage.slice(startIndex, endIndex),
-      after.slice(0, TRAILING_CONTEXT_LENGTH).join(""),
-      hasTextAfter ? "…" : "",
+      hasTextAfter ? trailingText.replace(/[.\s]?$/, "…") : trailingText,
     ].join("");
   }
   return null;

@@ -41,7 +41,9 @@ function UpcomingEvents({ onSwitch }: Props): ReactElement {
   }
 
   function renderEvents(events: AgendaEvent[]): ReactElement {
-    const awayEvents = events.filter(isAwayNow);
+    const awayEvents = events
+      .filter(isAwayNow)
+      .sort((first, second) => first.schedule.endDate.localeCompare(second.schedule.endDate));
     const months = groupByMonth(
       events.filter((event) => !isAwayNow(event)),
       formatter.today,

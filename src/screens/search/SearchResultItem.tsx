@@ -8,8 +8,10 @@ import { EventRow } from "../../components/rows/EventRow";
 import { ItemRow } from "../../components/rows/ItemRow";
 import { NoteRow } from "../../components/rows/NoteRow";
 import { QuestionRow } from "../../components/rows/QuestionRow";
+import { RowDetails } from "../../components/rows/RowDetails";
 import { TaskRow } from "../../components/rows/TaskRow";
 import { useDateFormatter } from "../../components/useDateFormatter";
+import { getLocalDate } from "../../domain/calendarDates";
 import { getOccurrenceFrom } from "../../domain/events/occurrences";
 import { createNotePreview } from "../../domain/notes/notePreview";
 import { useTaskActions } from "../../hooks/useTaskActions";
@@ -18,7 +20,7 @@ import type { SearchResult } from "../../types/search";
 /** The item's usual row, with the matches highlighted. */
 export function SearchResultItem({ result }: { result: SearchResult }): ReactElement {
   const navigation = useNavigation();
-  const { today } = useDateFormatter();
+  const { today, formatDate } = useDateFormatter();
   const { toggleTask } = useTaskActions();
   const { groupName, item, title, snippet } = result;
   const isDone = groupName === "task" && item.status === "done";
@@ -36,7 +38,14 @@ export function SearchResultItem({ result }: { result: SearchResult }): ReactEle
           context="anywhere"
           onToggle={() => toggleTask(item)}
           onPress={() => navigation.navigate("Task", { taskId: item.id })}
-        />
+        >
+          {content.children}
+          {item.completedAt !== null && (
+            <RowDetails
+              details={[{ text: `Completed ${formatDate(getLocalDate(new Date(item.completedAt)))}` }]}
+            />
+          )}
+        </TaskRow>
       );
     case "list":
       return (

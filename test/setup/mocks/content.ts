@@ -1,8 +1,10 @@
+import type { EnrichedTextInputProps } from "react-native-enriched-html";
+
 // The native editor keeps its own HTML. A test replaces it with fireEvent(editor, "typeHtml" or "tickHtml", html).
 jest.mock("react-native-enriched-html", () => {
   const { createElement, useImperativeHandle, useRef } = require("react");
 
-  function EnrichedTextInput({ ref, ...props }: import("react-native-enriched-html").EnrichedTextInputProps) {
+  function EnrichedTextInput({ ref, ...props }: EnrichedTextInputProps) {
     const htmlRef = useRef(props.defaultValue);
     const commandsRef = useRef([]);
     const commandNames = ["focus", "blur", "toggleH2", "toggleBold", "toggleUnorderedList", "toggleCheckboxList"];
