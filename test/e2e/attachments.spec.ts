@@ -13,7 +13,7 @@ import {
   openNewTask,
   printHtml,
 } from "../attachments/browser";
-import { expect, openApp, test } from "../support/browser";
+import { expect, openApp, swipe, test } from "../support/browser";
 
 const PAGE_SIZE = { width: 1240, height: 1754 };
 const RECOGNITION_TIMEOUT_MS = 90_000;
@@ -156,13 +156,38 @@ test("a pasted image is attached to the open task", async ({ page, context }) =>
   await expect(page.getByRole("button", { name: /^image.png/ })).toBeVisible();
 });
 
-test("a browser that is out of quota attaches nothing and says why", async ({ page, baseURL = "" }) => {
+test("a browser that is out of quota attaches nothing and says why", async ({ page }) => {
   await openNewTask(page);
   const session = await page.context().newCDPSession(page);
-  await session.send("Storage.overrideQuotaForOrigin", { origin: baseURL, quotaSize: 16 * 1024 * 1024 });
+  await session.send("Storage.overrideQuotaForOrigin", {
+    origin: new URL(page.url()).origin,
+    quotaSize: 16 * 1024 * 1024,
+  });
 
   await attachFiles(page, [createFile("Tour.mov", "video/quicktime", Buffer.alloc(20 * 1024 * 1024))]);
 
   await expect(page.getByText("There isn’t room for “Tour.mov”")).toBeVisible();
   expect(await page.evaluate(() => simulator.adapters.attachments.storage.listRelativePaths())).toEqual([]);
+});
+
+test.describe("the viewer's gestures", () => {
+  test.beforeEach(async ({ page }) => {
+    await openApp(page, { profile: "sample" });
+    await page.getByRole("button", { name: /^Send back the signed lease/ }).tap();
+    await page.getByRole("button", { name: /^Lease.pdf/ }).tap();
+  });
+
+  test("a swipe turns the page", async ({ page }) => {
+    await swipe(page.getByRole("img", { name: "Page 1 of Lease.pdf" }), -150);
+
+    await expect(page.getByText("2 of 4")).toBeVisible();
+  });
+
+  test("a double tap enlarges the page", async ({ page }) => {
+    const pageImage = page.getByRole("img", { name: "Page 1 of Lease.pdf" });
+
+    await pageImage.dblclick();
+
+    await expect(pageImage).toHaveCSS("transform", /^matrix\(2\.5, 0, 0, 2\.5/);
+  });
 });

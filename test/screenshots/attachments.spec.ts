@@ -7,7 +7,7 @@ import {
   createFileTransfer,
   openNewTask,
 } from "../attachments/browser";
-import { openApp } from "../support/browser";
+import { addEntity, openApp } from "../support/browser";
 import { saveScreenshots, test } from "../support/screenshots";
 
 const LONG_NAME = "Inventory and schedule of condition, signed by both tenants and the landlord (final).xlsx";
@@ -99,4 +99,13 @@ test("attachment viewer, damaged and missing", async ({ page }) => {
   await page.reload();
   await page.getByText("This file is missing").waitFor();
   await saveScreenshots(page, "attachment-missing");
+});
+
+test("attachments, on a note", async ({ page }) => {
+  await openApp(page);
+  await openApp(page, { path: `note/${await addEntity(page, "note", { title: "Flat viewing" })}` });
+  await chooseSource(page, "Take a photo");
+  await page.getByText("Attached 1 file").waitFor();
+  await page.getByText("Attached 1 file").waitFor({ state: "hidden" });
+  await saveScreenshots(page, "attachments-note");
 });
