@@ -1,5 +1,6 @@
-import { type ConfigPlugin, IOSConfig, withFinalizedMod } from "expo/config-plugins";
 import { readFileSync, writeFileSync } from "node:fs";
+
+import { type ConfigPlugin, IOSConfig, withFinalizedMod } from "expo/config-plugins";
 
 const DISPLAY_NAME_SETTING = /(INFOPLIST_KEY_CFBundleDisplayName) = .*;/g;
 

@@ -8,8 +8,8 @@ import { useTheme } from "../../src/theme";
 import type { WidgetToggle } from "../../src/types/adapters/system";
 import { TodayWidget } from "../../src/widgets/android/TodayWidget";
 import { TOGGLE_ACTION, WIDGET_COLORS } from "../../src/widgets/android/widgetProps";
-import type { Simulator } from "../simulator";
 import { useObservableState } from "../controls/useObservableState";
+import type { Simulator } from "../simulator";
 
 const WIDGET_HEIGHT = 216;
 

@@ -1,8 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { selectRevisionsAfter } from "../../src/database/entityVersions";
 import { createAllDaySchedule } from "../../src/domain/events/eventSchedule";
 import { createItemLink, getLinkPath, LINKS } from "../../src/domain/system/links";
-import { selectRevisionsAfter } from "../../src/database/entityVersions";
 import { TODAY } from "../support/createTestAdapters";
 import { createTestDevice } from "../support/createTestDevice";
 import { renderApp } from "../support/renderApp";
@@ -37,7 +37,7 @@ describe("links", () => {
     ["note", { title: "Lease" }],
     ["event", { title: "Lease", schedule: createAllDaySchedule(TODAY) }],
     ["question", { text: "Lease" }],
-  ])("the link of a %s opens it", async (entityType, fields) => {
+  ])("the %s link opens its item", async (entityType, fields) => {
     const device = await createTestDevice();
 
     await launchByLink(device, createItemLink(entityType, await device.add(entityType, fields)));
@@ -103,6 +103,12 @@ describe("sharing into a task", () => {
     await renderApp(device, { path });
 
     expect(await screen.findAllByDisplayValue(PAGE_URL, { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  test("a share with no content explains what can be shared", async () => {
+    await renderApp(await createTestDevice(), { path: "expo-sharing" });
+
+    expect(await screen.findByText("Nothing came through")).toBeOnTheScreen();
   });
 
   test("saving creates the task with the chosen properties", async () => {
@@ -190,11 +196,5 @@ describe("sharing into a task", () => {
 
     expect(await screen.findByText("Nothing due today")).toBeOnTheScreen();
     expect(device.adapters.system.incomingShares.readContent().texts).toEqual([]);
-  });
-
-  test("a share with no content explains what can be shared", async () => {
-    await launchByLink(await createTestDevice(), LINKS.incomingShare);
-
-    expect(await screen.findByText("Nothing came through")).toBeOnTheScreen();
   });
 });

@@ -38,6 +38,15 @@ test("a first line past the title's limit continues in the notes", () => {
   expect(`${title} ${notes}`).toBe(text);
 });
 
+test("a long paragraph is titled by its first sentence", () => {
+  const remainder = "Bring a coat. ".repeat(20).trim();
+
+  expect(shareTexts(`The school trip is on Friday. ${remainder}`)).toMatchObject({
+    title: "The school trip is on Friday.",
+    notes: remainder,
+  });
+});
+
 test("one file gives its name to the task", () => {
   expect(shareFiles(createFile("Lease 2027.pdf", "application/pdf")).title).toBe("Lease 2027");
 });

@@ -1,7 +1,10 @@
 import type { SourceFile } from "../../types/adapters/attachments";
 import type { SharedContent } from "../../types/adapters/system";
 import type { Task } from "../../types/entities";
+import { splitFileName } from "../attachments/fileNames";
 import { findSizeError } from "../attachments/fileSizes";
+import { getContentType, resolveMimeType } from "../attachments/fileTypes";
+import { MAX_TITLE_LENGTH } from "../limits";
 import { INBOX_ID } from "../newEntities";
 import { EMPTY_TASK_SCHEDULE, type TaskSchedule } from "../tasks/taskSchedule";
 import { splitTitleOverflow } from "../textFields";
@@ -22,12 +25,19 @@ export const EMPTY_SHARE_DRAFT: ShareDraft = {
 
 type TaskTexts = Pick<Task, "title" | "notes">;
 
+/** A shorter one is likely a greeting or an abbreviation, such as "Dr." */
+const MIN_SENTENCE_LENGTH = 20;
+
 const WEB_URL = /^https?:\/\/(?:www\.)?([^\s/?#]+)([^\s?#]*)\S*$/i;
 /** A path segment such as "best-banana-bread", or "best-banana-bread-2417.html". */
 const WORD_SLUG = /^([a-z]+(?:[-_][a-z]+)+)(?:[-_]\d+)?(?:\.html?)?$/i;
 
 export function hasSharedContent({ texts, files }: SharedContent): boolean {
   return texts.length + files.length > 0;
+}
+
+export function isImage({ name, mimeType }: SourceFile): boolean {
+  return getContentType(resolveMimeType(name, mimeType)) === "image";
 }
 
 /** Returns why `file` cannot be attached, or null. A size of 0 can mean that the source does not know it. */
@@ -44,9 +54,17 @@ function createTitleFromUrl(url: string): string {
 }
 
 function createTitleFromFiles(files: SourceFile[]): string {
-  const arePhotos = files.every((file) => file.mimeType?.startsWith("image/"));
+  const arePhotos = files.every(isImage);
   if (files.length > 1) return `${files.length} ${arePhotos ? "photos" : "files"}`;
-  return files[0]?.name.replace(/\.\w{1,5}$/, "") ?? "";
+  return splitFileName(files[0]?.name ?? "").baseName;
+}
+
+/** A paragraph that is too long for a title gives its first sentence. */
+function splitParagraph(paragraph: string): TaskTexts {
+  const sentenceLength = paragraph.search(/[.!?] /) + 1;
+  const isTitleLength = sentenceLength >= MIN_SENTENCE_LENGTH && sentenceLength <= MAX_TITLE_LENGTH;
+  if (paragraph.length <= MAX_TITLE_LENGTH || !isTitleLength) return splitTitleOverflow(paragraph);
+  return { title: paragraph.slice(0, sentenceLength), notes: paragraph.slice(sentenceLength + 1) };
 }
 
 /** The first line that is not just a URL becomes the title. A URL that ends it goes to the notes with the rest. */
@@ -58,7 +76,7 @@ function splitText(text: string): TaskTexts {
     return { title: splitTitleOverflow(createTitleFromUrl(lines[0]?.trim() ?? "")).title, notes: text };
   }
   const trailingUrl = WEB_URL.test(words.at(-1) ?? "") ? words.pop() : undefined;
-  const { title, notes: overflow } = splitTitleOverflow(words.join(" "));
+  const { title, notes: overflow } = splitParagraph(words.join(" "));
   const remainder = [overflow, trailingUrl].filter(Boolean).join(" ");
   lines.splice(titleIndex, 1, ...(remainder === "" ? [] : [remainder]));
   return { title, notes: lines.join("\n").trim() };

@@ -1,8 +1,8 @@
 import { createWidget } from "expo-widgets";
 
 import type { WidgetAdapter } from "../../types/adapters/system";
-import { CAPTURE_WIDGETS } from "../../widgets/ios/captureWidgets";
 import { renderCaptureLayout } from "../../widgets/ios/captureLayout";
+import { CAPTURE_WIDGETS } from "../../widgets/ios/captureWidgets";
 import { createTodayTimeline } from "../../widgets/ios/createTodayTimeline";
 import { renderTodayLayout } from "../../widgets/ios/todayLayout";
 import { WIDGET_NAMES } from "../../widgets/widgetNames";

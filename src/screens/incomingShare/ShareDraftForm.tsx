@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { SharedFiles } from "./SharedFiles";
 import { Button } from "../../components/base/Button";
-import { IconButton } from "../../components/base/IconButton";
+import { StarButton } from "../../components/base/StarButton";
 import { Text } from "../../components/base/Text";
 import { FieldError } from "../../components/inputs/FieldError";
 import { TextInput } from "../../components/inputs/TextInput";
@@ -35,10 +35,9 @@ export function ShareDraftForm({ draft, isSaving, onChange, onSave }: Props): Re
   const notesError = findTextError(notesSchema, draft.notes);
   const actions = (
     <>
-      <IconButton
-        label={draft.isFavorite ? "Remove star" : "Star"}
-        icon={draft.isFavorite ? "star" : "star-outline"}
-        color={draft.isFavorite ? "favorite" : "text"}
+      <StarButton
+        name="this task"
+        isStarred={draft.isFavorite}
         onPress={() => onChange({ isFavorite: !draft.isFavorite })}
       />
       <Button

@@ -8,7 +8,7 @@ import { FieldError } from "../../components/inputs/FieldError";
 import { Card } from "../../components/layout/Card";
 import { Section } from "../../components/layout/Section";
 import { formatFileSize } from "../../domain/attachments/fileSizes";
-import { findFileError } from "../../domain/system/shareDraft";
+import { findFileError, isImage } from "../../domain/system/shareDraft";
 import { createThemedStyles, radii, spacing } from "../../theme";
 import type { SourceFile } from "../../types/adapters/attachments";
 
@@ -19,7 +19,7 @@ function SharedFileRow({ file, onRemove }: { file: SourceFile; onRemove: () => v
   const error = findFileError(file);
   return (
     <View style={styles.row}>
-      {error === null && file.mimeType?.startsWith("image/") ? (
+      {error === null && isImage(file) ? (
         <Image aria-hidden source={{ uri: file.uri }} resizeMethod="resize" style={styles.thumbnail} />
       ) : (
         <View style={styles.thumbnail}>

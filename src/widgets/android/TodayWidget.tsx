@@ -101,7 +101,6 @@ function NothingDue({ colors }: Pick<Props, "colors">): ReactElement {
         width: "match_parent",
         alignItems: "center",
         justifyContent: "center",
-        paddingBottom: spacing.md,
       }}
     >
       <TextWidget
@@ -128,6 +127,7 @@ export function TodayWidget({ day, colors }: Props): ReactElement {
       style={{
         width: "match_parent",
         height: "match_parent",
+        paddingBottom: spacing.md,
         borderRadius: CORNER_RADIUS,
         backgroundColor: colors.surface,
       }}

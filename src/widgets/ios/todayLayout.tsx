@@ -29,7 +29,11 @@ import type { WidgetTask } from "../../types/adapters/system";
  */
 export function renderTodayLayout(props: Partial<TodayProps>, environment: WidgetEnvironment): ReactElement {
   "widget";
-  const ROW_COUNTS: Partial<Record<WidgetFamily, number>> = { accessoryRectangular: 2, systemLarge: 8 };
+  const DEFAULT_ROWS = { count: 3, height: 28 };
+  const ROWS_BY_FAMILY: Partial<Record<WidgetFamily, typeof DEFAULT_ROWS>> = {
+    accessoryRectangular: { count: 2, height: 20 },
+    systemLarge: { count: 8, height: 33 },
+  };
   const { day, links, palettes, toggles = [] } = props;
   const family = environment.widgetFamily;
   if (!links || !palettes) {
@@ -40,8 +44,8 @@ export function renderTodayLayout(props: Partial<TodayProps>, environment: Widge
   const isCompact = isLockScreen || family === "systemSmall";
   const isFullColor = (environment.widgetRenderingMode ?? "fullColor") === "fullColor";
   const colors = isFullColor ? palettes[environment.colorScheme ?? "light"] : palettes.tinted;
-  const rowHeight = isLockScreen ? 20 : family === "systemLarge" ? 34 : 28;
-  const tasks = (day?.tasks ?? []).slice(0, ROW_COUNTS[family] ?? 3);
+  const rows = ROWS_BY_FAMILY[family] ?? DEFAULT_ROWS;
+  const tasks = (day?.tasks ?? []).slice(0, rows.count);
   const openCount = toggles.reduce((count, { isDone }) => count + (isDone ? -1 : 1), day?.openTaskCount ?? 0);
   const countLabel = openCount > 0 ? `${openCount}${day?.isCountCapped ? "+" : ""} to do` : "";
 
@@ -52,7 +56,7 @@ export function renderTodayLayout(props: Partial<TodayProps>, environment: Widge
         size={isLockScreen ? 15 : 19}
         color={isDone ? colors.primary : colors.controlBorder}
         modifiers={[
-          frame({ width: isLockScreen ? 21 : 28, height: rowHeight, alignment: "leading" }),
+          frame({ width: isLockScreen ? 21 : 28, height: rows.height, alignment: "leading" }),
           contentShape(shapes.rectangle()),
         ]}
       />

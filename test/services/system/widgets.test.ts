@@ -1,5 +1,5 @@
-import { reopenTask } from "../../../src/services/commands/taskCompletion";
 import { deleteEntity } from "../../../src/services/commands/entityCommands";
+import { reopenTask } from "../../../src/services/commands/taskCompletion";
 import { TODAY } from "../../support/createTestAdapters";
 import { createTestDevice } from "../../support/createTestDevice";
 import { createToggle, getWidgetDays } from "../../system/widgetSupport";
