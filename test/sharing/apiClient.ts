@@ -1,12 +1,15 @@
 import { randomBytes, randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { request as sendHttpRequest } from "node:http";
+import { Agent, request as sendHttpRequest } from "node:http";
 import { text } from "node:stream/consumers";
 
 import WebSocket from "ws";
 
 import type { ChangePage, Membership, StreamMessage } from "../../src/domain/sharing/protocol";
 import type { SharedChange } from "../../src/domain/sharing/sharedChange";
+
+/** Bounded, so that a burst waits here and does not overflow the server's listen backlog. */
+const agent = new Agent({ keepAlive: true, maxSockets: 128 });
 
 export type ApiResponse<Body = unknown> = { status: number; body: Body };
 
@@ -52,7 +55,7 @@ export class ApiClient {
     const contentType = body === undefined ? {} : { "content-type": "application/json" };
     const headers = { authorization: `Bearer ${this.token}`, ...contentType };
     return new Promise((resolve, reject) => {
-      const request = sendHttpRequest(this.serverUrl + path, { method, headers }, (response) => {
+      const request = sendHttpRequest(this.serverUrl + path, { method, headers, agent }, (response) => {
         text(response).then(
           (json) => resolve({ status: response.statusCode ?? 0, body: JSON.parse(json || "null") as Body }),
           reject,

@@ -40,18 +40,20 @@ function getDifferingFields(replica: Replica, row: VersionedFields): SharedField
 export function createRowChange(
   replica: Replica,
   row: VersionedFields | null,
-  listId: string,
+  list: { id: string; createdTimestamp: HybridTimestamp },
   newTimestamp: HybridTimestamp,
 ): VersionedChange | null {
   const { entityType, localId } = replica;
   const fields = row
     ? getDifferingFields(replica, row)
-    : { ...replica.fields, ...LOCAL_DEFAULTS[entityType], listId };
+    : { ...replica.fields, ...LOCAL_DEFAULTS[entityType], listId: list.id };
   if (Object.keys(fields).length === 0) return null;
 
-  const latestTimestamp = Object.values(replica.timestamps).sort().at(-1) ?? newTimestamp;
+  // listId must be later than in any backup from before joining, or a restore would move the item out.
+  const localFieldTimestamp =
+    [...Object.values(replica.timestamps), list.createdTimestamp].sort().at(-1) ?? newTimestamp;
   const timestamps = Object.keys(fields).map((name) => {
-    const timestamp = replica.timestamps[name] ?? latestTimestamp;
+    const timestamp = replica.timestamps[name] ?? localFieldTimestamp;
     return [name, timestamp > (row?.timestamps[name] ?? "") ? timestamp : newTimestamp] as const;
   });
   return {

@@ -1,5 +1,6 @@
 import { linkRemoteEntities } from "./linkIds";
 import { takeTimestamp } from "./takeTimestamp";
+import { selectFieldTimestamps } from "../../../database/entityVersions";
 import {
   type LocalRow,
   selectLocalRows,
@@ -119,10 +120,12 @@ export async function projectReplicas(context: CommandContext, share: Share): Pr
     return fields;
   }
 
+  const listTimestamps = await selectFieldTimestamps(transaction, "list", [listId]);
+  const list = { id: listId, createdTimestamp: listTimestamps.get(listId)?.createdAt ?? "" };
   await markReplicasClean(transaction, sharedId);
   const timestamp = await takeTimestamp(context);
   return [...existing, ...created].flatMap((replica) => {
     const row = rows.get(getLocalKey(replica)) ?? null;
-    return createRowChange({ ...replica, fields: getRowFields(replica) }, row, listId, timestamp) ?? [];
+    return createRowChange({ ...replica, fields: getRowFields(replica) }, row, list, timestamp) ?? [];
   });
 }
