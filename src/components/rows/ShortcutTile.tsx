@@ -37,6 +37,7 @@ const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
     flexBasis: "40%",
+    minWidth: 150,
     flexDirection: "row",
     alignItems: "center",
     gap: 10,

@@ -11,6 +11,7 @@ import { useDateFormatter } from "../../components/useDateFormatter";
 import { useCaptureLauncher } from "../../hooks/capture/useCaptureLauncher";
 import { useNow } from "../../hooks/useNow";
 import { useOverview } from "../../hooks/useOverview";
+import { useIsWide } from "../../theme";
 import type { TabParamList } from "../../types/navigation";
 import { SearchButton } from "../common/SearchButton";
 
@@ -27,14 +28,16 @@ function OverviewHeader(): ReactElement {
       overline={formatParts(today, { weekday: "long", month: "long", day: "numeric" })}
       title={getGreeting(useNow().getHours())}
       actions={
-        <>
-          <SearchButton />
-          <IconButton
-            label="Settings"
-            icon="settings-outline"
-            onPress={() => navigation.navigate("Settings")}
-          />
-        </>
+        !useIsWide() && (
+          <>
+            <SearchButton />
+            <IconButton
+              label="Settings"
+              icon="settings-outline"
+              onPress={() => navigation.navigate("Settings")}
+            />
+          </>
+        )
       }
     />
   );
