@@ -150,3 +150,30 @@ test("a right swipe on a note turns the page to Events", async ({ page }) => {
 
   await expect(page.getByText("Nothing coming up")).toBeVisible();
 });
+
+test.describe("in the side pane", () => {
+  test.use({ viewport: { width: 1440, height: 900 } });
+
+  test("opening another note right after typing saves the last keystroke", async ({ page }) => {
+    await openNewNote(page);
+    await addEntity(page, "note", { title: "Packing" });
+    const otherNote = page.getByRole("button", { name: /^Packing/ });
+    await otherNote.waitFor();
+
+    await page.keyboard.type("Ring Nan");
+    await otherNote.dispatchEvent("click");
+
+    await expect(page.getByRole("textbox", { name: "Title" })).toHaveValue("Packing");
+    await expect(page.getByRole("button", { name: /^Ring Nan/ })).toBeVisible();
+  });
+
+  test("Backspace edits the text and does not delete the note", async ({ page }) => {
+    await openStoredNote(page, createBlocksFromText("Keys"));
+
+    await getEditor(page).getByText("Keys").tap();
+    await page.keyboard.press("End");
+    await page.keyboard.press("Backspace");
+
+    await expect(page.getByRole("button", { name: /^Packing/ })).toHaveText(/Key(?!s)/);
+  });
+});

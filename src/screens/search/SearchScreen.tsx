@@ -8,10 +8,11 @@ import { KeyboardInset } from "../../components/layout/KeyboardInset";
 import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
 import { FIRST_PAGE_LIMITS } from "../../domain/search/searchPages";
-import { spacing } from "../../theme";
+import { spacing, useIsWide } from "../../theme";
 import type { ScreenProps } from "../../types/navigation";
 
 export function SearchScreen({ navigation }: ScreenProps<"Search">): ReactElement {
+  const isWide = useIsWide();
   const [text, setText] = useState("");
   const query = useDeferredValue(text.trim());
   return (
@@ -20,7 +21,7 @@ export function SearchScreen({ navigation }: ScreenProps<"Search">): ReactElemen
         <View style={styles.field}>
           <SearchField label="Search everything" value={text} autoFocus onChangeText={setText} />
         </View>
-        <Button variant="link" label="Cancel" onPress={() => navigation.goBack()} />
+        {!isWide && <Button variant="link" label="Cancel" onPress={() => navigation.goBack()} />}
       </View>
       {query === "" ? (
         <ScreenScrollView>
