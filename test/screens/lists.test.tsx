@@ -88,7 +88,7 @@ describe("the Lists page", () => {
       nativeEvent: { actionName: "Move down" },
     });
 
-    await expectList({ sortIndex: 1 });
+    await waitFor(() => expect(screen.getAllByText(/^(Garden|Work)$/)[0]).toHaveTextContent("Work"));
   });
 
   test("opens the starred tasks", async () => {

@@ -72,9 +72,7 @@ export function ListDetailsFields({ nameProps, kind, color, onChange }: Props): 
           />
         </ChipGroup>
         <Text variant="detail" color="textSecondary">
-          {kind === "list"
-            ? "For everyday things that keep coming."
-            : "Has an end, and shows how far along you are."}
+          {kind === "list" ? "For everyday things that keep coming." : "Shows how far along you are."}
         </Text>
       </View>
     </>

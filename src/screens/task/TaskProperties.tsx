@@ -13,13 +13,19 @@ import type { DateFormatter } from "../../domain/dateFormatter";
 import { PRIORITY_LABELS } from "../../domain/tasks/priorities";
 import { REPEAT_LABELS } from "../../domain/tasks/repeats";
 import type { TaskSchedule, TaskScheduleEdit } from "../../domain/tasks/taskSchedule";
-import type { List, Priority, Task } from "../../types/entities";
+import type { ColorName } from "../../theme";
+import type { CalendarDate, List, Priority, Task } from "../../types/entities";
 
 function describeDue({ dueDate, dueTime }: TaskSchedule, formatter: DateFormatter): string {
   if (dueDate === null) return "No date";
   if (Math.abs(countDaysBetween(formatter.today, dueDate)) <= 1) return formatter.formatDue(dueDate, dueTime);
   const day = formatter.formatWeekdayAndDate(dueDate);
   return dueTime === null ? day : `${day}, ${formatter.formatTime(dueTime)}`;
+}
+
+function getDueColor({ dueDate }: TaskSchedule, today: CalendarDate): ColorName {
+  if (dueDate === null) return "textSecondary";
+  return dueDate < today ? "accent" : "primary";
 }
 
 type Props = {
@@ -47,7 +53,7 @@ export function TaskProperties(props: Props): ReactElement {
           icon="calendar-outline"
           label="Due"
           value={describeDue(values, formatter)}
-          valueColor={values.dueDate === null ? "textSecondary" : "primary"}
+          valueColor={getDueColor(values, formatter.today)}
           onPress={() => setOpenPicker("due")}
         />
         {canRepeat && (

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { Checkbox } from "../../components/base/Checkbox";
 import { FieldError } from "../../components/inputs/FieldError";

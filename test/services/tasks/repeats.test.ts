@@ -1,3 +1,4 @@
+import { copyEntities } from "./copyEntities";
 import { selectDeletedItems } from "../../../src/database/queries/deletedItems";
 import { getRetentionCutoff } from "../../../src/domain/retention";
 import { getSuccessorId } from "../../../src/domain/tasks/completion";
@@ -5,7 +6,6 @@ import { updateEntity, writeChanges } from "../../../src/services/commands/entit
 import { completeTask, reopenTask } from "../../../src/services/commands/taskCompletion";
 import { addSubtask, rescheduleTask } from "../../../src/services/commands/taskEdits";
 import { createTestDevice, type TestDevice } from "../../support/createTestDevice";
-import { copyEntities } from "./copyEntities";
 
 let device: TestDevice;
 
