@@ -98,7 +98,7 @@ describe("the Lists page", () => {
 
     await user.press(await findButton("Starred, 1 task"));
 
-    expect(await findButton("Rake, Garden")).toBeOnTheScreen();
+    expect(await findButton("Rake, Garden, starred")).toBeOnTheScreen();
     expect(screen.queryByText("Mow")).toBeNull();
   });
 });

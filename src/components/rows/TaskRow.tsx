@@ -62,6 +62,12 @@ function describeTask(task: TaskSummary, context: TaskRowContext, formatter: Dat
   return details.filter((detail) => detail !== false).slice(0, MAX_DETAIL_COUNT);
 }
 
+/** Returns what the star and the flag mean, for screen readers. */
+function describeMarkers({ status, isFavorite, priority }: TaskSummary): string[] {
+  if (status === "done") return [];
+  return [...(isFavorite ? ["starred"] : []), ...(priority === "none" ? [] : [`${priority} priority`])];
+}
+
 type Props = Pick<ItemRowProps, "onPress" | "actions" | "titleContent" | "children"> & {
   task: TaskSummary;
   context: TaskRowContext;
@@ -70,6 +76,7 @@ type Props = Pick<ItemRowProps, "onPress" | "actions" | "titleContent" | "childr
 
 export function TaskRow({ task, context, onToggle, ...rowProps }: Props): ReactElement {
   const isDone = task.status === "done";
+  const details = describeTask(task, context, useDateFormatter());
   const markers = (
     <>
       {task.isFavorite && <Icon name="star" size={17} color="favorite" />}
@@ -80,8 +87,12 @@ export function TaskRow({ task, context, onToggle, ...rowProps }: Props): ReactE
     <ItemRow
       {...rowProps}
       title={task.title}
+      label={[task.title, ...details.map(({ text, label = text }) => label), ...describeMarkers(task)].join(
+        ", ",
+      )}
+      entity={{ entityType: "task", entityId: task.id }}
       isDone={isDone}
-      details={describeTask(task, context, useDateFormatter())}
+      details={details}
       leadingControl={<Checkbox label={task.title} isChecked={isDone} onToggle={onToggle} />}
       trailing={!isDone && markers}
     />

@@ -18,6 +18,10 @@ import { SharedWithLabel } from "../sharing/SharedWithLabel";
 
 type Props = { list: ListSummary; actions: MenuAction[] };
 
+function describeList({ name, openCount, sharedId }: ListSummary): string {
+  return `${name}, ${openCount} open${sharedId === null ? "" : ", shared"}`;
+}
+
 function ListStar({ list }: Pick<Props, "list">): ReactElement {
   const { toggleFavorite } = useListActions();
   return (
@@ -35,6 +39,7 @@ export function ListRow({ list, actions }: Props): ReactElement {
   return (
     <ItemRow
       title={list.name}
+      label={describeList(list)}
       actions={actions}
       leading={<IconBadge icon={getListIcon(list)} color={list.color} />}
       trailing={<Text color="textSecondary">{list.openCount}</Text>}
@@ -54,6 +59,7 @@ export function ProjectCard({ list, actions }: Props): ReactElement {
       <View>
         <ItemRow
           title={list.name}
+          label={`${describeList(list)}, ${percent}% done`}
           titleContent={
             <Text variant="heading" numberOfLines={2} style={styles.projectName}>
               {list.name}
