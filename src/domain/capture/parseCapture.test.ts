@@ -159,6 +159,7 @@ describe("pasted text", () => {
     ["a byte order mark", `\ufeff${CLEAN}`],
     ["non-breaking spaces", CLEAN.replace(/ /g, "\u00a0")],
     ["tabs and blank lines", CLEAN.replace(/ /g, "\t").replace(/\n/g, " \n\n")],
+    ["NUL characters", CLEAN.replace(/$/gm, "\0")],
     ["curly apostrophes", CLEAN.replace(/'/g, "’")],
     ...[..."‐‑‒–—−"].map((dash) => [`the dash ${dash}`, CLEAN.replace("-", dash)]),
     ["capitals", CLEAN.toUpperCase()],

@@ -21,8 +21,12 @@ import {
   PRODUCT_NOUNS,
 } from "../vocabulary/verbs";
 
+/** Make the verb before them an occasion: "interview with Acme". */
+const OCCASION_PREPOSITIONS = defineWords("at @ with in vs against for");
+const UTILITY_NOUNS = defineWords("bill bills heater tank");
 /** The word before one of these is a subject. */
 const PREDICATE_STARTS = defineWords("is are was were has isn't turns turning starts ends expires needs due");
+const NAME_LIKE_PHRASAL_VERBS = new Set(["chip in", "chip away", "max out", "mark out"]);
 const ABSENCE_STARTS = defineWords("away off on in out pto ooo traveling travelling abroad");
 
 function namesOccasion({ word }: Token): boolean {
@@ -33,8 +37,7 @@ function isNounLikeUse(token: Token): boolean {
   const { next } = token;
   if (!isFreeWord(next) || next.word === "and" || next.word === "for" || next.word === "of") return true;
   if (PARTICLES.has(next.word)) return false;
-  const isCompound =
-    PRODUCT_NOUNS.has(next.word) || namesOccasion(next) || /^(?:bill|bills|heater|tank)$/.test(next.word);
+  const isCompound = PRODUCT_NOUNS.has(next.word) || namesOccasion(next) || UTILITY_NOUNS.has(next.word);
   if (GROCERY_MODIFIERS.has(token.word) && matchGrocery(next)) return true;
   const grocery = matchGrocery(token);
   return isCompound || (grocery !== null && grocery !== next);
@@ -47,11 +50,10 @@ export function isImperative(token: Token): boolean {
   if (PLAIN_VERBS.has(word)) return word !== "meet" || next.word !== "and";
   if (matchTerm(token, COMPOUND_NOUNS)) return false;
   if (VERB_LIKE_NAMES.has(word) && (ABSENCE_STARTS.has(next.word) || namesOccasion(next))) {
-    return word === "chip" || word === "max" ? /^(?:in|out)$/.test(next.word) : false;
+    return NAME_LIKE_PHRASAL_VERBS.has(`${word} ${next.word}`);
   }
   if (SHARED_ACTIVITIES.has(word) && next.word === "with") return false;
-  if (OCCASIONS.has(word) && (!isFreeWord(next) || /^(?:at|@|with|in|vs|against|for)$/.test(next.word)))
-    return false;
+  if (OCCASIONS.has(word) && (!isFreeWord(next) || OCCASION_PREPOSITIONS.has(next.word))) return false;
   if (MODIFIED_OCCASIONS.has(next.word) && !ARRANGING_VERBS.has(word) && !isContentWord(next.next))
     return false;
   if (!NOUN_LIKE_VERBS.has(word)) return true;

@@ -1,3 +1,4 @@
+import { startsQuestion } from "./questions";
 import {
   defineChoice,
   definePhrases,
@@ -9,6 +10,10 @@ import { isFreeWord, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tok
 import { isContentWord, isSpelledNumber, isVerb, startsObject } from "../tokens/wordClasses";
 import { defineWords } from "../vocabulary/defineWords";
 import { PLAIN_VERBS } from "../vocabulary/verbs";
+
+const REQUEST_SUBJECTS = defineWords("i we i've i'll");
+const REMINDER_LINKS = defineWords("to about that :");
+const OBJECTS_OF_SEE = defineWords("if whether the what");
 
 /** What comes before the first word of an item's title. */
 export type LeadIn = {
@@ -69,9 +74,7 @@ const FILLER = defineChoice([
     isVerb(next) && next.next.kind === "word" ? true : null,
   ),
   defineRule("thank you", ["thank you"], ({ next }) => (next.kind === "word" ? null : true)),
-  defineRule("let me see", ["let me see"], ({ next }) =>
-    /^(?:if|whether|the|what)$/.test(next.word) ? null : true,
-  ),
+  defineRule("let me see", ["let me see"], ({ next }) => (OBJECTS_OF_SEE.has(next.word) ? null : true)),
 ]);
 
 const POLITE_OPENING = definePhrases(true, ["can|could|would|will you|u please|also|just?"]);
@@ -82,7 +85,7 @@ const REQUEST = defineChoice([
     "set a reminder",
     [makeOptional(POLITE_OPENING), `set|add|create|make up? a|an? new? ${NOTE} for? me?`],
     (_opening, { next }) =>
-      next.phrase || /^(?:to|about|that|:)$/.test(next.word) || next.previous.word === "for" ? true : null,
+      next.phrase || REMINDER_LINKS.has(next.word) || next.previous.word === "for" ? true : null,
   ),
   defineRule(
     "set a daily reminder",
@@ -137,14 +140,12 @@ const REQUEST = defineChoice([
     },
   ),
   defineRule("hedged request", ["i think|guess|suppose"], ({ next }) =>
-    /^(?:i|we|i've|i'll)$/.test(next.word) ? true : null,
+    REQUEST_SUBJECTS.has(next.word) ? true : null,
   ),
 ]);
 
 const QUESTION_LABEL = defineRule("question label", ["a|one|another|quick? question|q"], ({ next }) =>
-  /^(?:[:,-]|is|are|do|does|did|can|should|will|what|what's|when|where|who|why|how|which)$/.test(next.word)
-    ? true
-    : null,
+  next.kind === "mark" || startsQuestion(next) ? true : null,
 );
 
 /** Link a request to its content, also across a date: "remind me tomorrow to call". */

@@ -7,8 +7,16 @@ import {
   makeOptional,
   type Reference,
 } from "../matching/defineRule";
-import { markPhrase, type Token, type TokenRange } from "../tokens/token";
-import { isContentWord, isDescribedNoun } from "../tokens/wordClasses";
+import { isUnmarked, markPhrase, TOKEN_CLASS, type TokenRange } from "../tokens/token";
+import { isContentWord, isDescribedNoun, isVerb } from "../tokens/wordClasses";
+import { defineWords } from "../vocabulary/defineWords";
+
+/** After these, "never mind" and "scratch that" are words of a title. */
+const OBJECT_STARTS = defineWords("the about of off");
+/** After these, "P2" is a code. */
+const CODE_LABELS = defineWords("level room lot gate platform parking form");
+/** After these, a priority word describes something in the title. */
+const WORDS_BEFORE_ADJECTIVE = defineWords("not isn't the an my any all if is are for to of how");
 
 type Keyword = Priority | "retraction";
 
@@ -25,7 +33,7 @@ const PRIORITY_WORDS = defineChoice<Priority>([
   defineRule("priority then level", [`${PRIORITY} :|is?`, LEVEL], (level) => level),
   defineRule(
     "priority then number",
-    [`${PRIORITY} :?`, defineTerminal(["<number>"], ({ value }) => value)],
+    [`${PRIORITY} :?`, defineTerminal([TOKEN_CLASS.number], ({ value }) => value)],
     (value) => PRIORITIES_BY_NUMBER[value - 1] ?? null,
   ),
   definePhrases("high", ["very|super|really? urgent", "p1|high-priority|top-priority"]),
@@ -47,8 +55,8 @@ function isInsideTitle({ first, next }: TokenRange): boolean {
   const { previous } = first;
   if (previous.phrase) return isDescribedNoun(next);
   if (
-    /^(?:not|isn't|the|an|my|any|all|if|is|are|for|to|of|how)$/.test(previous.word) ||
-    (/^(?:level|room|lot|gate|platform|parking|form)$/.test(previous.word) && /^p\d/.test(first.word))
+    WORDS_BEFORE_ADJECTIVE.has(previous.word) ||
+    (CODE_LABELS.has(previous.word) && /^p\d/.test(first.word))
   )
     return true;
   const opensItem = previous.kind !== "word";
@@ -56,7 +64,7 @@ function isInsideTitle({ first, next }: TokenRange): boolean {
 }
 
 function isRetraction({ next }: TokenRange): boolean {
-  return !/^(?:the|about|of|itch|off)$/.test(next.word);
+  return !OBJECT_STARTS.has(next.word);
 }
 
 const KEYWORD = defineChoice<Keyword>([
@@ -80,30 +88,22 @@ const KEYWORD = defineChoice<Keyword>([
     ],
     (_marker, scope) => (isRetraction(scope) ? "retraction" : null),
   ),
-  // These are also tasks: "cancel that order".
+  // These are also tasks ("call the gym and cancel that"), so they count only when set off.
   defineRule(
     "cancel that",
-    ["no|wait? ,? no|wait? ,? cancel|forget|delete|ignore that"],
+    ["no|wait|actually? ,? no|wait? ,? cancel|forget|delete|ignore that"],
     ({ first, next }) =>
-      isContentWord(next) ||
-      next.phrase ||
-      first.previous.word === "to" ||
-      /^(?:i|we|don't|not)$/.test(first.previous.word)
-        ? null
-        : "retraction",
+      (first.previous.kind !== "word" || !isVerb(first)) && !isContentWord(next) && !next.phrase
+        ? "retraction"
+        : null,
   ),
 ]);
-
-function isFree({ first, next }: TokenRange): boolean {
-  for (let token: Token = first; token !== next; token = token.next) if (token.phrase) return false;
-  return true;
-}
 
 /** Marks the priority phrases and the retractions ("scratch that") in `range`. */
 export function markKeywordPhrases(range: TokenRange, reference: Reference): void {
   for (let token = range.first; token !== range.next; token = token.next) {
     const match = !token.phrase && KEYWORD.firstKeys.has(token.key) ? KEYWORD.match(token, reference) : null;
-    if (!match || !isFree({ first: token, next: match.next })) continue;
+    if (!match || !isUnmarked({ first: token, next: match.next })) continue;
     const { value, next } = match;
     markPhrase(
       value === "retraction"

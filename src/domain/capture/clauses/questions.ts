@@ -5,6 +5,7 @@ import {
   AUXILIARIES,
   CONTRACTED_QUESTION_WORDS,
   CONTRACTED_SUBJECTS,
+  DEFINITE_DETERMINERS,
   DETERMINERS,
   PREPOSITIONS,
   QUESTION_WORDS,
@@ -12,6 +13,16 @@ import {
 } from "../vocabulary/functionWords";
 import { INTRANSITIVE_PARTICIPLES, STATIVE_VERBS } from "../vocabulary/verbs";
 
+const WONDERING_STARTS = defineWords("i i'm wonder wondering any anyone");
+/** After an auxiliary, these continue a statement: "and is back on Friday". */
+const NON_SUBJECTS = defineWords("not also back going due still");
+/** Make "Will" a name. */
+const NAME_PREDICATES = defineWords("away off turns out");
+/** Without an auxiliary, "when" asks only before one of these. */
+const WORDS_AFTER_WHEN = defineWords("to exactly and on");
+/** May have a noun phrase before the auxiliary: "what time is". */
+const QUESTION_DETERMINERS = defineWords("what which how whose");
+const SUBJECT_ENDINGS = defineWords("and to for then");
 const PERSONAL_SUBJECTS = defineWords("i we you they");
 const MAX_SUBJECT_WORD_COUNT = 3;
 const WONDERING =
@@ -26,7 +37,7 @@ function findAhead(first: Token, isMatch: (token: Token) => boolean): Token | nu
     count += 1, token = token.next
   ) {
     if (isMatch(token)) return token;
-    if (/^(?:and|to|for|then)$/.test(token.word)) return null;
+    if (SUBJECT_ENDINGS.has(token.word)) return null;
   }
   return null;
 }
@@ -39,9 +50,9 @@ export function isQuestionWord({ word }: Token): boolean {
 export function hasInversion(questionWord: Token): boolean {
   if (CONTRACTED_QUESTION_WORDS.has(questionWord.word) || AUXILIARIES.has(questionWord.next.word))
     return true;
-  if (!/^(?:what|which|how|whose)$/.test(questionWord.word)) return false;
+  if (!QUESTION_DETERMINERS.has(questionWord.word)) return false;
   const isSubject = (token: Token): boolean =>
-    SUBJECT_PRONOUNS.has(token.word) || /^(?:the|my|our)$/.test(token.word);
+    SUBJECT_PRONOUNS.has(token.word) || DEFINITE_DETERMINERS.has(token.word);
   const found = findAhead(questionWord.next, (token) => AUXILIARIES.has(token.word) || isSubject(token));
   return found !== null && !isSubject(found);
 }
@@ -51,12 +62,7 @@ function startsWithQuestionWord(token: Token): boolean {
   if (SUBJECT_PRONOUNS.has(next.word) || CONTRACTED_SUBJECTS.has(next.word))
     return CONTRACTED_QUESTION_WORDS.has(word);
   if (token.text === "WHO" && next.text !== next.text.toUpperCase()) return false;
-  return (
-    word !== "when" ||
-    hasInversion(token) ||
-    /^(?:to|exactly|and|on)$/.test(next.word) ||
-    next.kind !== "word"
-  );
+  return word !== "when" || hasInversion(token) || WORDS_AFTER_WHEN.has(next.word) || next.kind !== "word";
 }
 
 function startsWithAuxiliary(token: Token): boolean {
@@ -89,21 +95,14 @@ function startsWithAuxiliary(token: Token): boolean {
     case "won't":
       // These are also a container and a name.
       if (SUBJECT_PRONOUNS.has(next.word) || DETERMINERS.has(next.word)) return true;
-      if (
-        AUXILIARIES.has(next.word) ||
-        PREPOSITIONS.has(next.word) ||
-        /^(?:away|off|turns|out)$/.test(next.word)
-      )
+      if (AUXILIARIES.has(next.word) || PREPOSITIONS.has(next.word) || NAME_PREDICATES.has(next.word))
         return false;
       return (
         isPerson(next) ||
         findAhead(next.next, (each) => isVerb(each) || STATIVE_VERBS.has(each.word)) !== null
       );
     default:
-      return (
-        !/^(?:not|also|back|going|due|still)$/.test(next.word) &&
-        (!PREPOSITIONS.has(next.word) || next.phrase !== null)
-      );
+      return !NON_SUBJECTS.has(next.word) && (!PREPOSITIONS.has(next.word) || next.phrase !== null);
   }
 }
 
@@ -113,7 +112,7 @@ export function startsQuestion(token: Token): boolean {
   if (isQuestionWord(token)) return startsWithQuestionWord(token);
   if (AUXILIARIES.has(token.word)) return startsWithAuxiliary(token);
   return (
-    /^(?:i|i'm|wonder|wondering|any|anyone)$/.test(token.word) &&
+    WONDERING_STARTS.has(token.word) &&
     WONDERING.test(`${token.word} ${token.next.word} ${token.next.next.word}`)
   );
 }

@@ -7,13 +7,17 @@ import type { Reading } from "../schedule/types";
 import type { Segment } from "../splitting/splitItems";
 import type { Token } from "../tokens/token";
 import { isContentWord } from "../tokens/wordClasses";
+import { defineWords } from "../vocabulary/defineWords";
 import { LINKING_VERBS, SUBJECT_PRONOUNS } from "../vocabulary/functionWords";
+
+const INFINITIVE_MARKERS = defineWords("to gotta must should");
+const APP_REQUEST_STARTS = defineWords("can could would will remind add put");
 
 export function isQuestion({ leadIn, isAsked }: Segment): boolean {
   const { head, questionHead, hasRequest, hasQuestionLabel, openingPhrase } = leadIn;
   if (hasQuestionLabel) return true;
   // Dictation punctuates a request to the app as a question: "Can you remind me to …?"
-  if (isAsked) return !hasRequest || !/^(?:can|could|would|will|remind|add|put)$/.test(questionHead.word);
+  if (isAsked) return !hasRequest || !APP_REQUEST_STARTS.has(questionHead.word);
   // "Friday is Mom's birthday".
   if (openingPhrase && LINKING_VERBS.has(head.word)) return SUBJECT_PRONOUNS.has(head.next.word);
   return !hasRequest && startsQuestion(head);
@@ -24,9 +28,7 @@ export function findVerb({ leadIn: { head, hasRequest }, next }: Segment): Token
   let verb = head;
   while (verb !== next && verb.kind === "mark") verb = verb.next;
   const isInfinitive =
-    hasRequest &&
-    /^(?:to|gotta|must|should)$/.test(verb.previous.word) &&
-    (isContentWord(verb) || verb.word === "be");
+    hasRequest && INFINITIVE_MARKERS.has(verb.previous.word) && (isContentWord(verb) || verb.word === "be");
   return verb !== next && (isInfinitive || isImperative(verb)) ? verb : null;
 }
 

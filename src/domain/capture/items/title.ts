@@ -5,6 +5,7 @@ import { CONNECTORS, LINKING_VERBS } from "../vocabulary/functionWords";
 
 const SEPARATORS = defineWords(", : - … ... . ; ? ! / @ |");
 const CLOSING_WORDS = defineWords("please pls plz thanks thx okay ok yeah");
+const SPACES_AND_CONTROLS = /(?:\s|[^ -~\u0080-\uffff])+/g;
 const BRACKETS = new Map([
   ["(", ")"],
   ["[", "]"],
@@ -65,7 +66,7 @@ function joinTokens(tokens: readonly Token[]): string {
     text += previous && !isAttached ? ` ${token.text}` : token.text;
     previous = token;
   }
-  return /[^ -~]/.test(text) ? text.replace(/\s+/g, " ").normalize("NFC") : text;
+  return /[^ -~]/.test(text) ? text.replace(SPACES_AND_CONTROLS, " ").normalize("NFC") : text;
 }
 
 function capitalize(text: string): string {

@@ -1,5 +1,6 @@
 import { isFreeWord, type Token } from "../tokens/token";
 import { isContentWord, isPlural, startsObject, toStem } from "../tokens/wordClasses";
+import { defineWords } from "../vocabulary/defineWords";
 import { PREPOSITIONS } from "../vocabulary/functionWords";
 import {
   GROCERIES,
@@ -9,6 +10,9 @@ import {
   STANDALONE_GROCERIES,
 } from "../vocabulary/groceries";
 import { SHOPPING_VERBS } from "../vocabulary/verbs";
+
+/** What is bought comes after the shop: "go to the store for milk". */
+const ERRAND_VERBS = defineWords("go stop pop nip run");
 
 const MAX_TERM_WORD_COUNT = 3;
 const GROCERY_STEMS = new Set([...GROCERIES].map(toStem));
@@ -53,7 +57,7 @@ function isGroceryHead(token: Token, titleEnd: Token | undefined): boolean {
 export function asksForGroceries(titleTokens: readonly Token[], verb: Token | null): boolean {
   const [first] = titleTokens;
   if (!first) return false;
-  const isErrand = verb !== null && /^(?:go|stop|pop|nip|run)$/.test(verb.word);
+  const isErrand = verb !== null && ERRAND_VERBS.has(verb.word);
   if (verb ? !SHOPPING_VERBS.has(verb.word) && !isErrand : isContentWord(first) && startsObject(first.next))
     return false;
   if (verb?.word === "pick" && !titleTokens.some(({ word }) => word === "up")) return false;

@@ -21,6 +21,13 @@ describe("a named list leaves the title", () => {
     });
   });
 
+  test("a noun that can also mean add stays in the title", () => {
+    expect(parseItem("Buy a glue stick for my work list")).toMatchObject({
+      title: "Buy a glue stick",
+      listId: "Work",
+    });
+  });
+
   test("a heading names the list up to the next blank line", () => {
     expect(parseText("Work:\n- slides\n- budget\n\nCall Ana").map(({ listId }) => listId)).toEqual([
       "Work",

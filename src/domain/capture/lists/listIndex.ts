@@ -11,11 +11,14 @@ export type ListIndex = {
   /** Keyed by the stem of each word of a name. */
   entriesByKeyword: ReadonlyMap<string, readonly { listId: string; isDistinctive: boolean }[]>;
   groceryListId: string | null;
+  /** No longer run of words can be a name, even with "#", punctuation and a plural ending. */
+  maxNameLength: number;
 };
 
 const SEPARATORS = /[^0-9a-z'\u00c0-\u1fff\u3040-\ud7ff]+/;
 const NON_LETTERS = /[^0-9a-z\u00c0-\u1fff\u3040-\ud7ff]/g;
-const MAX_NAME_TOKEN_COUNT = 8;
+const MAX_NAME_TOKEN_COUNT = 16;
+const NAME_LENGTH_MARGIN = 4;
 const GENERIC_STEMS = new Set([...GENERIC_LIST_WORDS].map(toStem));
 const GROCERY_STEMS = new Set([...GROCERY_LIST_WORDS].map(toStem));
 
@@ -47,7 +50,8 @@ function createListIndex(lists: readonly CaptureList[]): ListIndex {
         groceryListId = id;
     }
   }
-  return { idsByName, entriesByKeyword, groceryListId };
+  const maxNameLength = Math.max(0, ...lists.map(({ name }) => name.length)) + NAME_LENGTH_MARGIN;
+  return { idsByName, entriesByKeyword, groceryListId, maxNameLength };
 }
 
 export function getListIndex(lists: readonly CaptureList[]): ListIndex {
@@ -67,6 +71,7 @@ export function matchListName(first: Token, index: ListIndex): { listId: string;
     count += 1
   ) {
     words += token.word;
+    if (words.length > index.maxNameLength) break;
     const listId = token.kind === "word" ? index.idsByName.get(toNameKey(words)) : undefined;
     token = token.next;
     if (listId) match = { listId, next: token };

@@ -12,7 +12,7 @@ import {
 } from "../tokens/token";
 import { isContentWord, isDescribedNoun, isVerb } from "../tokens/wordClasses";
 import { defineWords } from "../vocabulary/defineWords";
-import { CONNECTORS, DETERMINERS } from "../vocabulary/functionWords";
+import { CONNECTORS, DEFINITE_DETERMINERS, DETERMINERS } from "../vocabulary/functionWords";
 
 export type ListOptions = {
   listIndex: ListIndex;
@@ -20,9 +20,11 @@ export type ListOptions = {
   reference: Reference;
 };
 
-const ADD_VERBS = defineWords("add put stick pop throw chuck");
+const ADD_VERBS = defineWords("add put");
+/** Also nouns, so they count only at the start of a clause. */
+const INFORMAL_ADD_VERBS = defineWords("stick pop throw chuck");
 const PREPOSITIONS = defineWords("to on onto in into under for");
-const NAME_DETERMINERS = defineWords("my the our");
+const RELATIVE_DAYS = defineWords("today tomorrow tonight next");
 const MAX_HEADING_TOKEN_COUNT = 8;
 
 /** Places to add something that are none of the user's lists. */
@@ -56,7 +58,7 @@ function readHeading(colon: Token, listIndex: ListIndex): ListPhrase | null {
     count < MAX_HEADING_TOKEN_COUNT && !isSentenceBoundary(first) && !first.phrase;
     count += 1
   ) {
-    const start = /^(?:for|my)$/.test(first.word) ? first.next : first;
+    const start = first.word === "for" || first.word === "my" ? first.next : first;
     const name = startsClause(first) ? matchListName(start, listIndex) : null;
     let end = name?.next;
     if (end?.word === "list") end = end.next;
@@ -67,41 +69,44 @@ function readHeading(colon: Token, listIndex: ListIndex): ListPhrase | null {
   return null;
 }
 
+/** "To my calendar", which needs "add" and names none of the user's lists. */
+function readDefaultDestination(first: Token, nameStart: Token, reference: Reference): ListPhrase | null {
+  const next = DEFAULT_DESTINATION.match(nameStart, reference)?.next;
+  return next && !isDescribedNoun(next) && next.word !== "of"
+    ? { kind: "list", first, next, listId: null }
+    : null;
+}
+
+/** True for the "in" of "hand in thesis". */
+function isParticle({ previous: verb }: Token): boolean {
+  return isVerb(verb) && !isContentWord(verb.previous) && !DETERMINERS.has(verb.previous.word);
+}
+
 /** "On my work list", "to groceries" after `addVerb`, or "in Work" at the end of an item. */
 function readDestination(
   first: Token,
   addVerb: Token | null,
   { listIndex, reference }: ListOptions,
 ): ListPhrase | null {
-  const hasDeterminer = NAME_DETERMINERS.has(first.next.word);
+  const hasDeterminer = DEFINITE_DETERMINERS.has(first.next.word);
   const nameStart = hasDeterminer ? first.next.next : first.next;
   const name = matchListName(nameStart, listIndex);
-  if (!name) {
-    const destination = addVerb && DEFAULT_DESTINATION.match(nameStart, reference);
-    return destination && !isDescribedNoun(destination.next) && destination.next.word !== "of"
-      ? { kind: "list", first, next: destination.next, listId: null }
-      : null;
-  }
-  const phrase: ListPhrase = { kind: "list", first, ...name };
-  if (name.next.word === "list") return { ...phrase, next: name.next.next };
-  if (name.next.previous.word === "list") return phrase;
+  if (!name) return addVerb && readDefaultDestination(first, nameStart, reference);
 
-  const isGroceries = name.listId === listIndex.groceryListId;
-  const isAddedTo = addVerb !== null && first.word !== "for" && (addVerb.word === "add" || isGroceries);
-  if (isAddedTo && (!hasDeterminer || isGroceries)) {
-    return first.previous === addVerb ||
-      !isDescribedNoun(name.next) ||
-      /^(?:today|tomorrow)$/.test(name.next.word)
+  const { listId, next } = name;
+  if (next.word === "list") return { kind: "list", first, next: next.next, listId };
+  const phrase: ListPhrase = { kind: "list", first, next, listId };
+  if (next.previous.word === "list") return phrase;
+
+  // "Add compost to the garden" is a chore, and "put eggs on the groceries" an entry.
+  const isAddedTo = listId === listIndex.groceryListId || (addVerb?.word === "add" && !hasDeterminer);
+  if (addVerb && isAddedTo && first.word !== "for") {
+    return first.previous === addVerb || !isDescribedNoun(next) || RELATIVE_DAYS.has(next.word)
       ? phrase
       : null;
   }
-  // The "in" of "hand in thesis" belongs to the verb.
-  const before = first.previous;
-  const isParticle =
-    isVerb(before) && !isContentWord(before.previous) && !DETERMINERS.has(before.previous.word);
-  return /^(?:in|under)$/.test(first.word) && !hasDeterminer && !isParticle && endsClause(name.next)
-    ? phrase
-    : null;
+  const isLocation = (first.word === "in" || first.word === "under") && !hasDeterminer && !isParticle(first);
+  return isLocation && endsClause(next) ? phrase : null;
 }
 
 function setScope(first: Token, next: Token, phrase: ListPhrase): void {
@@ -134,44 +139,57 @@ function readListPhrase(token: Token, addVerb: Token | null, options: ListOption
   return isTag ? readTag(token, options.listIndex) : null;
 }
 
+function isAddVerb({ word, previous, next }: Token): boolean {
+  // In "add put the bins out to my list", the second verb is the entry's.
+  const isCandidate =
+    ADD_VERBS.has(word) ||
+    (INFORMAL_ADD_VERBS.has(word) &&
+      !isContentWord(previous) &&
+      !PREPOSITIONS.has(next.word) &&
+      !endsClause(next));
+  return isCandidate && !DETERMINERS.has(previous.word) && !ADD_VERBS.has(previous.word);
+}
+
+/** Scopes the entries that come before `phrase`, and returns its scope when entries come after it. */
+function applyPhrase(phrase: ListPhrase, addVerb: Token | null, { groceryListId }: ListIndex): Scope | null {
+  const { first, next, listId } = phrase;
+  if (next.previous.kind === "mark")
+    return { phrase, reach: next.kind === "lineBreak" ? "paragraph" : "line" };
+  const isDestination = PREPOSITIONS.has(first.word);
+  if (isDestination && addVerb) {
+    markPhrase({ kind: "add", first: addVerb, next: addVerb.next });
+    setScope(addVerb, first, phrase);
+  }
+  if (isDestination && (first.previous === addVerb || startsClause(first)))
+    return { phrase, reach: "sentence" };
+  return listId !== null && listId === groceryListId && !first.previous.listScope
+    ? scopeGroceries(phrase)
+    : null;
+}
+
 /** Marks the phrases that name a list, and gives the entries that they cover a `listScope`. */
 export function markListPhrases(range: TokenRange, options: ListOptions): void {
   let addVerb: Token | null = null;
   let scope: Scope | null = null;
 
   for (let token = range.first; token !== range.next; token = token.next) {
-    // A heading that names no list ends the paragraph of the heading before it.
+    // Any heading ends the paragraph of the heading before it.
     const endsHeading = token.word === ":" && token.next.kind === "lineBreak";
     if (scope && (isScopeOver(scope, token) || endsHeading)) scope = null;
     token.listScope = scope?.phrase ?? null;
     if (isSentenceBoundary(token)) addVerb = null;
     if (token.phrase) continue;
-    if (ADD_VERBS.has(token.word) && !(addVerb && token.previous === addVerb)) {
-      const followsDestination = scope?.reach === "sentence" && !isContentWord(token.previous);
-      if (followsDestination) markPhrase({ kind: "add", first: token, next: token.next });
-      else if (token.word === "add" || !addVerb || addVerb.word !== "add") addVerb = token;
-    }
+
+    // "On my grocery list add oranges".
+    const followsDestination =
+      scope?.reach === "sentence" && ADD_VERBS.has(token.word) && !isContentWord(token.previous);
+    if (followsDestination) markPhrase({ kind: "add", first: token, next: token.next });
+    else if (isAddVerb(token)) addVerb = token;
 
     const phrase = readListPhrase(token, addVerb, options);
     if (!phrase || overlapsAny(phrase, options.rejectedRanges)) continue;
     markPhrase(phrase);
-    if (token.kind === "mark") {
-      scope = { phrase, reach: phrase.next.kind === "lineBreak" ? "paragraph" : "line" };
-    } else if (PREPOSITIONS.has(token.word)) {
-      if (token.previous === addVerb || startsClause(token)) scope = { phrase, reach: "sentence" };
-      if (addVerb && !addVerb.phrase) {
-        markPhrase({ kind: "add", first: addVerb, next: addVerb.next });
-        setScope(addVerb, token, phrase);
-      }
-      addVerb = null;
-    }
-    if (
-      token.kind === "word" &&
-      !token.previous.listScope &&
-      phrase.listId !== null &&
-      phrase.listId === options.listIndex.groceryListId
-    ) {
-      scope = scopeGroceries(phrase) ?? scope;
-    }
+    scope = applyPhrase(phrase, addVerb, options.listIndex) ?? scope;
+    if (PREPOSITIONS.has(token.word)) addVerb = null;
   }
 }

@@ -6,6 +6,9 @@ import type { Reading, SchedulePart } from "./types";
 import { definePhrases, type Reference } from "../matching/defineRule";
 import { markPhrase, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
 import { isContentWord, isDescribedNoun } from "../tokens/wordClasses";
+import { defineWords } from "../vocabulary/defineWords";
+
+const FIRST_PERSON_SUBJECTS = defineWords("i we");
 
 const MARKER = definePhrases(true, [
   "no|nope|wait|sorry|actually|oops|whoops|correction",
@@ -80,7 +83,7 @@ function markCorrection(corrected: SchedulePhrase, reference: Reference): Schedu
     const opensItem =
       replacement &&
       (distance > 0 || token.kind === "stop") &&
-      (isContentWord(replacement.next) || /^(?:i|we)$/.test(replacement.next.word));
+      (isContentWord(replacement.next) || FIRST_PERSON_SUBJECTS.has(replacement.next.word));
     if (replacement && !opensItem) {
       replacement.first = token;
       replacement.isCorrection = true;

@@ -8,7 +8,17 @@ import { joinTimedRange } from "./timedRanges";
 import { describesNoun, isAttribute, isTitleWording } from "./titleWording";
 import type { Reading, SchedulePart } from "./types";
 import { defineChoice, definePhrases, type Match, type Reference } from "../matching/defineRule";
-import { markPhrase, type SchedulePhrase, type Token, type TokenRange, unmarkTokens } from "../tokens/token";
+import {
+  isUnmarked,
+  markPhrase,
+  type SchedulePhrase,
+  type Token,
+  type TokenRange,
+  unmarkTokens,
+} from "../tokens/token";
+import { defineWords } from "../vocabulary/defineWords";
+
+const PART_SEPARATORS = defineWords(", - of");
 
 const READING = defineChoice([...REPEAT_RULES, ...DATE_RULES, ...TIME_RULES]);
 const CLOCK_SUFFIX = definePhrases(true, [
@@ -44,7 +54,7 @@ function findParts(range: TokenRange, reference: Reference): SchedulePart[] {
   for (let token = range.first; token !== range.next;) {
     const canMatch = token.phrase === null && (canStartReading(token) || lastPart?.next === token);
     const match = canMatch ? matchReading(token, lastPart, reference) : null;
-    if (!match) {
+    if (!match || !isUnmarked({ first: token, next: match.next })) {
       token = token.next;
       continue;
     }
@@ -61,7 +71,7 @@ function findParts(range: TokenRange, reference: Reference): SchedulePart[] {
 
 function continuesPhrase(phrase: SchedulePhrase, part: SchedulePart): boolean {
   const gap = phrase.next;
-  const isAdjacent = gap === part.first || (gap.next === part.first && /^(?:,|-|of)$/.test(gap.word));
+  const isAdjacent = gap === part.first || (gap.next === part.first && PART_SEPARATORS.has(gap.word));
   return isAdjacent && phrase.parts.every(({ reading }) => canCombine(reading, part.reading));
 }
 

@@ -3,6 +3,8 @@ import { type Token, TOKEN_CLASS } from "../tokens/token";
 import { defineWords } from "../vocabulary/defineWords";
 import { MOTION_VERBS } from "../vocabulary/verbs";
 
+/** The "to" after one of these belongs to a request: "need to". */
+const REQUEST_ENDINGS = defineWords("need have got me");
 const DATE_PREPOSITIONS = defineWords("on by for from to before due at @ sometime later");
 const TIME_PREPOSITIONS = defineWords(`
   at @ by for from to before after around due until till about like approx approximately exactly roughly ~ starting sometime`);
@@ -29,7 +31,7 @@ function isPreposition(token: Token, prepositions: ReadonlySet<string>): boolean
     return (
       !prepositions.has(next.word) &&
       !UNPREPOSITIONED_WORDS.has(next.word) &&
-      !/^(?:need|have|got|me)$/.test(previous.word)
+      !REQUEST_ENDINGS.has(previous.word)
     );
   if (word === "for") return !prepositions.has(next.word) || next.word === "around" || next.word === "about";
   return !APPROXIMATIONS.has(word) || prepositions.has(previous.word);

@@ -1,4 +1,12 @@
-import { findDay, findWeekday, FRIDAY, getWeekday, MONDAY } from "./calendar";
+import {
+  findDay,
+  findWeekday,
+  FRIDAY,
+  getWeekday,
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  MONDAY,
+} from "./calendar";
 import type { Clock, Reading } from "./types";
 import type { CalendarDate, RepeatFrequency, WallClockTime } from "../../../types/entities";
 import { addDays, toWallClockTime } from "../../calendarDates";
@@ -14,9 +22,7 @@ export type Schedule = {
   repeat: RepeatFrequency | null;
 };
 
-const HOUR = 60;
-const HALF_DAY = 12 * HOUR;
-const DAY = 24 * HOUR;
+const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 const DEFAULT_HOURS: Record<DayPart, number> = { morning: 9, afternoon: 14, evening: 18, night: 20 };
 /** Without am or pm, earlier hours are afternoon hours. */
 const FIRST_MORNING_HOUR = 7;
@@ -30,43 +36,54 @@ function inferDayPart(titleTokens: readonly Token[]): DayPart | undefined {
 
 /** Returns the start of "2-3pm" or "11-1pm": the last time before `endClock` at which the clock shows it. */
 function resolveAgainstEnd(morningMinute: number, endClock: Clock): number {
-  const endMinute = endClock.hour * HOUR + endClock.minute;
-  const isAfternoon = morningMinute + HALF_DAY < endMinute || morningMinute >= endMinute;
-  return isAfternoon ? morningMinute + HALF_DAY : morningMinute;
+  const endMinute = endClock.hour * MINUTES_PER_HOUR + endClock.minute;
+  const isAfternoon = morningMinute + HALF_DAY_MINUTES < endMinute || morningMinute >= endMinute;
+  return isAfternoon ? morningMinute + HALF_DAY_MINUTES : morningMinute;
 }
 
-/** Returns minutes after the start of the item's day; past midnight that is DAY or more. */
+/** Returns minutes after the start of the item's day; past midnight that is MINUTES_PER_DAY or more. */
 function resolveStartMinute(
   reading: Reading,
   titleTokens: readonly Token[],
   reference: Reference,
 ): number | null {
   const { clock, endClock, date, repeat } = reading;
-  if (!clock) return reading.dayPart ? DEFAULT_HOURS[reading.dayPart] * HOUR : null;
-  const morningMinute = (clock.hour % 12) * HOUR + clock.minute;
-  const isAfterMidnight = reading.dayPart === "night" && morningMinute < FIRST_NIGHT_HOUR * HOUR;
-  if (isAfterMidnight && clock.hour <= 12) return morningMinute === 0 ? DAY - 1 : DAY + morningMinute;
-  if (clock.isExact) return clock.hour * HOUR + clock.minute;
+  if (!clock) return reading.dayPart ? DEFAULT_HOURS[reading.dayPart] * MINUTES_PER_HOUR : null;
+  const morningMinute = (clock.hour % 12) * MINUTES_PER_HOUR + clock.minute;
+  const isAfterMidnight = reading.dayPart === "night" && morningMinute < FIRST_NIGHT_HOUR * MINUTES_PER_HOUR;
+  if (isAfterMidnight && clock.hour <= 12)
+    return morningMinute === 0 ? MINUTES_PER_DAY - 1 : MINUTES_PER_DAY + morningMinute;
+  if (clock.isExact) return clock.hour * MINUTES_PER_HOUR + clock.minute;
   if (endClock?.isExact) return resolveAgainstEnd(morningMinute, endClock);
 
   const dayPart = reading.dayPart ?? inferDayPart(titleTokens);
   if (dayPart === "morning" && clock.hour !== 12) return morningMinute;
-  if (dayPart ?? morningMinute < FIRST_MORNING_HOUR * HOUR) return morningMinute + HALF_DAY;
+  if (dayPart ?? morningMinute < FIRST_MORNING_HOUR * MINUTES_PER_HOUR)
+    return morningMinute + HALF_DAY_MINUTES;
   const isToday = !repeat && (date ?? reference.today) === reference.today;
   const isEveningNext =
-    morningMinute < reference.minuteOfDay && reference.minuteOfDay < morningMinute + HALF_DAY;
-  return isToday && isEveningNext ? morningMinute + HALF_DAY : morningMinute;
+    morningMinute < reference.minuteOfDay && reference.minuteOfDay < morningMinute + HALF_DAY_MINUTES;
+  return isToday && isEveningNext ? morningMinute + HALF_DAY_MINUTES : morningMinute;
 }
 
 /** Returns the first time after `startMinute` at which the clock shows `endClock`. */
 function resolveEndMinute(endClock: Clock, startMinute: number): number {
-  const period = endClock.isExact ? DAY : HALF_DAY;
-  const minute = (endClock.hour * HOUR + endClock.minute) % period;
+  const period = endClock.isExact ? MINUTES_PER_DAY : HALF_DAY_MINUTES;
+  const minute = (endClock.hour * MINUTES_PER_HOUR + endClock.minute) % period;
   return minute + period * Math.max(0, Math.ceil((startMinute - minute) / period));
 }
 
 function formatMinute(minute: number | null): WallClockTime | null {
-  return minute === null ? null : toWallClockTime(Math.floor((minute % DAY) / HOUR), minute % HOUR);
+  return minute === null
+    ? null
+    : toWallClockTime(Math.floor((minute % MINUTES_PER_DAY) / MINUTES_PER_HOUR), minute % MINUTES_PER_HOUR);
+}
+
+/** Returns the day on which `minute`, counted from the start of `day`, falls. */
+function addOverflowDays(day: CalendarDate, minute: number | null): CalendarDate {
+  return minute !== null && minute >= MINUTES_PER_DAY
+    ? addDays(day, Math.floor(minute / MINUTES_PER_DAY))
+    : day;
 }
 
 /** Returns the first occurrence of each day that a repeat names, on or after `earliestDate`. */
@@ -100,20 +117,16 @@ export function resolveSchedules(
       ? addDays(reference.today, 1)
       : reference.today;
 
-  if (reading.repeat) {
-    const { repeat } = reading;
-    return findFirstOccurrences(reading, findEarliestDate()).map((date) => ({
-      date,
-      endDate: null,
-      ...times,
-      repeat,
-    }));
-  }
-  const day = reading.date ?? (startMinute === null ? null : findEarliestDate());
-  if (!day) return [{ date: null, endDate: null, ...times, repeat: null }];
-  const date = startMinute !== null && startMinute >= DAY ? addDays(day, 1) : day;
-  const overnightEndDate =
-    endMinute !== null && endMinute >= DAY ? addDays(day, Math.floor(endMinute / DAY)) : null;
-  const endDate = reading.endDate ?? overnightEndDate;
-  return [{ date, endDate: endDate && endDate > date ? endDate : null, ...times, repeat: null }];
+  const { repeat = null } = reading;
+  if (!repeat && !reading.date && startMinute === null)
+    return [{ date: null, endDate: null, ...times, repeat }];
+
+  const days = repeat
+    ? findFirstOccurrences(reading, findEarliestDate())
+    : [reading.date ?? findEarliestDate()];
+  return days.map((day) => {
+    const date = addOverflowDays(day, startMinute);
+    const endDate = reading.endDate ?? addOverflowDays(day, endMinute);
+    return { date, endDate: endDate > date ? endDate : null, ...times, repeat };
+  });
 }

@@ -2,8 +2,14 @@ import { canCombine } from "./readings";
 import type { SchedulePart } from "./types";
 import type { TextRange } from "../../../types/entities";
 import { overlapsAny, type SchedulePhrase, type Token, TOKEN_CLASS, type TokenRange } from "../tokens/token";
+import { defineWords } from "../vocabulary/defineWords";
 import { LINKING_VERBS } from "../vocabulary/functionWords";
 import { RESCHEDULING_VERBS } from "../vocabulary/verbs";
+
+const DEADLINE_PREPOSITIONS = defineWords("by due before");
+const OBJECT_PREPOSITIONS = defineWords("for to from until till");
+const RELATIVE_STARTS = defineWords("today tomorrow tmrw tmr tonight in");
+const LIST_SEPARATORS = defineWords("or and & /");
 
 export type Selection = {
   parts: SchedulePart[];
@@ -22,9 +28,9 @@ export type SelectionOptions = {
 /** Of two dates the one that says when to act wins; a higher rank is likelier to say that. */
 function rankPhrase({ first, parts }: SchedulePhrase, head: Token): number {
   if (first.startIndex < head.startIndex) return 5;
-  if (/^(?:by|due|before)$/.test(first.word)) return 4;
-  if (/^(?:for|to|from|until|till)$/.test(first.word)) return 0;
-  if (/^(?:today|tomorrow|tmrw|tmr|tonight|in)$/.test(first.word)) return 3;
+  if (DEADLINE_PREPOSITIONS.has(first.word)) return 4;
+  if (OBJECT_PREPOSITIONS.has(first.word)) return 0;
+  if (RELATIVE_STARTS.has(first.word)) return 3;
   return parts.some(({ reading }) => reading.endDate) ? 1 : 2;
 }
 
@@ -43,7 +49,7 @@ function areListedTogether(left: SchedulePhrase | undefined, right: SchedulePhra
   if (!left?.parts[0]?.reading.date || !right?.parts[0]?.reading.date || right.isCorrection) return false;
   const gap = left.next;
   if (gap === right.first) return gap.key === TOKEN_CLASS.weekday && gap.previous.key === TOKEN_CLASS.weekday;
-  return gap.next === right.first && /^(?:or|and|&|\/)$/.test(gap.word);
+  return gap.next === right.first && LIST_SEPARATORS.has(gap.word);
 }
 
 /** True for each day of "Monday or Tuesday", where picking one would be a guess. */

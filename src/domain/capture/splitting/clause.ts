@@ -10,6 +10,7 @@ import {
   CONNECTORS,
   CONTRACTED_QUESTION_WORDS,
   CONTRACTED_SUBJECTS,
+  DEFINITE_DETERMINERS,
   DETERMINERS,
   FUNCTION_WORDS,
   LINKING_VERBS,
@@ -83,7 +84,7 @@ export function openClause({ head, hasRequest, hasQuestionLabel, openingPhrase }
   const isInfinitive = hasRequest && head.previous.word === "to" && isContentWord(head);
   const verb =
     !isQuestion &&
-    (isInfinitive || isImperative(head) || (isContentWord(head) && /^(?:the|my|our)$/.test(head.next.word)))
+    (isInfinitive || isImperative(head) || (isContentWord(head) && DEFINITE_DETERMINERS.has(head.next.word)))
       ? head
       : null;
   const clause: Clause = {

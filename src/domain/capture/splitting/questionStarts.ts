@@ -3,11 +3,14 @@ import { isExplicit, type Link } from "./link";
 import { hasInversion, isQuestionWord, startsQuestion } from "../clauses/questions";
 import type { Token } from "../tokens/token";
 import { isKnownPerson, isPerson, startsObject } from "../tokens/wordClasses";
+import { defineWords } from "../vocabulary/defineWords";
 import { AUXILIARIES, SUBJECT_PRONOUNS } from "../vocabulary/functionWords";
 import { INQUIRY_VERBS } from "../vocabulary/verbs";
 
-const RELATIVE_PRONOUNS = /^(?:who|who's|which|whose)$/;
-const ANTECEDENTS = /^(?:guy|man|woman|lady|person|people|one|ones|someone|anyone|everyone|company)$/;
+/** Unlike "is" and "has", these seldom continue a statement. */
+const INTERROGATIVE_AUXILIARIES = defineWords("does did should shall");
+const RELATIVE_PRONOUNS = defineWords("who who's which whose");
+const ANTECEDENTS = defineWords("guy man woman lady person people one ones someone anyone everyone company");
 
 function startsWithQuestionWord(clause: Clause, head: Token, link: Link): boolean {
   const { previous } = head;
@@ -25,8 +28,8 @@ function startsWithQuestionWord(clause: Clause, head: Token, link: Link): boolea
   if (link === "phrase") return hasInversion(head) || head.word === "who" || head.word === "what";
   if (clause.isEmbedding || INQUIRY_VERBS.has(previous.word)) return false;
   if (
-    RELATIVE_PRONOUNS.test(head.word) &&
-    (ANTECEDENTS.test(previous.word) || (head.word === "which" && AUXILIARIES.has(head.next.word)))
+    RELATIVE_PRONOUNS.has(head.word) &&
+    (ANTECEDENTS.has(previous.word) || (head.word === "which" && AUXILIARIES.has(head.next.word)))
   )
     return false;
   return hasInversion(head) || (head.word === "who" && !isKnownPerson(previous));
@@ -42,7 +45,7 @@ function startsWithAuxiliary(clause: Clause, head: Token, link: Link): boolean {
   if (link === "none" && (clause.isEmbedding || clause.awaitsVerb)) return false;
   const hasSubject =
     subject.word === "it" || isPerson(subject) || (startsObject(subject) && !/^an?$/.test(subject.word));
-  if (/^(?:does|did|should|shall)$/.test(head.word)) return hasSubject || link === "phrase";
+  if (INTERROGATIVE_AUXILIARIES.has(head.word)) return hasSubject || link === "phrase";
   // Without a verb so far, "is" belongs to the clause: "the party is my treat".
   return hasSubject && (clause.verb !== null || clause.isQuestion || link === "phrase");
 }

@@ -32,6 +32,7 @@ describe("text that holds one item", () => {
     "Go and get the keys",
     "Call the bank and ask about the fee",
     "Find the receipt and scan it",
+    "Call the gym and cancel that",
     "Return the library book",
     "Ask Sam to call the bank",
     "Tell Sam I need to leave early",

@@ -18,6 +18,9 @@ import { CONNECTORS, PREPOSITIONS } from "../vocabulary/functionWords";
 import { MEALS, OCCASIONS, STANDALONE_OCCASIONS } from "../vocabulary/occasions";
 import { ARRANGING_VERBS, CONTACT_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../vocabulary/verbs";
 
+const MEAL_VERBS = defineWords("make cook pack");
+const KINSHIP_ADJECTIVES = defineWords("little baby big older younger best");
+
 const MAX_WORD_COUNT = 9;
 const PERSONAL_SUBJECT_STARTS = defineWords("my our i i'm im i'll i've we we're we'll we've");
 const OTHER_SUBJECT_STARTS = defineWords("the a an there's it's he's she's they're will may off away");
@@ -54,7 +57,7 @@ function startsOtherItem(token: Token): boolean {
     isKnownPerson(token) &&
     !isRole &&
     (isPossessive(token) || PREDICATE_STARTS.has(token.next.word)) &&
-    !/^(?:little|baby|big|older|younger|best)$/.test(previous.word)
+    !KINSHIP_ADJECTIVES.has(previous.word)
   );
 }
 
@@ -116,8 +119,7 @@ function startsUnlinkedEvent(clause: Clause, head: Token): boolean {
 /** True for the haircut of "book the dentist and a haircut on Friday". */
 function isSecondObject(clause: Clause, { words, phrase, hasVerb }: Statement): boolean {
   const verb = clause.verb?.word ?? "";
-  const takesOccasions =
-    ARRANGING_VERBS.has(verb) || SHOPPING_VERBS.has(verb) || /^(?:make|cook|pack)$/.test(verb);
+  const takesOccasions = ARRANGING_VERBS.has(verb) || SHOPPING_VERBS.has(verb) || MEAL_VERBS.has(verb);
   return takesOccasions && !clause.hasDate && words.length <= 2 && !hasVerb && !hasTime(phrase);
 }
 

@@ -8,6 +8,7 @@ import { defineWords } from "../vocabulary/defineWords";
 import {
   ADJECTIVES,
   ANAPHORIC_PRONOUNS,
+  DEFINITE_DETERMINERS,
   LINKING_VERBS,
   PARTICLES,
   PREPOSITIONS,
@@ -24,7 +25,9 @@ import {
   SHOPPING_VERBS,
 } from "../vocabulary/verbs";
 
-const DEFINITE_DETERMINERS = defineWords("the my our his their");
+/** The FREQUENT_VERBS that hardly ever describe the noun after them. */
+const SELDOM_MODIFIERS = defineWords("call text wash clean walk vacuum empty");
+
 /** Can follow a noun as easily as a verb: "the book that I lost". */
 const WEAK_DETERMINERS = defineWords("that this each every no");
 /** After "and", a verb before one of these is a verb: "and reply to Sam", but "and paint for the fence". */
@@ -50,6 +53,7 @@ function continuesClause(clause: Clause, head: Token, link: Link): boolean {
   const object = PREPOSITIONS.has(head.next.word) ? head.next.next : head.next;
   const isPossessiveHer = object.word === "her" && isContentWord(object.next) && link !== "and";
   if (ANAPHORIC_PRONOUNS.has(object.word)) return !isPossessiveHer;
+  if (object.word === "that" && !isFreeWord(object.next)) return true;
   // "Wash and dry the sheets".
   if (!clause.hasObject && !clause.hasDate && link === "and") return true;
   if (!CONTINUING_VERBS.has(head.word)) return false;
@@ -106,11 +110,7 @@ function isUnmistakableVerb(clause: Clause, head: Token): boolean {
     return false;
   if (PLAIN_VERBS.has(word)) return !NOUN_FOLLOWERS.has(next.word);
   if (!FREQUENT_VERBS.has(word) || !isContentWord(next)) return false;
-  return (
-    isPerson(next) ||
-    followsCompleteNoun(head) ||
-    (!isVerb(next) && /^(?:call|text|wash|clean|walk|vacuum|empty)$/.test(word))
-  );
+  return isPerson(next) || followsCompleteNoun(head) || (!isVerb(next) && SELDOM_MODIFIERS.has(word));
 }
 
 /** True for a verb with no object that is an item all the same: "then stretch", "and swim on Friday". */

@@ -1,7 +1,10 @@
 import { type Token, TOKEN_CLASS } from "./token";
 import { isVerb } from "./wordClasses";
 import { WEEKDAYS } from "../vocabulary/calendarWords";
+import { defineWords } from "../vocabulary/defineWords";
 import { GIVEN_NAMES } from "../vocabulary/people";
+
+const SEQUENCE_WORDS = defineWords("then also plus");
 
 /**
  * Each word with the length from which its prefix stands for it. Without this, "dentist mon" and "dentist monday"
@@ -25,7 +28,7 @@ const PRONOUNS = ["it", "them", "him", "her"];
 
 function findCompletion({ word, previous }: Token): string | undefined {
   // After "then" or "also", the verb has a row already.
-  const isAwaitingObject = isVerb(previous) && !/^(?:then|also|plus)$/.test(previous.previous.word);
+  const isAwaitingObject = isVerb(previous) && !SEQUENCE_WORDS.has(previous.previous.word);
   const pronoun = isAwaitingObject ? PRONOUNS.find((each) => each.startsWith(word)) : undefined;
   return (
     pronoun ?? COMPLETIONS.find(([full, minLength]) => word.length >= minLength && full.startsWith(word))?.[0]

@@ -72,6 +72,11 @@ export function markPhrase(phrase: Phrase): void {
   for (let token = phrase.first; token !== phrase.next; token = token.next) token.phrase = phrase;
 }
 
+export function isUnmarked({ first, next }: TokenRange): boolean {
+  for (let token = first; token !== next; token = token.next) if (token.phrase) return false;
+  return true;
+}
+
 export function unmarkTokens({ first, next }: TokenRange): void {
   for (let token = first; token !== next; token = token.next) token.phrase = null;
 }

@@ -8,7 +8,8 @@ import { CARDINALS, MONTHS, ORDINALS, PLURAL_WEEKDAYS, WEEKDAYS } from "../vocab
 /** Letters and digits of every script, with combining accents; no punctuation, symbols or emoji. */
 const LETTER = String.raw`0-9A-Za-z\u00aa\u00ba\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u1fff\u3040-\ud7ff\uf900-\ufdff\uff10-\uff19\uff21-\uff5a`;
 const HYPHEN = String.raw`\-\u2010-\u2013\u2212`;
-const SPACE = String.raw`\s\u200b\u200e\u200f\u2060`;
+/** White space, control characters and invisible marks. */
+const SPACE = String.raw`\s\0-\x1f\x7f\u200b\u200e\u200f\u2060`;
 
 const LINE_BREAK = String.raw`\r\n?|[\n\u2028\u2029]`;
 const QUOTATION = String.raw`["“„][^"“”\r\n]{1,300}["”“]`;

@@ -1,9 +1,13 @@
 import { isFreeWord, type Token, TOKEN_CLASS } from "./token";
-import type { Terms } from "../vocabulary/defineWords";
+import { defineWords, type Terms } from "../vocabulary/defineWords";
 import { DETERMINERS, FUNCTION_WORDS, OBJECT_PRONOUNS, PARTICLES } from "../vocabulary/functionWords";
 import { OCCASIONS } from "../vocabulary/occasions";
 import { GIVEN_NAMES, PERSON_NOUNS } from "../vocabulary/people";
 import { COMMON_VERBS, NOUN_LIKE_VERBS, PLAIN_VERBS } from "../vocabulary/verbs";
+
+/** The word before one of these is the subject of a new statement. */
+const PREDICATE_STARTS = defineWords("is are turns away off");
+const PRIORITY_TAGS = defineWords("p1 p2 p3 urgent");
 
 const VERBS = new Set([...PLAIN_VERBS, ...COMMON_VERBS, ...NOUN_LIKE_VERBS]);
 const DERIVED_VERB = /^(?:re|un|de|pre)-?(.{3,})$|^.{4,}(?:ize|ify)$/;
@@ -42,7 +46,7 @@ export function isPossessive(token: Token): boolean {
   return token.word.endsWith("'s") && !FUNCTION_WORDS.has(token.word);
 }
 
-export function removePossessive(word: string): string {
+function removePossessive(word: string): string {
   return word.endsWith("'s") ? word.slice(0, -2) : word;
 }
 
@@ -111,9 +115,9 @@ export function isDescribedNoun(token: Token): boolean {
   if (!isContentWord(token) || token.key !== token.word || token.word.startsWith("#")) return false;
   if (PLAIN_VERBS.has(token.word) || isKnownPerson(token) || isPossessive(token)) return false;
   const { next } = token;
-  if (next.word === "priority" || /^(?:p[123]|urgent)$/.test(token.word)) return false;
+  if (next.word === "priority" || PRIORITY_TAGS.has(token.word)) return false;
   if (isVerb(token) && isFreeWord(next) && (PARTICLES.has(next.word) || isPerson(next))) return false;
   if (COMMON_VERBS.has(token.word) && (isContentWord(next) || next.word === "to")) return false;
   if (OCCASIONS.has(token.word) && next.word === "with") return false;
-  return !startsObject(next) && !/^(?:is|are|turns|away|off)$/.test(next.word);
+  return !startsObject(next) && !PREDICATE_STARTS.has(next.word);
 }

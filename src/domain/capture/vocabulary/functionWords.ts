@@ -2,7 +2,8 @@ import { defineWords } from "./defineWords";
 
 export const ARTICLES = defineWords("a an the");
 
-export const POSSESSIVE_DETERMINERS = defineWords("my our your his her their its");
+/** Without "her", which can be an object. */
+export const DEFINITE_DETERMINERS = defineWords("the my our his their");
 
 export const DETERMINERS = defineWords(`
   a an the my our your his her their its this that these those some any all both each every another more no`);

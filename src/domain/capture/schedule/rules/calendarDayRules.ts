@@ -1,3 +1,4 @@
+import { defineWords } from "../../vocabulary/defineWords";
 import { getYear } from "../calendar";
 import { DAY_NUMBER, MONTH, NUMBER, YEAR } from "./terminals";
 import {
@@ -11,6 +12,8 @@ import { type Token, TOKEN_CLASS } from "../../tokens/token";
 import { isContentWord } from "../../tokens/wordClasses";
 import { NUMBER_LABELS } from "../../vocabulary/quantityWords";
 import type { DayQuery } from "../types";
+
+const WORDS_AFTER_AUXILIARY = defineWords("be have not need");
 
 /** A number before a month is its year only when it is close to this year. */
 const MAX_LEADING_YEAR_DISTANCE = 5;
@@ -29,7 +32,7 @@ function readNumericDate(word: string, { dateOrder }: Reference): DayQuery | nul
 
 /** True when the day number before a month's name is really a label ("turns 5 March 20") or "may" is a verb. */
 function isFalseDayAndMonth(first: Token, next: Token, reference: Reference): boolean {
-  const isAuxiliary = first.word === "one" || /^(?:be|have|not|need)$/.test(next.word);
+  const isAuxiliary = first.word === "one" || WORDS_AFTER_AUXILIARY.has(next.word);
   if (first.next.word === "may" && isAuxiliary) return true;
   if (first.key !== TOKEN_CLASS.number && first.key !== TOKEN_CLASS.ordinal) return false;
   const isLabelled = NUMBER_LABELS.has(first.previous.word) || first.previous.word.endsWith("'s");

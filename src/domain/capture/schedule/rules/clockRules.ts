@@ -9,9 +9,13 @@ import {
 } from "../../matching/defineRule";
 import { type Token, TOKEN_CLASS } from "../../tokens/token";
 import { isSpelledNumber } from "../../tokens/wordClasses";
+import { defineWords } from "../../vocabulary/defineWords";
 import { defineValues } from "../../vocabulary/defineWords";
 import { HOURS_PER_DAY, MINUTES_PER_HOUR, NOON_HOUR } from "../calendar";
 import type { Clock } from "../types";
+
+const AT_WORDS = defineWords("at @");
+const WORDS_BEFORE_TIME = defineWords("at @ from to - by until today tomorrow tmrw tmr");
 
 /**
  * How surely the words are a time. "3pm" is certain; "3:30" is likely; "three thirty" and "3.30" are possible;
@@ -118,7 +122,7 @@ const MERIDIEM = defineChoice<"am" | "pm">([
     const isMarked =
       previous.key === TOKEN_CLASS.clock ||
       previous.previous.key === TOKEN_CLASS.weekday ||
-      /^(?:at|@|from|to|-|by|until|today|tomorrow|tmrw|tmr)$/.test(previous.previous.word);
+      WORDS_BEFORE_TIME.has(previous.previous.word);
     if (hasSpaceBefore || (word === "a" && !isMarked)) return null;
     return word === "a" ? "am" : "pm";
   }),
@@ -140,7 +144,7 @@ const PLAIN_CLOCK = defineChoice<SpokenClock>([
   ),
   defineRule("24-hour suffix", [DIGITS, "h|hrs"], (clock, { first }) =>
     // "2h" and "3 hrs" are durations.
-    clock.hour > NOON_HOUR || first.word.length === 4 || /^(?:at|@)$/.test(first.previous.word)
+    clock.hour > NOON_HOUR || first.word.length === 4 || AT_WORDS.has(first.previous.word)
       ? { ...clock, isExact: true, certainty: "likely" }
       : null,
   ),

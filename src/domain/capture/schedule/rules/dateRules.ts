@@ -1,3 +1,4 @@
+import { defineWords } from "../../vocabulary/defineWords";
 import {
   createRange,
   findDay,
@@ -11,6 +12,7 @@ import {
   SATURDAY,
   SUNDAY,
 } from "../calendar";
+import { opensRange } from "./clockContext";
 import { DAY } from "./dayRules";
 import { DATE_OFFSET, DAY_NUMBER, NEXT, RANGE_WORDS, WEEK } from "./terminals";
 import type { CalendarDate } from "../../../../types/entities";
@@ -28,9 +30,14 @@ import { AMBIGUOUS_WEEKDAYS, WEEKDAYS } from "../../vocabulary/calendarWords";
 import { NUMBER_LABELS, UNITS } from "../../vocabulary/quantityWords";
 import type { DayQuery, Reading } from "../types";
 
+const AMOUNT_PREPOSITIONS = defineWords("in with into");
+
 const UNSUPPORTED: Reading = { isUnsupported: true };
 const DAY_PREPOSITIONS = new Set(["on", "by", "due", "before", "until", "till", "starting", "from"]);
-const HOLIDAY_ENDINGS = /^(?:christmas|xmas|halloween|valentine'?s?|years?|year's|nye)$/;
+/** A phrase that ends in one of these may describe a noun: "on Christmas cards", "end of year gifts". */
+const AMBIGUOUS_ENDINGS = defineWords(
+  "christmas xmas halloween valentine valentines valentine's year years year's nye month",
+);
 /** Dates that are better known as something else. */
 const IDIOMS = new Set(["24/7", "9/11"]);
 
@@ -40,7 +47,7 @@ function readDay(dayQuery: DayQuery, { first, next, reference }: RuleScope): Rea
   if (isNumeric && (UNITS.has(next.word) || NUMBER_LABELS.has(first.previous.word))) return null;
   // No date follows "in" or "with", unless that is a verb's particle: "hand in 6/8".
   const isAmount =
-    /^(?:in|with|into)$/.test(first.previous.word) && !isVerb(first.previous.previous) && !dayQuery.year;
+    AMOUNT_PREPOSITIONS.has(first.previous.word) && !isVerb(first.previous.previous) && !dayQuery.year;
   if (isNumeric && !hasPreposition && (IDIOMS.has(first.word) || next.word === "of" || isAmount)) return null;
 
   const date = findUpcomingDay(dayQuery, reference.today);
@@ -50,7 +57,7 @@ function readDay(dayQuery: DayQuery, { first, next, reference }: RuleScope): Rea
   return {
     date,
     dayQuery,
-    isAmbiguous: (isShortForm && !hasPreposition) || HOLIDAY_ENDINGS.test(next.previous.word),
+    isAmbiguous: (isShortForm && !hasPreposition) || AMBIGUOUS_ENDINGS.has(next.previous.word),
   };
 }
 
@@ -69,7 +76,8 @@ function isMarkedDayNumber({ first, next }: RuleScope): boolean {
     return first.word === "the" && (preposition === "on" || preposition === "by");
   if (DAY_PREPOSITIONS.has(preposition)) return preposition !== "from" || first.word === "the";
   return (
-    first.word === "the" && (!isSpelledNumber(number) || number.value > 3 || /^(?:is|for)$/.test(preposition))
+    first.word === "the" &&
+    (!isSpelledNumber(number) || number.value > 3 || preposition === "is" || preposition === "for")
   );
 }
 
@@ -88,7 +96,7 @@ function readRange(start: DayQuery, end: DayQuery, { first, next, reference }: R
   const isBareStart = start.day !== undefined && !start.month;
   const isBareEnd = end.day !== undefined && !end.month;
   const last = next.previous;
-  const opening = /^(?:from|between)$/.test(first.word) ? first.next : first;
+  const opening = opensRange(first) ? first.next : first;
   const isNamedStart = opening.key === TOKEN_CLASS.weekday;
   if (UNITS.has(next.word) && last.key !== TOKEN_CLASS.month && last.key !== TOKEN_CLASS.weekday) return null;
   // Plain numbers are hours or amounts unless a month makes them days.

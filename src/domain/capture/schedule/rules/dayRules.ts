@@ -6,7 +6,11 @@ import { defineChoice, defineRule, type Matcher } from "../../matching/defineRul
 import { TOKEN_CLASS } from "../../tokens/token";
 import { addOffset, findUpcomingDay, findWeekday, getDayOfWeek } from "../calendar";
 import { DATE_OFFSET, DAY_NUMBER, NUMBER, PLURAL_WEEKDAY, WEEKDAY, NEXT, WEEK } from "./terminals";
+import { defineWords } from "../../vocabulary/defineWords";
 import type { DayQuery } from "../types";
+
+/** After these, "a week" is a duration or a frequency. */
+const DURATION_MARKERS = defineWords("for once twice times every");
 
 const TOMORROW = "tomorrow|tmrw|tmr|tmw|tmrow|tomoz|tomorow|tommorow|tommorrow|2moro|2morrow";
 
@@ -97,7 +101,7 @@ const OFFSET_RULES: Matcher<DayQuery>[] = [
     first.previous.word === "for" && offset.count > 1 ? null : { date: addOffset(date, offset) },
   ),
   defineRule("a week on a day", [DATE_OFFSET, "on?", ANCHOR_DATE], (offset, date, { first }) =>
-    offset.unit === "weeks" && !/^(?:for|once|twice|times|every)$/.test(first.previous.word)
+    offset.unit === "weeks" && !DURATION_MARKERS.has(first.previous.word)
       ? { date: addOffset(date, offset) }
       : null,
   ),

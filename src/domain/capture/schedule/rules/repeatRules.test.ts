@@ -35,11 +35,14 @@ describe("a repeat, at 10:00 on Wednesday 2027-01-13", () => {
     ]);
   });
 
-  test.each(["every 3 days", "every other day at 8am", "twice daily", "the first Monday of every month"])(
-    "%s cannot be stored, so it stays in the title",
-    (phrase) => {
-      const text = `Feed the fish ${phrase}`;
-      expect(parseItem(text)).toMatchObject({ title: text, repeat: null, date: null });
-    },
-  );
+  test.each([
+    "every 3 days",
+    "every other day at 8am",
+    "twice daily",
+    "every Feb 30",
+    "the first Monday of every month",
+  ])("%s cannot be stored, so it stays in the title", (phrase) => {
+    const text = `Feed the fish ${phrase}`;
+    expect(parseItem(text)).toMatchObject({ title: text, repeat: null, date: null });
+  });
 });

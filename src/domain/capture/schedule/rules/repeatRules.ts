@@ -1,4 +1,4 @@
-import { FRIDAY, getMonthEnd, MONDAY, SATURDAY } from "../calendar";
+import { findDay, FRIDAY, getMonthEnd, MONDAY, SATURDAY } from "../calendar";
 import { DAY } from "./dayRules";
 import { POSITION } from "./periodRules";
 import {
@@ -181,9 +181,10 @@ export const REPEAT_RULES: Matcher<Reading>[] = [
     repeat: "monthly",
     repeatDays: [{ date: getMonthEnd(reference.today) }],
   })),
-  defineRule("every date", [EVERY, DAY], (day) =>
-    day.month && !day.year ? { repeat: "yearly", repeatDays: [day] } : null,
-  ),
+  defineRule("every date", [EVERY, DAY], (day, { reference }) => {
+    if (!day.month || day.year) return null;
+    return findDay(day, reference.today) ? { repeat: "yearly", repeatDays: [day] } : UNSUPPORTED;
+  }),
 
   // Rules that the app cannot store. They match so that no part of them is read as a date or as another repeat.
   defineRule("nth weekday of every month", ["every|the?", POSITION, WEEKDAY, EACH_MONTH], () => UNSUPPORTED),

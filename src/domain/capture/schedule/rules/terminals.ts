@@ -2,11 +2,17 @@ import { defineChoice, defineLookup, defineRule, defineTerminal } from "../../ma
 import { type Token, TOKEN_CLASS } from "../../tokens/token";
 import { isSpelledNumber } from "../../tokens/wordClasses";
 import { DAY_PARTS, TIME_UNITS } from "../../vocabulary/calendarWords";
+import { defineWords } from "../../vocabulary/defineWords";
 import { UNITS } from "../../vocabulary/quantityWords";
-import { MINUTES_PER_HOUR } from "../calendar";
+import { getYear, MINUTES_PER_HOUR } from "../calendar";
 import type { DateOffset } from "../types";
 
+/** The UNITS that also follow a date: "March 3 birthday party". */
+const UNITS_AFTER_DATES = defineWords("birthday anniversary class night drive try round place");
+
 const MAX_COUNT = 999;
+/** The 28 of "3 March 28" is a year only when that year is near. */
+const MAX_SHORT_YEAR_DISTANCE = 5;
 const LONGEST_MONTH_LENGTH = 31;
 
 const CLOCK_SUFFIXES = new Set(["am", "pm", "a.m", "p.m", "o'clock", "oclock", "ish"]);
@@ -23,9 +29,8 @@ function readValue(token: Token): number {
 /** True when the number before `token` is an amount or an hour, and so not a day or a year. */
 function followsOtherNumber(token: Token): boolean {
   if (CLOCK_SUFFIXES.has(token.word)) return true;
-  // An occasion can follow its date: "March 3 birthday party".
-  if (UNITS.has(token.word))
-    return !/^(?:birthday|anniversary|class|night|drive|try|round|place)$/.test(token.word);
+
+  if (UNITS.has(token.word)) return !UNITS_AFTER_DATES.has(token.word);
   return token.kind === "word" && !token.hasSpaceBefore && token.key !== TOKEN_CLASS.month;
 }
 
@@ -52,6 +57,11 @@ export const YEAR = defineChoice([
     const isJoined =
       first.previous.key === TOKEN_CLASS.month && !first.previous.hasSpaceBefore && !first.hasSpaceBefore;
     return isJoined && year < 100 ? 2000 + year : null;
+  }),
+  defineRule("two digits, last", [NUMBER], (digits, { first, next, reference }) => {
+    const yearCount = 2000 + digits - getYear(reference.today);
+    const isLast = first.previous.key === TOKEN_CLASS.month && next.kind !== "word" && next.kind !== "mark";
+    return isLast && yearCount >= 0 && yearCount <= MAX_SHORT_YEAR_DISTANCE ? 2000 + digits : null;
   }),
   defineRule("apostrophe and two digits", ["'", NUMBER], (year) => (year < 100 ? 2000 + year : null)),
   defineRule("twenty twenty-eight", [",|of?", NUMBER, NUMBER], (century, year, { next }) =>
