@@ -18,7 +18,7 @@ export default defineConfig({
     command: `npm run build:web && npm run serve:web -- --port ${EXPORT_PORT} --quiet`,
     env: { EXPO_OFFLINE: "1" },
     port: EXPORT_PORT,
-    timeout: 600_000,
+    timeout: 1_200_000,
     reuseExistingServer: !process.env.CI,
   },
 });

@@ -25,7 +25,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer
       linking={linking}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
-      documentTitle={{ formatter: (_options, route) => formatPageTitle(route?.name) }}
+      documentTitle={{ formatter: (_options, route) => formatPageTitle(route) }}
       onReady={handleReady}
     >
       <SelectionContext value={selectionStore}>

@@ -1,3 +1,5 @@
+import { getFocusedRouteNameFromRoute, type Route } from "@react-navigation/native";
+
 import type { RootParamList } from "../types/navigation";
 
 const APP_NAME = "Offhand";
@@ -16,6 +18,8 @@ const PAGE_TITLES: Partial<Record<string, string>> = {
 } satisfies Partial<Record<keyof RootParamList, string>>;
 
 /** A title never names an item, because browsers keep titles in a history that they may sync to their vendor. */
-export function formatPageTitle(routeName: string | undefined): string {
-  return routeName === undefined ? APP_NAME : `${PAGE_TITLES[routeName] ?? routeName} · ${APP_NAME}`;
+export function formatPageTitle(route: Route<string> | undefined): string {
+  if (route === undefined) return APP_NAME;
+  const routeName = getFocusedRouteNameFromRoute(route) ?? route.name;
+  return `${PAGE_TITLES[routeName] ?? routeName} · ${APP_NAME}`;
 }

@@ -7,7 +7,7 @@ test.use({ viewport: DESKTOP_VIEWPORT, hasTouch: false });
 
 test("capture, plan, complete and undo work by keyboard alone", async ({ page }) => {
   const { keyboard } = page;
-  const checkbox = page.getByRole("checkbox", { name: "Buy stamps" });
+  const checkbox = getColumn(page, "Monday").getByRole("checkbox", { name: "Buy stamps" });
   await openApp(page);
 
   await captureByKeyboard(page, "Buy stamps tomorrow");
@@ -20,7 +20,7 @@ test("capture, plan, complete and undo work by keyboard alone", async ({ page })
 
   await keyboard.press("m");
   await page.getByRole("dialog").waitFor();
-  await keyboard.press("Tab");
+  await keyboard.press("ArrowDown");
   await keyboard.press("Space");
   await expect(getCard(getColumn(page, "Monday"), "Buy stamps")).toBeVisible();
 

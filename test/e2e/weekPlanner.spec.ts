@@ -29,7 +29,7 @@ async function readDueDate(page: Page) {
 /** Holds `card` until it lifts, which draws its title a second time. */
 async function liftByTouch(card: Locator) {
   const finger = await startTouch(card);
-  await expect(card.page().getByText(TITLE).filter({ visible: true })).toHaveCount(2);
+  await expect(card.page().getByRole("main").getByText(TITLE).filter({ visible: true })).toHaveCount(2);
   return finger;
 }
 

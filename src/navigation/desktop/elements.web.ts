@@ -4,6 +4,8 @@ import type { EntityReference, EntityType } from "../../types/entities";
 /** ItemTouchable sets the attribute. The sidebar's items are not selectable. */
 const ITEM_SELECTOR = "[data-item]:not([role=navigation] *)";
 const TEXT_INPUT_SELECTOR = "input:not([type=checkbox]), textarea, [contenteditable=true]";
+const MODAL_SELECTOR = "[aria-modal=true]";
+const CHOICE_SELECTOR = ":is([role=menuitem], [role=radio]):not([aria-disabled=true])";
 
 export const IS_APPLE_DEVICE = /Mac|iPhone|iPad/.test(navigator.userAgent);
 
@@ -21,7 +23,7 @@ export function isTextInput(element: Element | null): boolean {
 }
 
 export function isModalOpen(): boolean {
-  return document.querySelector("[aria-modal=true]") !== null;
+  return document.querySelector(MODAL_SELECTOR) !== null;
 }
 
 export function getFocusedItem(): HTMLElement | null {
@@ -66,9 +68,10 @@ export function focusDetails(): void {
   (controls.find(isTextInput) ?? controls[0])?.focus();
 }
 
-/** Moves focus by `step` among the enabled items of the open menu, and returns whether a menu is open. */
+/** Moves focus by `step` among the items of the topmost menu or dialog of choices, and returns whether it has any. */
 export function moveMenuFocus(step: 1 | -1): boolean {
-  const items = listVisibleElements("[role=menu] [role=menuitem]:not([aria-disabled=true])");
+  const modal = [...document.querySelectorAll(MODAL_SELECTOR)].at(-1);
+  const items = listVisibleElements(CHOICE_SELECTOR).filter((item) => modal?.contains(item));
   const index = items.findIndex((item) => item === document.activeElement);
   items.at((index === -1 && step === -1 ? -1 : index + step) % items.length)?.focus();
   return items.length > 0;

@@ -48,7 +48,7 @@ export const TaskCard = memo(function TaskCard({ task, variant, weekStart }: Pro
 
   return (
     <>
-      <GestureDetector gesture={gesture} touchAction="manipulation" enableContextMenu>
+      <GestureDetector gesture={gesture} touchAction="manipulation">
         <View
           {...hoverProps}
           collapsable={false}

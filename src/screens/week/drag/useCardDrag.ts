@@ -46,11 +46,12 @@ export function useCardDrag(task: TaskSummary, onLongPress: () => void): CardDra
   }
 
   function createPan(isForMouse: boolean): PanGesture {
+    const pointerTypes = isForMouse ? [PointerType.MOUSE] : [PointerType.TOUCH, PointerType.STYLUS];
     return Gesture.Pan()
       .withTestId(`${isForMouse ? "mouse" : "touch"}-drag-${task.id}`)
       .activeCursor("grabbing")
       .onTouchesDown(({ pointerType }, stateManager) => {
-        if ((pointerType === PointerType.MOUSE) !== isForMouse) stateManager.fail();
+        if (!pointerTypes.includes(pointerType)) stateManager.fail();
       })
       .onStart(({ absoluteX, absoluteY, x, y }) => {
         pointer.set({ x: absoluteX, y: absoluteY });
