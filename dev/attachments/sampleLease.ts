@@ -62,7 +62,7 @@ export async function attachSampleLease(runtime: Runtime, taskId: string): Promi
         mimeType: PDF_MIME_TYPE,
         sizeBytes: bytes.length,
         pageCount: PAGES.length,
-        ocrText: PAGES.flat().join("\n"),
+        ocrText: PAGES.map((lines) => lines.join("\n")).join("\n\n"),
       }),
     );
   });

@@ -49,7 +49,7 @@ test("attachments, rows", async ({ page }) => {
   await chooseSource(page, "Scan a document");
   await tapButton(page, "Save 1 page as PDF");
   await page.getByText("Reading page 1 of 1…").scrollIntoViewIfNeeded();
-  await page.getByText("Attached 1 file").waitFor({ state: "hidden" });
+  await page.getByText("Saving the scan…").waitFor({ state: "hidden" });
   await saveScreenshots(page, "attachments-rows");
 
   await page.dispatchEvent("body", "dragenter", { dataTransfer: await createFileTransfer(page, "Wifi.txt") });

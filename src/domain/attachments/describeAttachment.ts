@@ -13,5 +13,5 @@ function describeLength({ fileName, pageCount, sizeBytes }: AttachmentSummary): 
 export function describeAttachment(attachment: AttachmentSummary): string {
   const length = describeLength(attachment);
   if (attachment.isSearchable) return `${length} · searchable`;
-  return attachment.kind === "scan" ? `${length} · no text found` : length;
+  return attachment.kind === "scan" ? `${length} · not searchable` : length;
 }

@@ -59,8 +59,11 @@ export function useScanDraft(owner: AttachmentOwner, runPicker: RunPicker): Scan
   async function save(name: string): Promise<void> {
     const { pages } = draft;
     setDraft(EMPTY_DRAFT);
+    // The row that shows the progress may be scrolled out of view.
+    showMessage("Saving the scan…");
     try {
-      if ((await attachments.attachScan(owner, name, pages)) === "attached") showMessage("Scan attached");
+      const outcome = await attachments.attachScan(owner, name, pages);
+      showMessage(outcome === "attached" ? "Scan attached" : "Scan canceled");
       releasePages(pages);
     } catch (error) {
       const message = describeError(error, ATTACH_FAILED_MESSAGE);

@@ -14,6 +14,7 @@ export function DropOverlay({ ownerType }: Pick<AttachmentOwner, "ownerType">): 
   const title = `Drop to attach to this ${ownerType}`;
   return (
     <Modal transparent aria-label={title}>
+      <View style={styles.backdrop} />
       <View style={styles.target}>
         <Illustration name="note" />
         <Text role="heading" variant="title" style={styles.title}>
@@ -26,6 +27,7 @@ export function DropOverlay({ ownerType }: Pick<AttachmentOwner, "ownerType">): 
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  backdrop: { position: "absolute", inset: 0, backgroundColor: colors.background },
   target: {
     flex: 1,
     alignItems: "center",
@@ -33,7 +35,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     margin: spacing.md,
     padding: spacing.screen,
-    opacity: 0.96,
     borderRadius: radii.sheet,
     borderWidth: 2,
     borderStyle: "dashed",

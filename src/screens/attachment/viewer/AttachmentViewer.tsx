@@ -24,7 +24,7 @@ function MissingFile(): ReactElement {
       <EmptyMessage
         illustration="problem"
         title="This file is missing"
-        message="It’s no longer on this device. Restoring a backup brings it back, or you can attach it again."
+        message="It’s no longer on this device. Restore a backup, or attach it again."
         action={{ label: "Open backups", onPress: () => navigation.navigate("Backup") }}
       />
     </ScrollView>
