@@ -5,7 +5,7 @@ import { createAllDaySchedule } from "../../src/domain/events/eventSchedule";
 import { createItemLink, getLinkPath, LINKS } from "../../src/domain/system/links";
 import { TODAY } from "../support/createTestAdapters";
 import { createTestDevice } from "../support/createTestDevice";
-import { renderApp } from "../support/renderApp";
+import { renderApp, TABLET_SIZE } from "../support/renderApp";
 
 const PAGE_URL = "https://recipes.example/one-bowl-banana-bread";
 
@@ -121,6 +121,17 @@ describe("sharing into a task", () => {
     expect(await device.getAll("task")).toMatchObject([
       { title: "One bowl banana bread", notes: PAGE_URL, priority: "high" },
     ]);
+  });
+
+  test("a share is saved on a tablet", async () => {
+    const device = await createTestDevice();
+    const user = await renderApp(device, { size: TABLET_SIZE });
+    act(() => device.adapters.system.share({ texts: [PAGE_URL] }));
+    await screen.findByDisplayValue(PAGE_URL);
+
+    await saveDraft(user);
+
+    expect(await device.getAll("task")).toHaveLength(1);
   });
 
   test("a saved share is not offered again", async () => {

@@ -157,9 +157,9 @@ export function renderTodayLayout(props: Partial<TodayProps>, environment: Widge
     </HStack>
   );
 
+  const alignment = isLockScreen ? "leading" : "center";
   const emptyMessage = (
-    <VStack alignment="leading" spacing={2}>
-      <Spacer minLength={0} />
+    <VStack alignment={alignment} spacing={2}>
       {renderTitle(day ? "Nothing due today" : "Time to catch up", "subheadline")}
       {renderDetail(day ? "Say it. It’s sorted." : "Open Offhand to see today.", colors.textSecondary)}
     </VStack>
@@ -167,7 +167,7 @@ export function renderTodayLayout(props: Partial<TodayProps>, environment: Widge
 
   return (
     <VStack
-      alignment="leading"
+      alignment={alignment}
       spacing={0}
       modifiers={[
         dynamicTypeSize({ max: "xLarge" }),
@@ -176,7 +176,7 @@ export function renderTodayLayout(props: Partial<TodayProps>, environment: Widge
       ]}
     >
       {header}
-      {!isLockScreen && <Spacer modifiers={[frame({ height: 2 })]} />}
+      {tasks.length === 0 && <Spacer minLength={0} />}
       {tasks.length > 0 ? tasks.map(renderTask) : emptyMessage}
       <Spacer minLength={0} />
     </VStack>
