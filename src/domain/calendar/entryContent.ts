@@ -4,6 +4,7 @@ import type { CalendarEvent, EventSchedule } from "../../types/entities";
 import { getLocalDate, getLocalTime, toLocalInstant } from "../calendarDates";
 import { createAllDaySchedule } from "../events/eventSchedule";
 import { splitTitleOverflow } from "../textFields";
+import { toSingleLine } from "../toSingleLine";
 
 const DEFAULT_DURATION_MS = 60 * 60_000;
 const UNTITLED_EVENT_TITLE = "Untitled event";
@@ -58,7 +59,7 @@ export function toSchedule(timing: EntryTiming): EventSchedule {
 
 export function toEventContent({ title, timing, recurrence }: EntryContent): EventContent {
   return {
-    title: splitTitleOverflow(title.replace(/\s+/g, " ").trim()).title || UNTITLED_EVENT_TITLE,
+    title: splitTitleOverflow(toSingleLine(title)).title || UNTITLED_EVENT_TITLE,
     schedule: toSchedule(timing),
     isYearly: recurrence === "yearly",
   };

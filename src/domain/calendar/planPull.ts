@@ -47,16 +47,21 @@ export function isEventEdited(event: CalendarEvent, { eventContent }: CalendarLi
   return content.title !== eventContent.title || getEventTimeKey(content) !== getEventTimeKey(eventContent);
 }
 
+function isUnchanged(entry: CalendarEntry, link: CalendarLink | undefined): boolean {
+  if (link?.entryId !== entry.id) return false;
+  return (
+    entry.title === link.entryContent.title && getEntryTimeKey(entry) === getEntryTimeKey(link.entryContent)
+  );
+}
+
 /** Merges the title and the time separately. Where both sides changed one, the app's value is kept. */
 function pullEdits(plan: PullPlan, event: CalendarEvent, link: CalendarLink, entry: CalendarEntry): void {
   const isRenamed = entry.title !== link.entryContent.title;
   const isMoved = getEntryTimeKey(entry) !== getEntryTimeKey(link.entryContent);
-  if (!isRenamed && !isMoved && entry.id === link.entryId && entry.id === event.calendarEventId) return;
-
   const current = getEventContent(event);
   const pulled = toEventContent(entry);
   const eventContent: EventContent = { ...link.eventContent };
-  const fields: EventFields = { calendarEventId: entry.id };
+  const fields: EventFields = entry.id === event.calendarEventId ? {} : { calendarEventId: entry.id };
   if (isRenamed && current.title === eventContent.title) {
     fields.title = eventContent.title = pulled.title;
   }
@@ -98,7 +103,8 @@ export function planPull({ events, links, entries, range, now }: PullInput): Pul
     unlinkedEntriesByEventId.delete(event.id);
     if (entry !== undefined) {
       if (link && link.entryId !== entry.id) plan.removedEntryIds.push(link.entryId);
-      if (entry.recurrence !== "other") pullEdits(plan, event, link ?? createLink(entry), entry);
+      if (entry.recurrence !== "other" && !isUnchanged(entry, link))
+        pullEdits(plan, event, link ?? createLink(entry), entry);
     } else if (link && isExpectedInRange(link, range)) {
       const keepsEvent = isReset || event.deletedAt !== null || isEventEdited(event, link);
       plan.removedEntryIds.push(link.entryId);

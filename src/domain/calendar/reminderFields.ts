@@ -3,6 +3,7 @@ import type { CalendarDate, RepeatFrequency, Task } from "../../types/entities";
 import { getLocalDate, getLocalTime, toLocalInstant } from "../calendarDates";
 import { MAX_LIST_NAME_LENGTH, MAX_NOTES_LENGTH } from "../limits";
 import { splitTitleOverflow } from "../textFields";
+import { toSingleLine } from "../toSingleLine";
 
 const UNTITLED_TASK_TITLE = "Untitled reminder";
 const UNTITLED_LIST_NAME = "Reminders";
@@ -23,10 +24,6 @@ const REPEAT_FREQUENCIES: Partial<Record<string, RepeatFrequency>> = {
 export type ImportedTaskFields = Pick<Task, "title" | "notes" | "dueDate" | "dueTime" | "repeatRule">;
 
 export type ConvertedReminder = { fields: ImportedTaskFields; losesRepeat: boolean; losesText: boolean };
-
-function toSingleLine(text: string): string {
-  return text.replace(/\s+/g, " ").trim();
-}
 
 /** Never cuts inside a surrogate pair. */
 function truncateText(text: string, maxLength: number): string {

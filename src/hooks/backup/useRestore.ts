@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import type { CheckedBackup } from "../../services/backup/createBackupService";
@@ -17,9 +18,11 @@ type Restore = {
   cancelRestore: () => void;
 };
 
+/** A restore goes on when the user leaves the screen, and then reports its end as a toast. */
 export function useRestore(): Restore {
   const { adapters, backup } = useRuntime();
-  const { describeError } = useFeedback();
+  const navigation = useNavigation();
+  const { describeError, showMessage } = useFeedback();
   const [checkedBackup, setCheckedBackup] = useState<CheckedBackup | null>(null);
   const [outcome, setOutcome] = useState<RestoreOutcome | null>(null);
 
@@ -43,12 +46,14 @@ export function useRestore(): Restore {
     try {
       await checkedBackup.restore();
       setOutcome({ status: "restored", summary: checkedBackup.summary });
+      if (!navigation.isFocused()) showMessage("Backup restored");
     } catch (error) {
       const message = describeError(
         error,
         "Check your free storage, then restore again. Nothing is added twice.",
       );
       setOutcome({ status: "interrupted", message });
+      if (!navigation.isFocused()) showMessage(`The restore stopped partway. ${message}`);
     }
   }
 

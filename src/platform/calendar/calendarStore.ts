@@ -11,6 +11,7 @@ import {
   getSourcesSync,
   listEvents,
   requestCalendarPermissions,
+  type Source,
   SourceType,
 } from "expo-calendar";
 import { getCalendars as getLocaleCalendars } from "expo-localization";
@@ -68,17 +69,22 @@ async function findEvent({ id, calendarId, timing }: EntryLocator): Promise<Expo
   return events.find((event) => event.id === id);
 }
 
-function getAccountDetails(name: string): Parameters<typeof createCalendar>[0] {
+function findSource(sources: Source[], type: string): Source | undefined {
+  return sources.find((source) => source.type === type);
+}
+
+async function getAccountDetails(name: string): Promise<Parameters<typeof createCalendar>[0]> {
   if (isAndroid) {
     const source = { name, type: SourceType.LOCAL, isLocalAccount: true };
     return { name, source, ownerAccount: name, accessLevel: CalendarAccessLevel.OWNER };
   }
   // Google and Exchange accounts refuse new calendars, and iOS hides local ones while iCloud is on.
-  const sources = getSourcesSync();
-  const iCloudCalendarSource = sources.find(
-    ({ type, name }) => type === SourceType.CALDAV && name === "iCloud",
-  );
-  const source = iCloudCalendarSource ?? sources.find(({ type }) => type === SourceType.LOCAL);
+  // The iCloud source comes from an event calendar, because reminders have another of the same name.
+  const iCloudSources = (await getCalendars(EntityTypes.EVENT))
+    .map(({ source }) => source)
+    .filter((source) => source.name === "iCloud");
+  const source =
+    findSource(iCloudSources, SourceType.CALDAV) ?? findSource(getSourcesSync(), SourceType.LOCAL);
   return { entityType: EntityTypes.EVENT, sourceId: source?.id };
 }
 
@@ -87,7 +93,7 @@ export const calendarStore: CalendarStore = {
   requestPermission: async () => toPermissionStatus(await requestCalendarPermissions()),
   listCalendars: async () => (await getCalendars(EntityTypes.EVENT)).map(toDeviceCalendar),
   createCalendar: async (name) =>
-    (await createCalendar({ title: name, color: CALENDAR_COLOR, ...getAccountDetails(name) })).id,
+    (await createCalendar({ title: name, color: CALENDAR_COLOR, ...(await getAccountDetails(name)) })).id,
   listEntries: async (calendarIds, startsAt, endsAt) => {
     // Both platforms take an empty array to mean every calendar.
     if (calendarIds.length === 0) return [];

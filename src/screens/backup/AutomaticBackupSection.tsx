@@ -44,9 +44,7 @@ export function AutomaticBackupSection({ settings }: { settings: AutomaticBackup
     <Section
       title={TITLE}
       footnote={`Offhand backs up on each day that you open it, and keeps the last seven.${
-        usesDirectory
-          ? " Choose a folder that your cloud storage syncs."
-          : " Find them in Files, under iCloud Drive."
+        usesDirectory ? " Choose a folder that your cloud storage syncs." : " Find them in the Files app."
       }`}
     >
       {failureMessage !== null && activity === null && (

@@ -36,14 +36,14 @@ export function ManualBackupSection(): ReactElement {
       title="Export and restore"
       footnote="A backup isn’t encrypted, so keep it somewhere private. It never holds your share ID."
     >
-      {outcome !== null && <RestoreBanner outcome={outcome} />}
+      {outcome !== null && activity === null && <RestoreBanner outcome={outcome} />}
       {activity === null || activity.kind === "backingUp" ? (
         <Card>
           <PropertyRow
             opensScreen
             icon="share-outline"
             label="Export a backup"
-            detail="One file, with all your attachments"
+            detail="One file, attachments and all"
             onPress={exportBackup}
           />
           <PropertyRow

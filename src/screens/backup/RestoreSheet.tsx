@@ -12,13 +12,15 @@ import { formatCount } from "../../domain/formatCount";
 import type { BackupSummary, EntityCounts } from "../../types/backup";
 import type { EntityType } from "../../types/entities";
 
+const NO_BREAK_SPACE = "\u00a0";
 const LISTED_TYPES: EntityType[] = ["list", "task", "event", "note", "question", "attachment"];
 
 function describeContents(entityCounts: EntityCounts): string {
   const presentTypes = LISTED_TYPES.filter((entityType) => entityCounts[entityType] > 0);
   return (
-    presentTypes.map((entityType) => formatCount(entityCounts[entityType], entityType)).join(", ") ||
-    "No items"
+    presentTypes
+      .map((entityType) => formatCount(entityCounts[entityType], entityType).replace(" ", NO_BREAK_SPACE))
+      .join(", ") || "No items"
   );
 }
 

@@ -36,7 +36,7 @@ export function ImportSummary({ result }: { result: ImportResult }): ReactElemen
         title={
           importedCount > 0 ? `${formatCount(importedCount, "reminder")} imported` : "Nothing new to import"
         }
-        message={`${formatCount(completedCount + duplicateCount, "reminder")} skipped. Reminders itself is unchanged.`}
+        message={`${formatCount(completedCount + duplicateCount, "reminder")} skipped.\nNothing changed in Reminders.`}
       />
       {shownRows.length > 0 && (
         <Card>

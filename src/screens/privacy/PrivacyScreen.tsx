@@ -1,11 +1,13 @@
 import type { ComponentProps, ReactElement } from "react";
 
 import { Banner } from "../../components/base/Banner";
+import { Button } from "../../components/base/Button";
 import { Card } from "../../components/layout/Card";
 import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { Section } from "../../components/layout/Section";
 import { InfoRow } from "../../components/rows/InfoRow";
+import type { ScreenProps } from "../../types/navigation";
 
 type PrivacySection = { title: string; rows: ComponentProps<typeof InfoRow>[]; footnote?: string };
 
@@ -71,13 +73,13 @@ const SECTIONS: PrivacySection[] = [
       {
         icon: "search-outline",
         label: "Widgets, search and the assistant",
-        detail: "On a phone, Offhand gives the system titles and short previews to show there.",
+        detail: "On a phone, Offhand hands the system your tasks, notes and lists to show there.",
       },
     ],
   },
 ];
 
-export function PrivacyScreen(): ReactElement {
+export function PrivacyScreen({ navigation }: ScreenProps<"Privacy">): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Privacy" />
@@ -97,6 +99,12 @@ export function PrivacyScreen(): ReactElement {
             </Card>
           </Section>
         ))}
+        <Button
+          variant="secondary"
+          icon="share-outline"
+          label="Export your data"
+          onPress={() => navigation.navigate("Backup")}
+        />
       </ScreenScrollView>
     </Screen>
   );

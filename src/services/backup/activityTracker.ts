@@ -1,5 +1,5 @@
-import type { BackupActivity } from "../../types/backup";
 import type { Unsubscribe } from "../../types/adapters/device";
+import type { BackupActivity } from "../../types/backup";
 import { createEmitter } from "../createEmitter";
 
 const YIELD_INTERVAL_MS = 50;

@@ -1,7 +1,7 @@
+import { type ActivityTracker, createActivityTracker } from "./activityTracker";
 import { type AutomaticBackup, createAutomaticBackup } from "./automaticBackup";
 import { inspectArchive } from "./inspectArchive";
 import { openArchive } from "./openArchive";
-import { type ActivityTracker, createActivityTracker } from "./activityTracker";
 import { restoreArchive } from "./restoreArchive";
 import { writeBackup } from "./writeBackup";
 import { createExportFileName } from "../../domain/backup/backupFileNames";

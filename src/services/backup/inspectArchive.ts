@@ -1,5 +1,5 @@
-import type { BackupArchive } from "./openArchive";
 import type { ReportProgress } from "./activityTracker";
+import type { BackupArchive } from "./openArchive";
 import { selectStoredStates } from "../../database/backup/backupPages";
 import { INBOX_ID } from "../../domain/newEntities";
 import type { BackupSummary } from "../../types/backup";

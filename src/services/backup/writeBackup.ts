@@ -1,7 +1,7 @@
 import { strToU8 } from "fflate";
 
-import { computeChecksum } from "./computeChecksum";
 import type { ReportProgress } from "./activityTracker";
+import { computeChecksum } from "./computeChecksum";
 import { checkZipLimits, createZipWriter, type ZipWriter } from "./zipWriter";
 import { selectBackupSize, selectRecordPage } from "../../database/backup/backupPages";
 import {

@@ -345,6 +345,19 @@ describe("failures", () => {
     expect((await calendar.getSettings()).problem).toBeNull();
   });
 
+  test("an entry that cannot be deleted does not make sync run without end", async () => {
+    const { device, store, calendar, eventId } = await createSyncedDevice();
+    store.deleteEntry = async () => undefined;
+    await device.runtime.executeCommand(deleteEntity("event", eventId));
+    await device.runtime.reconcile();
+    const onCommit = jest.fn();
+    device.runtime.commits.subscribe(onCommit);
+
+    await calendar.sync();
+
+    expect(onCommit).not.toHaveBeenCalled();
+  });
+
   test("after a reinstall, syncing and then restoring a backup leaves one complete event", async () => {
     const { device, eventId } = await createSyncedDevice({ ...TRIP, person: "Dad" });
     const backup = await exportBackup(device);
