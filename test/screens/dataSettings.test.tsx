@@ -21,8 +21,13 @@ function createPhone() {
   return createTestDevice(adapters);
 }
 
+// Testing Library knows neither the role nor the state of Android's switch, so these use its label and props.
+function isSwitchOn(name: string) {
+  return screen.getByLabelText(name).props[isIos ? "value" : "on"];
+}
+
 async function turnOn(name: string) {
-  fireEvent(await screen.findByRole("switch", { name }), "valueChange", true);
+  fireEvent(await screen.findByLabelText(name), "valueChange", true);
 }
 
 describe("Settings", () => {
@@ -72,7 +77,7 @@ describe("Calendar", () => {
 
     await waitFor(() => expect(getEntries(device)).toMatchObject([{ title: "Dad away" }]));
     await screen.findByText("In a calendar named Offhand");
-    expect(screen.getByRole("switch", { name: "Sync with Calendar" })).toBeChecked();
+    expect(isSwitchOn("Sync with Calendar")).toBe(true);
   });
 
   test("a denied permission turns the switch off with a message", async () => {
@@ -83,7 +88,7 @@ describe("Calendar", () => {
     await turnOn("Sync with Calendar");
 
     expect(await screen.findByText("Calendar access is off")).toBeOnTheScreen();
-    expect(screen.getByRole("switch", { name: "Sync with Calendar" })).not.toBeChecked();
+    expect(isSwitchOn("Sync with Calendar")).toBe(false);
   });
 
   test("a ticked calendar shows in Events", async () => {
