@@ -101,10 +101,7 @@ test("list, long content", async ({ page }) => {
     await addEntity(page, "task", { title: `Pack box ${index}`, listId });
   await saveScreenshots(page, "lists-long");
 
-  await page
-    .getByRole("button", { name: /^Everything/ })
-    .first()
-    .tap();
+  await tapButton(page, `${name}, 13 open`);
   await page.getByText("Pack box 1", { exact: true }).waitFor();
   await saveScreenshots(page, "list-long");
 });
@@ -131,4 +128,12 @@ test("task, gone", async ({ page }) => {
   await openApp(page, { path: "task/unknown" });
   await page.getByText("This task is gone").waitFor();
   await saveScreenshots(page, "task-gone");
+});
+
+test("project and task, wide", async ({ page }) => {
+  await openMove(page);
+  await page.setViewportSize({ width: 1440, height: 900 });
+  await page.getByRole("button", { name: /^Pack the kitchen/ }).tap();
+  await page.getByText("Wrap the glasses").waitFor();
+  await saveScreenshots(page, "project-wide", [1440, 768]);
 });

@@ -117,5 +117,11 @@ const useStyles = createThemedStyles((colors) => ({
     overflow: "hidden",
   },
   cardStart: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  cardEnd: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  // FlashList ignores a height change of one point, so the border must not add to the row's height.
+  cardEnd: {
+    marginBottom: -1,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 }));
