@@ -5,7 +5,7 @@ module.exports = {
   globDirectory: OUTPUT_DIRECTORY,
   globPatterns: ["**/*"],
   // Replaces the default, which would skip the fonts and SQLite's WebAssembly under assets/node_modules.
-  globIgnores: ["vendor/tesseract/**", "vendor/pdfjs/*/**", "metadata.json"],
+  globIgnores: ["vendor/tesseract/**", "vendor/pdfjs/*/*", "metadata.json"],
   maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
   swDest: `${OUTPUT_DIRECTORY}/service-worker.js`,
   importScripts: ["/notification-clicks.js"],

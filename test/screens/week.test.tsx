@@ -213,6 +213,15 @@ describe("the wide layout", () => {
     expect(await screen.findByRole("heading", { name: "Inbox" })).toBeOnTheScreen();
   });
 
+  test("the sidebar asks before it closes an unsaved event", async () => {
+    const user = await renderApp(await createTestDevice(), { path: "new-event", size: TABLET_SIZE });
+    await user.paste(await screen.findByLabelText("Event title"), "Piano recital");
+
+    await user.press(screen.getByRole("button", { name: "Week" }));
+
+    expect(await screen.findByRole("button", { name: "Discard" })).toBeOnTheScreen();
+  });
+
   test.each([
     ["narrowing", TABLET_SIZE, PHONE_SIZE],
     ["widening", PHONE_SIZE, TABLET_SIZE],

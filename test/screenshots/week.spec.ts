@@ -45,7 +45,7 @@ test("week, crowded", async ({ page }) => {
 
 test("menus", async ({ page }) => {
   await openApp(page, { path: "week", profile: "sample" });
-  await getCard(page, "Book the van").click({ button: "right" });
+  await getCard(page, "Book the van").press("ContextMenu");
   await saveScreenshots(page, "week-context-menu", [1440]);
 
   await page.getByRole("menuitem", { name: "Move to…" }).click();

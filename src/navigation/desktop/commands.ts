@@ -17,7 +17,7 @@ export type CommandContext = {
   openSection: (name: SectionName) => void;
   openScreen: (name: "Backup" | "Privacy" | "RecentlyDeleted") => void;
   showShortcuts: Action;
-  moveSelection: (direction: Direction) => void;
+  moveSelection: ((direction: Direction) => void) | null;
   undo: Action | null;
   openSelection: Action | null;
   deleteSelection: Action | null;
@@ -56,10 +56,7 @@ function createSelectCommand(direction: Direction, label: string, key: string, i
     icon,
     shortcut: { key },
     repeats: true,
-    getAction:
-      ({ moveSelection }) =>
-      () =>
-        moveSelection(direction),
+    getAction: ({ moveSelection }) => moveSelection && (() => moveSelection(direction)),
   };
 }
 

@@ -26,6 +26,10 @@ export function isModalOpen(): boolean {
   return document.querySelector(MODAL_SELECTOR) !== null;
 }
 
+export function listMainItems(): HTMLElement[] {
+  return listVisibleElements(`[role=main] ${ITEM_SELECTOR}`);
+}
+
 export function getFocusedItem(): HTMLElement | null {
   return document.activeElement?.closest(ITEM_SELECTOR) ?? null;
 }
@@ -49,7 +53,7 @@ export function findNextItem(
   selection: EntityReference | null,
   direction: Direction,
 ): HTMLElement | undefined {
-  const items = listVisibleElements(`[role=main] ${ITEM_SELECTOR}`);
+  const items = listMainItems();
   const getFrame = (item: HTMLElement): Frame => item.getBoundingClientRect();
   const currentItem = getFocusedItem() ?? findItem(selection);
   if (currentItem && items.includes(currentItem))

@@ -13,6 +13,7 @@ const KEY_NAMES: Partial<Record<string, string>> = {
   ArrowLeft: "←",
   ArrowRight: "→",
   Escape: "Esc",
+  Delete: "Del",
 };
 
 /** Whether "/", "?" or a digit needs Shift depends on the keyboard layout. */

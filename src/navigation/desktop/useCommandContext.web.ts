@@ -2,7 +2,15 @@ import { CommonActions } from "@react-navigation/native";
 import { useContext } from "react";
 
 import type { CommandContext } from "./commands";
-import { findItem, findNextItem, focusDetails, getFocusedItem, getItemEntity } from "./elements.web";
+import {
+  findItem,
+  findNextItem,
+  focusDetails,
+  getFocusedItem,
+  getItemEntity,
+  listMainItems,
+} from "./elements.web";
+import type { Direction } from "./findNeighbor";
 import { SelectionContext } from "../../components/selection/selectionStore";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import { addDays } from "../../domain/calendarDates";
@@ -74,6 +82,13 @@ export function useCommandContext({ showShortcuts, showMoveSheet }: Dialogs): ()
     const target = findTarget(detailEntity);
     const selectedItem = findItem(getSelection());
 
+    function moveSelection(direction: Direction): void {
+      const item = findNextItem(getSelection(), direction);
+      item?.focus();
+      // An open pane follows the selection.
+      if (item && detailEntity && getItemEntity(item)) item.click();
+    }
+
     async function deleteTarget(entity: EntityReference): Promise<void> {
       const isDeleted = await deleteItem(entity);
       if (isDeleted && entity.entityId === detailEntity?.entityId) navigation.goBack();
@@ -85,12 +100,8 @@ export function useCommandContext({ showShortcuts, showMoveSheet }: Dialogs): ()
       openSection,
       openScreen: (name) => navigation.navigate(name),
       showShortcuts,
-      moveSelection: (direction) => {
-        const item = findNextItem(getSelection(), direction);
-        item?.focus();
-        // An open pane follows the selection.
-        if (item && detailEntity && getItemEntity(item)) item.click();
-      },
+      // Without items the arrow keys are left to scroll.
+      moveSelection: listMainItems().length > 0 ? moveSelection : null,
       undo,
       openSelection: selectedItem ? () => selectedItem.click() : null,
       // Deleting a list can end its sharing, so that is left to its own menu, which asks first.

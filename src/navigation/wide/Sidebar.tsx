@@ -75,8 +75,8 @@ export function Sidebar({ activeSectionId, isCollapsed }: Props): ReactElement {
   const listMenu = useListMenu();
   const counts: Partial<Record<SectionName, number>> = useSidebarCounts(useDateFormatter().today);
 
-  function renderSection(name: SectionName): ReactElement {
-    const isActive = name === activeSectionId;
+  function renderSection(name: SectionName, hasActiveList = false): ReactElement {
+    const isActive = name === activeSectionId || hasActiveList;
     return (
       <SidebarItem
         key={name}
@@ -91,33 +91,34 @@ export function Sidebar({ activeSectionId, isCollapsed }: Props): ReactElement {
   }
 
   function renderListGroup(name: "Lists" | "Projects", kind: ListKind): ReactElement {
-    if (isCollapsed) return renderSection(name);
+    const groupLists = lists.filter((list) => list.kind === kind);
+    const hasActiveList = groupLists.some((list) => list.id === activeSectionId);
+    if (isCollapsed) return renderSection(name, hasActiveList);
     return (
       <>
         <Touchable
           label={`All ${name.toLowerCase()}`}
           onPress={() => openSection(name)}
           style={[styles.groupHeading, name === activeSectionId && styles.activeHeading]}
+          hoverStyle={name !== activeSectionId && styles.hoveredHeading}
         >
           <Text variant="label" color={name === activeSectionId ? "primary" : "accent"}>
             {name}
           </Text>
           <Icon name="chevron-forward" size={14} color="textSecondary" />
         </Touchable>
-        {lists
-          .filter((list) => list.kind === kind)
-          .map((list) => (
-            <SidebarItem
-              key={list.id}
-              label={list.name}
-              leading={<ColorDot color={list.color} />}
-              badgeText={getListBadge(list)}
-              isActive={list.id === activeSectionId}
-              isCollapsed={false}
-              actions={listMenu.getActions(list, [])}
-              onPress={() => openSection({ listId: list.id })}
-            />
-          ))}
+        {groupLists.map((list) => (
+          <SidebarItem
+            key={list.id}
+            label={list.name}
+            leading={<ColorDot color={list.color} />}
+            badgeText={getListBadge(list)}
+            isActive={list.id === activeSectionId}
+            isCollapsed={false}
+            actions={listMenu.getActions(list, [])}
+            onPress={() => openSection({ listId: list.id })}
+          />
+        ))}
       </>
     );
   }
@@ -132,7 +133,7 @@ export function Sidebar({ activeSectionId, isCollapsed }: Props): ReactElement {
     <View role="navigation" aria-label="Sidebar" style={[styles.sidebar, frameStyle]}>
       <SidebarAddButton isCollapsed={isCollapsed} />
       <ScrollView showsVerticalScrollIndicator={!isCollapsed} contentContainerStyle={styles.content}>
-        {MAIN_SECTIONS.map(renderSection)}
+        {MAIN_SECTIONS.map((name) => renderSection(name))}
         {renderListGroup("Lists", "list")}
         {renderListGroup("Projects", "project")}
       </ScrollView>
@@ -169,6 +170,7 @@ const useStyles = createThemedStyles((colors) => ({
     outlineOffset: -2,
   },
   activeHeading: { backgroundColor: colors.primaryContainer },
+  hoveredHeading: { backgroundColor: colors.hover },
   footer: {
     paddingHorizontal: SIDEBAR_PADDING,
     paddingVertical: spacing.xs,

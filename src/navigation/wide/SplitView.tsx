@@ -10,10 +10,16 @@ import { useRouteAreas } from "./useRouteAreas";
 import { type ScreenPlacement, ScreenPlacementContext } from "../../components/layout/ScreenHeader";
 import { SelectionContext } from "../../components/selection/selectionStore";
 import { COMFORTABLE_BOARD_WIDTH } from "../../screens/week/boardLayout";
-import { createThemedStyles, useIsWide } from "../../theme";
+import { createThemedStyles, sizes, useIsWide } from "../../theme";
 
 const PANE_WIDTH = 372;
 const MIN_MAIN_WIDTH = 420;
+
+/** A note's pane also takes the width that the main screen can spare. */
+function getPaneWidth(route: StackRoute | undefined, spareWidth: number): number {
+  if (route === undefined) return 0;
+  return route.name === "Note" ? Math.max(PANE_WIDTH, Math.min(sizes.readableWidth, spareWidth)) : PANE_WIDTH;
+}
 
 type Props = ComponentProps<typeof NativeStackView>;
 
@@ -25,8 +31,10 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
   const { mainRoutes, paneRoutes, visiblePaneRoute } = useRouteAreas(state.routes);
   const mainRoute = mainRoutes.at(-1);
   const isPaneOpen = visiblePaneRoute !== undefined;
-  const mainWidth = useWindowDimensions().width - SIDEBAR_WIDTH - (isPaneOpen ? PANE_WIDTH : 0);
   const requiredWidth = mainRoute?.name === "Week" ? COMFORTABLE_BOARD_WIDTH : MIN_MAIN_WIDTH;
+  const widthBesideSidebar = useWindowDimensions().width - SIDEBAR_WIDTH;
+  const paneWidth = getPaneWidth(visiblePaneRoute, widthBesideSidebar - requiredWidth);
+  const isSidebarCollapsed = widthBesideSidebar - paneWidth < requiredWidth;
   const { setSelection } = useContext(SelectionContext);
 
   useEffect(() => {
@@ -56,9 +64,7 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
 
   return (
     <View style={styles.container}>
-      {isWide && (
-        <Sidebar activeSectionId={getSectionId(mainRoutes)} isCollapsed={mainWidth < requiredWidth} />
-      )}
+      {isWide && <Sidebar activeSectionId={getSectionId(mainRoutes)} isCollapsed={isSidebarCollapsed} />}
       <View role="main" style={[styles.fill, !isWide && isPaneOpen && styles.hidden]}>
         <SafeAreaInsetsContext
           value={isWide ? { ...insets, left: 0, right: isPaneOpen ? 0 : insets.right } : insets}
@@ -73,7 +79,7 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
       <View
         role="complementary"
         aria-label="Details"
-        style={[isWide ? styles.pane : styles.fill, !isPaneOpen && styles.hidden]}
+        style={[isWide ? [styles.pane, { width: paneWidth }] : styles.fill, !isPaneOpen && styles.hidden]}
       >
         <SafeAreaInsetsContext value={isWide ? { ...insets, left: 0 } : insets}>
           {paneRoutes.map((route) => (
@@ -90,6 +96,6 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
   fill: { flex: 1 },
-  pane: { width: PANE_WIDTH, borderLeftWidth: 1, borderColor: colors.border },
+  pane: { borderLeftWidth: 1, borderColor: colors.border },
   hidden: { display: "none" },
 }));

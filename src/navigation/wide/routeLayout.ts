@@ -14,7 +14,6 @@ const DETAIL_ENTITY_TYPES: Partial<Record<string, EntityType | null>> = {
   Event: "event",
   Note: "note",
   Question: "question",
-  Attachment: "attachment",
   NewEvent: null,
   Share: null,
   IncomingShare: null,

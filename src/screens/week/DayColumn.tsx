@@ -98,7 +98,12 @@ export function DayColumn(props: Props): ReactElement {
       style={styles.add}
       hoverStyle={styles.hovered}
     >
-      <Icon name="add" size={18} color="controlBorder" />
+      <Icon name="add" size={16} color="textSecondary" />
+      {tasks.length === 0 && (
+        <Text variant="detail" color="textSecondary">
+          Add
+        </Text>
+      )}
     </Touchable>
   );
   return (
@@ -161,6 +166,8 @@ const useStyles = createThemedStyles((colors) => ({
   events: { gap: spacing.xs },
   add: {
     minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    gap: 2,
     alignItems: "center",
     justifyContent: "center",
     borderRadius: radii.control,

@@ -35,6 +35,11 @@ export function useCardDrag(task: TaskSummary, onLongPress: () => void): CardDra
     return () => clearTimeout(timer);
   }, [phase, onLongPress]);
 
+  // A gesture reports no end when its card unmounts, as it does when another member deletes the task.
+  useEffect(() => {
+    if (phase === "dragging") return () => pointer.set(null);
+  }, [phase, pointer]);
+
   function handleLift(grabPoint: Point): void {
     setPhase("dragging");
     liftTask(task, grabPoint);
