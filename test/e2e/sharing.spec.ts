@@ -10,6 +10,9 @@ import { expect, test as browserTest } from "../support/browser";
 
 const test = browserTest.extend(sharingFixtures);
 
+// Each test starts a server and loads the app several times.
+test.slow();
+
 const DELIVERY_TIMEOUT_MS = 5_000;
 
 const getTask = (page, title) => page.getByRole("checkbox", { name: title });

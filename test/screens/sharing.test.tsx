@@ -206,7 +206,7 @@ describe("a shared list", () => {
 
     test("turns notifications off on the server", async () => {
       await renderApp(jo, { path: "settings" });
-      fireEvent(await screen.findByRole("switch", { name: "Notify me of changes" }), "valueChange", false);
+      fireEvent(await screen.findByLabelText("Notify me of changes"), "valueChange", false);
       await waitFor(() =>
         expect(jo.link.requests).toContainEqual(
           expect.objectContaining({ method: "PUT", body: { notify: false } }),

@@ -12,6 +12,8 @@ import { saveScreenshots, test as screenshotTest } from "../support/screenshots"
 
 const test = screenshotTest.extend(sharingFixtures);
 
+test.slow();
+
 const setOffline = (page, isOffline) =>
   page.evaluate((value) => simulator.adapters.sharing.network.setState({ isOffline: value }), isOffline);
 
