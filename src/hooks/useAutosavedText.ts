@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { findTextError, parseText, type TextSchema } from "../domain/textFields";
 import { useAutosave } from "./useAutosave";
+import { findTextError, parseText, type TextSchema } from "../domain/textFields";
 
 type AutosavedText = {
   /** Spread these on a TextInput or TextField. */

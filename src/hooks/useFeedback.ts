@@ -1,10 +1,10 @@
 import { useMemo } from "react";
 import { useDispatch } from "react-redux";
 
+import { useRuntime } from "./useRuntime";
 import { UserFacingError } from "../domain/UserFacingError";
 import { showToast } from "../store/feedbackSlice";
 import type { HapticEffect } from "../types/adapters/device";
-import { useRuntime } from "./useRuntime";
 
 export const SAVE_FAILED_MESSAGE = "That couldn’t be saved. Check your free storage and try again.";
 

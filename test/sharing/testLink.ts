@@ -1,7 +1,7 @@
 import WebSocket from "ws";
 
-import type { HttpRequest, HttpResponse, SharingServer } from "../../src/types/adapters/sharing";
 import { ApiClient } from "./apiClient";
+import type { HttpRequest, HttpResponse, SharingServer } from "../../src/types/adapters/sharing";
 
 type Deliver = (request: HttpRequest) => Promise<HttpResponse>;
 

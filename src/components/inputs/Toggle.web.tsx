@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
+import type { ToggleProps } from "./Toggle";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";
 import { Touchable } from "../base/Touchable";
-import type { ToggleProps } from "./Toggle";
 
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 18;

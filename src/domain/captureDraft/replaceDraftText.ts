@@ -1,5 +1,5 @@
-import type { TextRange } from "../../types/entities";
 import type { CaptureDraft } from "./draft";
+import type { TextRange } from "../../types/entities";
 
 /** The range of the old text that was replaced, and how much longer the text became. */
 type Replacement = TextRange & { lengthChange: number };

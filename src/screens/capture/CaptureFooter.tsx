@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
 
+import { CaptureHelpSheet } from "./CaptureHelpSheet";
 import { Button } from "../../components/base/Button";
 import { Icon } from "../../components/base/Icon";
 import { IconButton } from "../../components/base/IconButton";
@@ -11,7 +12,6 @@ import { findTextError, titleSchema } from "../../domain/textFields";
 import type { Capture } from "../../hooks/capture/useCapture";
 import { useCaptureLauncher } from "../../hooks/capture/useCaptureLauncher";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";
-import { CaptureHelpSheet } from "./CaptureHelpSheet";
 
 function getSaveLabel(rows: CaptureRow[]): string {
   if (rows.length > 1) return `Save ${rows.length} items`;

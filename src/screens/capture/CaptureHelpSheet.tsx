@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
+import { listHighlights } from "./highlights";
 import { HighlightedText } from "../../components/base/HighlightedText";
 import { Text } from "../../components/base/Text";
 import { Card } from "../../components/layout/Card";
 import { Sheet } from "../../components/overlays/Sheet";
 import { parseCapture } from "../../domain/capture/parseCapture";
-import { listHighlights } from "./highlights";
 
 const TOPICS = [
   { title: "Several at once", examples: ["Buy milk tomorrow and call the dentist on Friday at 3"] },

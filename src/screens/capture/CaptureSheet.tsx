@@ -1,12 +1,5 @@
 import { type ReactElement, useRef } from "react";
 
-import type { TextInputHandle } from "../../components/inputs/TextInput";
-import { Sheet } from "../../components/overlays/Sheet";
-import { useDateFormatter } from "../../components/useDateFormatter";
-import { useCapture } from "../../hooks/capture/useCapture";
-import { useCaptureLauncher } from "../../hooks/capture/useCaptureLauncher";
-import { useDictation } from "../../hooks/capture/useDictation";
-import { useDraftPersistence } from "../../hooks/capture/useDraftPersistence";
 import { CaptureFooter } from "./CaptureFooter";
 import { ListeningContent, ListeningHeader } from "./listening/ListeningContent";
 import { MicrophoneControl } from "./listening/MicrophoneControl";
@@ -14,6 +7,13 @@ import { PreviewRows } from "./preview/PreviewRows";
 import { ReviewTranscript } from "./preview/ReviewTranscript";
 import { TypePicker } from "./typing/TypePicker";
 import { TypingContent } from "./typing/TypingContent";
+import type { TextInputHandle } from "../../components/inputs/TextInput";
+import { Sheet } from "../../components/overlays/Sheet";
+import { useDateFormatter } from "../../components/useDateFormatter";
+import { useCapture } from "../../hooks/capture/useCapture";
+import { useCaptureLauncher } from "../../hooks/capture/useCaptureLauncher";
+import { useDictation } from "../../hooks/capture/useDictation";
+import { useDraftPersistence } from "../../hooks/capture/useDraftPersistence";
 
 /** Every view renders the same Sheet element, so that it stays mounted while a finger holds the add button. */
 function OpenCaptureSheet(): ReactElement {

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { RowChips } from "./RowChips";
+import { type RowEditorName, RowEditorSheet } from "./RowEditorSheet";
 import { IconButton } from "../../../components/base/IconButton";
 import { Text } from "../../../components/base/Text";
 import { FieldError } from "../../../components/inputs/FieldError";
@@ -9,8 +11,6 @@ import { Card } from "../../../components/layout/Card";
 import type { CaptureRow, CaptureRowFields } from "../../../domain/captureDraft/draft";
 import { findTextError, titleSchema } from "../../../domain/textFields";
 import { spacing } from "../../../theme";
-import { RowChips } from "./RowChips";
-import { type RowEditorName, RowEditorSheet } from "./RowEditorSheet";
 
 type Props = {
   row: CaptureRow;

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { PreviewRow } from "./PreviewRow";
 import { Button } from "../../../components/base/Button";
 import type { CaptureRow } from "../../../domain/captureDraft/draft";
 import { editRow, joinRows, removeRow, restoreRemovedRows } from "../../../domain/captureDraft/rowEdits";
 import { formatCount } from "../../../domain/formatCount";
 import type { Capture } from "../../../hooks/capture/useCapture";
 import { spacing } from "../../../theme";
-import { PreviewRow } from "./PreviewRow";
 
 /** A long paste is previewed a page at a time, so that typing stays quick. */
 const PAGE_SIZE = 20;

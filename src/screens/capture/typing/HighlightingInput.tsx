@@ -1,9 +1,9 @@
 import { type ReactElement, useRef } from "react";
 import { Text, type TextInputSelectionChangeEvent } from "react-native";
 
+import { findHighlightAt, type HighlightingInputProps, INPUT_TEXT_STYLE } from "./highlightingInputProps";
 import { HighlightedSegments } from "../../../components/base/HighlightedText";
 import { TextInput } from "../../../components/inputs/TextInput";
-import { findHighlightAt, type HighlightingInputProps, INPUT_TEXT_STYLE } from "./highlightingInputProps";
 
 /** A phone's input draws styled children, but reports a tap on one only as a caret move after a press. */
 export function HighlightingInput(props: HighlightingInputProps): ReactElement {

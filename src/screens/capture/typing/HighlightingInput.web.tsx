@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { StyleSheet, type TextInputKeyPressEvent, View } from "react-native";
 
+import { findHighlightAt, type HighlightingInputProps, INPUT_TEXT_STYLE } from "./highlightingInputProps";
 import { HighlightedText } from "../../../components/base/HighlightedText";
 import { TextInput } from "../../../components/inputs/TextInput";
 import { useTheme } from "../../../theme";
-import { findHighlightAt, type HighlightingInputProps, INPUT_TEXT_STYLE } from "./highlightingInputProps";
 
 /** A textarea has one style, so its text is transparent and a highlighted copy is drawn behind it. */
 export function HighlightingInput(props: HighlightingInputProps): ReactElement {
