@@ -7,11 +7,14 @@ import {
   useState,
 } from "react";
 import { Platform, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView, ScrollView } from "react-native-gesture-handler";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardController } from "react-native-keyboard-controller";
 
 import { BottomSheetFrame } from "./BottomSheetFrame";
 import { DialogFrame } from "./DialogFrame";
 import { ModalLayer } from "./ModalLayer";
+import { SheetError } from "./SheetError";
+import { SheetScrollView } from "./SheetScrollView";
 import { spacing, useIsWide } from "../../theme";
 import { IconButton } from "../base/IconButton";
 import { Text } from "../base/Text";
@@ -36,7 +39,9 @@ export function Sheet({ title, header, footer, initialFocusRef, onClose, childre
   const [isShown, setIsShown] = useState(false);
 
   useEffect(() => {
-    if (!isShown || !initialFocusRef) return;
+    if (!isShown) return;
+    // On iOS the input under the sheet would keep the focus and the keyboard.
+    if (!initialFocusRef) return void KeyboardController.dismiss();
     const timer = setTimeout(() => initialFocusRef.current?.focus(), FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isShown, initialFocusRef]);
@@ -46,13 +51,8 @@ export function Sheet({ title, header, footer, initialFocusRef, onClose, childre
       <GestureHandlerRootView style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
         <Frame onClose={onClose}>
           <View style={styles.header}>{header ?? <SheetTitle title={title} onClose={onClose} />}</View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView>{children}</SheetScrollView>
+          <SheetError />
           {footer !== undefined && <View style={styles.footer}>{footer}</View>}
         </Frame>
       </GestureHandlerRootView>
@@ -75,7 +75,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.screen, paddingBottom: spacing.sm },
   titleRow: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   title: { flex: 1, paddingTop: spacing.xs },
-  scrollView: { flexGrow: 0, flexShrink: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingVertical: spacing.xs },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingTop: spacing.md },
 });

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-import { Keyboard } from "react-native";
 
 import { CameraDeniedSheet } from "./scan/CameraDeniedSheet";
 import { ScanSheet } from "./scan/ScanSheet";
@@ -21,11 +20,6 @@ export function AttachButton({ variant, ...owner }: Props): ReactElement {
   const scan = useScanDraft(owner, runPicker);
   const { takePhoto, pickPhotos, pickFiles, scanPages } = pickers;
 
-  function openMenu(): void {
-    Keyboard.dismiss();
-    setIsMenuOpen(true);
-  }
-
   function attachFrom(picker: Picker): void {
     void runPicker(picker, "Nothing was attached.").then(attachFiles);
   }
@@ -45,7 +39,13 @@ export function AttachButton({ variant, ...owner }: Props): ReactElement {
 
   return (
     <>
-      <IconButton label="Attach" icon="attach" color="text" variant={variant} onPress={openMenu} />
+      <IconButton
+        label="Attach"
+        icon="attach"
+        color="text"
+        variant={variant}
+        onPress={() => setIsMenuOpen(true)}
+      />
       {isMenuOpen && <ActionSheet title="Attach" actions={actions} onClose={() => setIsMenuOpen(false)} />}
       {isCameraDenied && <CameraDeniedSheet onClose={dismissCameraDenial} />}
       {scan.isVisible && !isCameraDenied && <ScanSheet draft={scan} pickers={pickers} />}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { Keyboard, View } from "react-native";
+import { View } from "react-native";
 
 import { CaptureHelpSheet } from "./CaptureHelpSheet";
 import { Button } from "../../components/base/Button";
@@ -25,11 +25,6 @@ export function CaptureFooter({ capture }: { capture: Capture }): ReactElement {
   const { rows, error } = capture.preview;
   const canSave = rows.length > 0 && rows.every(({ title }) => findTextError(titleSchema, title) === null);
 
-  function openHelp(): void {
-    Keyboard.dismiss();
-    setIsHelpOpen(true);
-  }
-
   return (
     <>
       <FieldError message={error ?? capture.saveError} />
@@ -43,7 +38,7 @@ export function CaptureFooter({ capture }: { capture: Capture }): ReactElement {
           onPress={() => void capture.save()}
           style={styles.save}
         />
-        <IconButton label="What can I say?" icon="help" onPress={openHelp} />
+        <IconButton label="What can I say?" icon="help" onPress={() => setIsHelpOpen(true)} />
       </View>
       {isHelpOpen && <CaptureHelpSheet onClose={() => setIsHelpOpen(false)} />}
     </>

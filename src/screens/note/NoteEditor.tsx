@@ -97,7 +97,10 @@ export function NoteEditor({ noteId, note }: Props): ReactElement {
           </Text>
         </View>
         <RichTextInput label="Note text" {...body.inputProps} onChangeFormats={setActiveFormats} />
-        <ScrollView style={[styles.attachments, isKeyboardVisible && styles.hidden]}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={[styles.attachments, isKeyboardVisible && styles.collapsed]}
+        >
           <AttachmentSection ownerType="note" ownerId={noteId} />
         </ScrollView>
         <FormatToolbar editorRef={body.inputProps.editorRef} activeFormats={activeFormats}>
@@ -135,5 +138,6 @@ const styles = StyleSheet.create({
     marginBottom: spacing.sm,
     paddingHorizontal: spacing.screen,
   },
-  hidden: { display: "none" },
+  // With display "none", iOS would also remove the sheet that renames an attachment.
+  collapsed: { maxHeight: 0, marginBottom: 0 },
 });

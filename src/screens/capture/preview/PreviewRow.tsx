@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { RowChips } from "./RowChips";
 import { type RowEditorName, RowEditorSheet } from "./RowEditorSheet";
@@ -22,11 +22,6 @@ type Props = {
 
 export function PreviewRow({ row, onEdit, onRemove, onJoin }: Props): ReactElement {
   const [editorName, setEditorName] = useState<RowEditorName | null>(null);
-
-  function openEditor(name: RowEditorName): void {
-    Keyboard.dismiss();
-    setEditorName(name);
-  }
 
   return (
     <Card variant="padded" role="group" aria-label={row.title} style={styles.card}>
@@ -58,7 +53,7 @@ export function PreviewRow({ row, onEdit, onRemove, onJoin }: Props): ReactEleme
           {row.type === "task" ? "In its notes" : "Saved as a note"}: {row.notes}
         </Text>
       )}
-      <RowChips row={row} onOpenEditor={openEditor} />
+      <RowChips row={row} onOpenEditor={setEditorName} />
       {editorName && (
         <RowEditorSheet name={editorName} row={row} onEdit={onEdit} onClose={() => setEditorName(null)} />
       )}
