@@ -11,6 +11,9 @@ export const shadows = {
   dialog: "0px 16px 48px rgba(16, 22, 42, 0.28)",
 } as const;
 
+/** The layouts hold up to this font scale. iOS offers more than 3.5. */
+export const MAX_FONT_SCALE = 2;
+
 export const fontFamilies = {
   serif: "Newsreader_500Medium",
   serifSemiBold: "Newsreader_600SemiBold",

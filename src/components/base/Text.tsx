@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps } from "react-native";
 
-import { type ColorName, type TextVariant, typography, useTheme } from "../../theme";
+import { type ColorName, MAX_FONT_SCALE, type TextVariant, typography, useTheme } from "../../theme";
 
 type Props = TextProps & { variant?: TextVariant; color?: ColorName };
 
@@ -12,7 +12,7 @@ export function Text({ variant = "body", color = "text", style, ...props }: Prop
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       {...props}
       style={[typography[variant], { color: colors[color] }, style]}
     />

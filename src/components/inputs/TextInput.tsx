@@ -6,7 +6,7 @@ import {
 } from "react-native";
 
 import { useGrowingHeight } from "./useGrowingHeight";
-import { type TextVariant, typography, useTheme } from "../../theme";
+import { MAX_FONT_SCALE, type TextVariant, typography, useTheme } from "../../theme";
 
 export type TextInputHandle = NativeTextInput;
 
@@ -27,13 +27,14 @@ export function TextInput({ label, variant = "body", style, ref, ...props }: Tex
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={scheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       {...platformProps}
       style={[
         typography[variant],
         styles.input,
         { color: colors.text },
-        props.multiline && styles.multiline,
+        props.multiline ? styles.multiline : styles.singleLine,
         style,
       ]}
     />
@@ -43,4 +44,6 @@ export function TextInput({ label, variant = "body", style, ref, ...props }: Tex
 const styles = StyleSheet.create({
   input: { padding: 0, outlineStyle: "solid", outlineWidth: 0 },
   multiline: { textAlignVertical: "top" },
+  // With a line height, iOS draws a single line off center.
+  singleLine: { lineHeight: undefined },
 });

@@ -14,7 +14,8 @@ export function Toggle({ label, isOn, disabled, onChange }: ToggleProps): ReactE
   const { colors } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Switch does not translate aria-label.
+      accessibilityLabel={label}
       value={isOn}
       disabled={disabled}
       onValueChange={onChange}

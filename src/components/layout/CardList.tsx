@@ -81,6 +81,7 @@ export function CardList({ sections, hasInput = false, onEndReached }: Props): R
         renderScrollComponent={hasInput ? InputScrollView : undefined}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
         contentContainerStyle={contentStyle}
@@ -101,7 +102,7 @@ const motionStyles = css.create({
     pointerEvents: "none",
     animationName: { to: { opacity: 0 } },
     animationDuration: TRANSITION_DURATION_MS,
-    // Starts slowly, so that a tick is seen before its row goes.
+    // Starts slowly, so that the check mark is visible before the row fades out.
     animationTimingFunction: "ease-in",
     animationFillMode: "forwards",
   },

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { ScrollView } from "react-native";
 
 import { EmptyMessage } from "./EmptyMessage";
 
@@ -9,11 +10,13 @@ type Props = { noun: string };
 export function MissingItem({ noun }: Props): ReactElement {
   const navigation = useNavigation();
   return (
-    <EmptyMessage
-      illustration="search"
-      title={`This ${noun} is gone`}
-      message="It was deleted, or it isn’t on this device. Deleted items can be restored for 30 days."
-      action={{ label: "Open Recently deleted", onPress: () => navigation.navigate("RecentlyDeleted") }}
-    />
+    <ScrollView>
+      <EmptyMessage
+        illustration="search"
+        title={`This ${noun} is gone`}
+        message="It was deleted, or it isn’t on this device. Deleted items can be restored for 30 days."
+        action={{ label: "Open Recently deleted", onPress: () => navigation.navigate("RecentlyDeleted") }}
+      />
+    </ScrollView>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "../../components/layout/Screen";
+import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
 import type { ScreenProps } from "../../types/navigation";
@@ -9,12 +9,17 @@ export function NotFoundScreen({ navigation }: ScreenProps<"NotFound">): ReactEl
   return (
     <Screen>
       <ScreenHeader />
-      <EmptyMessage
-        illustration="search"
-        title="That link leads nowhere"
-        message="Part of it may be missing. Check it and try again."
-        action={{ label: "Go to Overview", onPress: () => navigation.popTo("Tabs", { screen: "Overview" }) }}
-      />
+      <ScreenScrollView>
+        <EmptyMessage
+          illustration="search"
+          title="That link leads nowhere"
+          message="Part of it may be missing. Check it and try again."
+          action={{
+            label: "Go to Overview",
+            onPress: () => navigation.popTo("Tabs", { screen: "Overview" }),
+          }}
+        />
+      </ScreenScrollView>
     </Screen>
   );
 }
