@@ -6,7 +6,7 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 import { createThemedStyles, radii, sizes } from "../../theme";
 
-const TICK_DURATION_MS = 160;
+const CHECK_ANIMATION_MS = 160;
 
 type Props = {
   label: string;
@@ -23,8 +23,8 @@ export function Checkbox({ label, isChecked, onToggle, size = 22 }: Props): Reac
   const showsCheck = pendingValue ?? isChecked;
 
   const fillStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(showsCheck ? 1 : 0, { duration: TICK_DURATION_MS }),
-    transform: [{ scale: withTiming(showsCheck ? 1 : 0.6, { duration: TICK_DURATION_MS }) }],
+    opacity: withTiming(showsCheck ? 1 : 0, { duration: CHECK_ANIMATION_MS }),
+    transform: [{ scale: withTiming(showsCheck ? 1 : 0.6, { duration: CHECK_ANIMATION_MS }) }],
   }));
 
   async function toggle(): Promise<void> {

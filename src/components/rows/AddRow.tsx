@@ -45,8 +45,6 @@ export function AddRow({ label, text, error, onChangeText, onSubmit }: Props): R
           onSubmitEditing={onSubmit}
           enterKeyHint="enter"
           submitBehavior="submit"
-          // react-native-web does not read submitBehavior.
-          blurOnSubmit={false}
           style={[styles.input, text === "" && styles.placeholder]}
         />
         {text !== "" && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { createThemedStyles, sizes, spacing } from "../../theme";
+import { useCardRowStyles } from "./useCardRowStyles";
 import { Icon } from "../base/Icon";
 import { Text } from "../base/Text";
 import { Touchable } from "../base/Touchable";
@@ -18,7 +18,7 @@ type Props<Value> = {
 
 /** A card of radio rows, with a check mark on the current value. */
 export function ChoiceRows<Value>({ label, choices, value, onSelect }: Props<Value>): ReactElement {
-  const styles = useStyles();
+  const rowStyles = useCardRowStyles();
   return (
     <Card role="radiogroup" aria-label={label}>
       {choices.map((choice) => (
@@ -28,8 +28,8 @@ export function ChoiceRows<Value>({ label, choices, value, onSelect }: Props<Val
           label={choice.label}
           aria-checked={choice.value === value}
           onPress={() => onSelect(choice.value)}
-          style={styles.row}
-          hoverStyle={styles.hovered}
+          style={rowStyles.row}
+          hoverStyle={rowStyles.hovered}
         >
           <View style={styles.leading}>{choice.leading}</View>
           <Text numberOfLines={2} style={styles.label}>
@@ -47,16 +47,7 @@ export function ChoiceRows<Value>({ label, choices, value, onSelect }: Props<Val
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    outlineOffset: -2,
-  },
-  hovered: { backgroundColor: colors.hover },
+const styles = StyleSheet.create({
   leading: { width: 20, alignItems: "center" },
-  label: { flex: 1, paddingVertical: spacing.sm },
-}));
+  label: { flex: 1 },
+});

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { type ColorName, createThemedStyles, sizes, spacing } from "../../theme";
+import { useCardRowStyles } from "./useCardRowStyles";
+import type { ColorName } from "../../theme";
 import { Icon, type IconName } from "../base/Icon";
 import { Text } from "../base/Text";
 import { Touchable } from "../base/Touchable";
@@ -10,7 +11,6 @@ import { Toggle } from "../inputs/Toggle";
 type LabelProps = { icon: IconName; label: string; detail?: string; isDestructive?: boolean };
 
 function RowLabel({ icon, label, detail, isDestructive }: LabelProps): ReactElement {
-  const styles = useStyles();
   return (
     <>
       <Icon name={icon} color={isDestructive ? "danger" : "textSecondary"} />
@@ -43,15 +43,15 @@ export function PropertyRow({
   onPress,
   ...labelProps
 }: Props): ReactElement {
-  const styles = useStyles();
+  const rowStyles = useCardRowStyles();
   const label = value === undefined ? labelProps.label : `${labelProps.label}, ${value}`;
   return (
     <Touchable
       label={label}
       accessibilityHint={labelProps.detail}
       onPress={onPress}
-      style={styles.row}
-      hoverStyle={styles.hovered}
+      style={rowStyles.row}
+      hoverStyle={rowStyles.hovered}
     >
       <RowLabel {...labelProps} />
       {value !== undefined && (
@@ -68,25 +68,15 @@ type SwitchRowProps = LabelProps & { isOn: boolean; disabled?: boolean; onChange
 
 export function SwitchRow({ isOn, disabled, onChange, ...labelProps }: SwitchRowProps): ReactElement {
   return (
-    <View style={useStyles().row}>
+    <View style={useCardRowStyles().row}>
       <RowLabel {...labelProps} />
       <Toggle label={labelProps.label} isOn={isOn} disabled={disabled} onChange={onChange} />
     </View>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md - 2,
-    outlineOffset: -2,
-  },
-  hovered: { backgroundColor: colors.hover },
+const styles = StyleSheet.create({
   shortLabel: { flexGrow: 1, flexShrink: 1, minWidth: "30%" },
   longLabel: { flex: 1, gap: 1 },
   value: { flexShrink: 1, textAlign: "right", fontSize: 15 },
-}));
+});

@@ -6,6 +6,7 @@ import { IconButton } from "../../components/base/IconButton";
 import { ActionSheet, type MenuAction } from "../../components/overlays/ActionSheet";
 import { useAttachmentActions } from "../../hooks/attachments/useAttachmentActions";
 import type { AttachmentSummary } from "../../types/attachments";
+import { createDeleteAction } from "../common/createDeleteAction";
 
 type Props = { attachment: AttachmentSummary; variant?: "outlined" | "plain"; onRemoved?: () => void };
 
@@ -17,12 +18,7 @@ export function AttachmentMenuButton({ attachment, variant, onRemoved }: Props):
   const actions: MenuAction[] = [
     { ...EXPORT_LABELS[exportMethod], onPress: exportFile },
     { label: "Rename", icon: "pencil-outline", onPress: () => setOpenSheet("rename") },
-    {
-      label: "Remove",
-      icon: "trash-outline",
-      isDestructive: true,
-      onPress: () => void remove().then((isRemoved) => isRemoved && onRemoved?.()),
-    },
+    createDeleteAction(() => void remove().then((isRemoved) => isRemoved && onRemoved?.()), "Remove"),
   ];
   return (
     <>

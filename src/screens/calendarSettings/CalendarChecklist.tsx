@@ -5,7 +5,8 @@ import { Icon } from "../../components/base/Icon";
 import { Text } from "../../components/base/Text";
 import { Touchable } from "../../components/base/Touchable";
 import { Card } from "../../components/layout/Card";
-import { createThemedStyles, radii, sizes, spacing } from "../../theme";
+import { useCardRowStyles } from "../../components/rows/useCardRowStyles";
+import { createThemedStyles, radii, spacing } from "../../theme";
 import type { DeviceCalendar } from "../../types/adapters/calendar";
 
 type Props<Calendar> = {
@@ -20,6 +21,7 @@ type Props<Calendar> = {
 export function CalendarChecklist<Calendar extends DeviceCalendar>(props: Props<Calendar>): ReactElement {
   const { calendars, selectedIds, getDetail, disabled, onChange } = props;
   const styles = useStyles();
+  const rowStyles = useCardRowStyles();
   return (
     <Card>
       {calendars.map((calendar) => {
@@ -33,8 +35,8 @@ export function CalendarChecklist<Calendar extends DeviceCalendar>(props: Props<
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(isSelected ? otherIds : [...otherIds, calendar.id])}
-            style={styles.row}
-            hoverStyle={styles.hovered}
+            style={rowStyles.row}
+            hoverStyle={rowStyles.hovered}
           >
             <View style={[styles.dot, calendar.color !== null && { backgroundColor: calendar.color }]} />
             <View style={styles.texts}>
@@ -54,16 +56,6 @@ export function CalendarChecklist<Calendar extends DeviceCalendar>(props: Props<
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: {
-    minHeight: sizes.row,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md - 2,
-    outlineOffset: -2,
-  },
-  hovered: { backgroundColor: colors.hover },
   dot: {
     width: 12,
     height: 12,

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 
+import { createDeleteAction } from "./createDeleteAction";
 import type { MenuAction } from "../../components/overlays/ActionSheet";
 import { SwipeableRow } from "../../components/rows/SwipeableRow";
 import { TaskRow, type TaskRowContext } from "../../components/rows/TaskRow";
@@ -24,12 +25,7 @@ export const TaskItem = memo(function TaskItem({ task, context, isSwipeable = fa
     icon: isDone ? "arrow-undo-outline" : "checkmark",
     onPress: () => void toggleTask(task),
   };
-  const deleteAction: MenuAction = {
-    label: "Delete",
-    icon: "trash-outline",
-    isDestructive: true,
-    onPress: () => void deleteTask(task),
-  };
+  const deleteAction = createDeleteAction(() => void deleteTask(task));
 
   function openTask(): void {
     navigation.navigate("Task", { taskId: task.id });

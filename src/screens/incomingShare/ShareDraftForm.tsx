@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SharedFiles } from "./SharedFiles";
 import { Button } from "../../components/base/Button";
 import { StarButton } from "../../components/base/StarButton";
 import { Text } from "../../components/base/Text";
-import { FieldError } from "../../components/inputs/FieldError";
-import { TextInput } from "../../components/inputs/TextInput";
+import { TitleInput } from "../../components/inputs/TitleInput";
 import { ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { useDateFormatter } from "../../components/useDateFormatter";
@@ -14,7 +13,8 @@ import type { ShareDraft } from "../../domain/system/shareDraft";
 import { editTaskSchedule } from "../../domain/tasks/taskSchedule";
 import { findTextError, notesSchema, titleSchema } from "../../domain/textFields";
 import { useLists } from "../../hooks/useLists";
-import { createThemedStyles, radii, sizes, spacing } from "../../theme";
+import { radii, sizes, spacing } from "../../theme";
+import { NotesInput } from "../task/NotesInput";
 import { TaskProperties } from "../task/TaskProperties";
 
 /** Longer notes scroll inside their field, so that the task's properties stay in sight. */
@@ -28,7 +28,6 @@ type Props = {
 };
 
 export function ShareDraftForm({ draft, isSaving, onChange, onSave }: Props): ReactElement {
-  const styles = useStyles();
   const lists = useLists();
   const { today } = useDateFormatter();
   const titleError = findTextError(titleSchema, draft.title);
@@ -57,31 +56,21 @@ export function ShareDraftForm({ draft, isSaving, onChange, onSave }: Props): Re
           <Text role="heading" variant="label" color="accent">
             New task
           </Text>
-          <TextInput
+          <TitleInput
             label="Title"
-            placeholder="Title"
-            variant="title"
-            multiline
-            scrollEnabled={false}
-            maxFontSizeMultiplier={1.5}
-            enterKeyHint="done"
-            submitBehavior="blurAndSubmit"
             editable={!isSaving}
             value={draft.title}
+            error={titleError}
             onChangeText={(title) => onChange({ title })}
             style={styles.title}
           />
-          <FieldError message={titleError} />
-          <TextInput
-            label="Notes"
-            placeholder="Add notes"
-            multiline
+          <NotesInput
             editable={!isSaving}
             value={draft.notes}
+            error={notesError}
             onChangeText={(notes) => onChange({ notes })}
             style={styles.notes}
           />
-          <FieldError message={notesError} />
         </View>
         <TaskProperties
           values={draft}
@@ -98,13 +87,8 @@ export function ShareDraftForm({ draft, isSaving, onChange, onSave }: Props): Re
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   saveButton: { minHeight: sizes.touchTarget, borderRadius: radii.pill },
   title: { paddingTop: spacing.sm },
-  notes: {
-    minHeight: sizes.touchTarget,
-    maxHeight: MAX_NOTES_HEIGHT,
-    paddingTop: spacing.sm,
-    color: colors.textSecondary,
-  },
-}));
+  notes: { maxHeight: MAX_NOTES_HEIGHT },
+});

@@ -1,12 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { ListSections } from "./ListSections";
 import { IconButton } from "../../components/base/IconButton";
 import { StarButton } from "../../components/base/StarButton";
 import { Screen } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
-import { ActionSheet, type MenuAction } from "../../components/overlays/ActionSheet";
+import type { MenuAction } from "../../components/overlays/ActionSheet";
 import { MissingItem } from "../../components/states/MissingItem";
 import { QueryContent } from "../../components/states/QueryContent";
 import { useDateFormatter } from "../../components/useDateFormatter";
@@ -15,13 +15,13 @@ import { useListActions } from "../../hooks/lists/useListActions";
 import { useListDetail } from "../../hooks/lists/useListDetail";
 import type { List } from "../../types/entities";
 import type { ScreenProps } from "../../types/navigation";
+import { OptionsButton } from "../common/OptionsButton";
 import { useListMenu } from "../lists/useListMenu";
 
 function ListHeaderActions({ list }: { list: List }): ReactElement {
   const navigation = useNavigation();
   const { toggleFavorite } = useListActions();
   const menu = useListMenu(() => navigation.goBack());
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const listId = list.id;
   const addEventAction: MenuAction = {
     label: "Add an event",
@@ -42,14 +42,11 @@ function ListHeaderActions({ list }: { list: List }): ReactElement {
           onPress={() => navigation.navigate("Share", { listId })}
         />
       )}
-      <IconButton label="List options" icon="ellipsis-horizontal" onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && (
-        <ActionSheet
-          title={list.name}
-          actions={menu.getActions(list, [addEventAction])}
-          onClose={() => setIsMenuOpen(false)}
-        />
-      )}
+      <OptionsButton
+        label="List options"
+        title={list.name}
+        actions={menu.getActions(list, [addEventAction])}
+      />
       {menu.sheet}
     </>
   );

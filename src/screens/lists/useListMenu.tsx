@@ -8,6 +8,7 @@ import { INBOX_ID } from "../../domain/newEntities";
 import { useListActions } from "../../hooks/lists/useListActions";
 import { useLists } from "../../hooks/useLists";
 import type { List } from "../../types/entities";
+import { createDeleteAction } from "../common/createDeleteAction";
 
 type ListMenu = {
   /** Returns Edit, Share, `extraActions` and Delete. Inbox has only `extraActions`. */
@@ -39,13 +40,10 @@ export function useListMenu(onDelete?: () => void): ListMenu {
       },
       { label: "Share", icon: "person-add-outline", onPress: () => navigation.navigate("Share", { listId }) },
       ...extraActions,
-      {
-        label: `Delete ${list.kind}`,
-        icon: "trash-outline",
-        isDestructive: true,
-        onPress: () =>
-          list.sharedId === null ? runDeletion(list) : setOpenSheet({ purpose: "delete", listId }),
-      },
+      createDeleteAction(
+        () => (list.sharedId === null ? runDeletion(list) : setOpenSheet({ purpose: "delete", listId })),
+        `Delete ${list.kind}`,
+      ),
     ];
   }
 

@@ -18,7 +18,7 @@ type NoteBody = {
 
 /**
  * Saves the editor's content when edits pause and before the screen closes. The editor serializes the whole
- * note for each HTML event, so that event is off during typing and reports only ticks and formatting.
+ * note for each HTML event, so that event is off during typing and reports only checkbox and format changes.
  */
 export function useNoteBody(
   storedBlocks: NoteBlock[],

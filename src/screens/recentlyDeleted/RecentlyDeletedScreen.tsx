@@ -24,6 +24,7 @@ import {
 import { useNow } from "../../hooks/useNow";
 import { spacing } from "../../theme";
 import type { EntityType, ListColor } from "../../types/entities";
+import { createDeleteAction } from "../common/createDeleteAction";
 
 const TYPE_BADGES: Record<EntityType, { noun: string; icon: IconName; color: ListColor }> = {
   list: { noun: "List", icon: "list-outline", color: "green" },
@@ -44,12 +45,7 @@ function DeletedRow({ item, now }: { item: DeletedItem; now: Date }): ReactEleme
   const { noun, icon, color } = TYPE_BADGES[item.entityType];
   const actions: MenuAction[] = [
     { label: "Restore", icon: "arrow-undo-outline", onPress: restore },
-    {
-      label: "Delete forever",
-      icon: "trash-outline",
-      isDestructive: true,
-      onPress: () => setOpenSheet("confirm"),
-    },
+    createDeleteAction(() => setOpenSheet("confirm"), "Delete forever"),
   ];
   return (
     <>

@@ -1,15 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import { Subtasks } from "./Subtasks";
 import { TaskProperties } from "./TaskProperties";
 import { TaskTexts } from "./TaskTexts";
 import { Chip, ChipGroup } from "../../components/base/Chip";
-import { IconButton } from "../../components/base/IconButton";
 import { StarButton } from "../../components/base/StarButton";
 import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
-import { ActionSheet, type MenuAction } from "../../components/overlays/ActionSheet";
+import type { MenuAction } from "../../components/overlays/ActionSheet";
 import { MissingItem } from "../../components/states/MissingItem";
 import { QueryContent } from "../../components/states/QueryContent";
 import { type TaskDetail, useGetTaskDetailQuery, useTaskEditor } from "../../hooks/tasks/useTaskEditor";
@@ -19,28 +18,24 @@ import type { ScreenProps } from "../../types/navigation";
 import type { TaskSummary } from "../../types/summaries";
 import { AttachButton } from "../attachment/AttachButton";
 import { AttachmentSection } from "../attachment/AttachmentSection";
+import { createDeleteAction } from "../common/createDeleteAction";
+import { OptionsButton } from "../common/OptionsButton";
 import { TaskQuestions } from "../question/TaskQuestions";
 
 function TaskHeaderActions({ task }: { task: TaskSummary }): ReactElement {
   const navigation = useNavigation();
   const { updateFields } = useTaskEditor(task.id);
   const { deleteTask } = useTaskActions();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const actions: MenuAction[] = [
     {
       label: `Open ${task.listName}`,
       icon: "albums-outline",
       onPress: () => navigation.navigate("List", { listId: task.listId }),
     },
-    {
-      label: "Delete task",
-      icon: "trash-outline",
-      isDestructive: true,
-      onPress: () => {
-        navigation.goBack();
-        void deleteTask(task);
-      },
-    },
+    createDeleteAction(() => {
+      navigation.goBack();
+      void deleteTask(task);
+    }, "Delete task"),
   ];
   return (
     <>
@@ -50,10 +45,7 @@ function TaskHeaderActions({ task }: { task: TaskSummary }): ReactElement {
         onPress={() => void updateFields({ isFavorite: !task.isFavorite })}
       />
       <AttachButton ownerType="task" ownerId={task.id} />
-      <IconButton label="Task options" icon="ellipsis-horizontal" onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && (
-        <ActionSheet title={task.title} actions={actions} onClose={() => setIsMenuOpen(false)} />
-      )}
+      <OptionsButton label="Task options" title={task.title} actions={actions} />
     </>
   );
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { NotesInput } from "./NotesInput";
 import { Checkbox } from "../../components/base/Checkbox";
-import { FieldError } from "../../components/inputs/FieldError";
-import { TextInput } from "../../components/inputs/TextInput";
+import { TitleInput } from "../../components/inputs/TitleInput";
 import { notesSchema, titleSchema } from "../../domain/textFields";
 import { useTaskEditor } from "../../hooks/tasks/useTaskEditor";
 import { useAutosavedText } from "../../hooks/useAutosavedText";
@@ -25,30 +25,13 @@ export function TaskTexts({ task }: { task: TaskSummary }): ReactElement {
     <View style={styles.row}>
       <Checkbox label="Completed" size={CHECKBOX_SIZE} isChecked={isDone} onToggle={() => toggleTask(task)} />
       <View style={styles.texts}>
-        <TextInput
-          {...title.inputProps}
+        <TitleInput
           label="Title"
-          placeholder="Title"
-          variant="title"
-          multiline
-          scrollEnabled={false}
-          maxFontSizeMultiplier={1.5}
-          enterKeyHint="done"
-          submitBehavior="blurAndSubmit"
-          // react-native-web does not read submitBehavior.
-          blurOnSubmit
+          {...title.inputProps}
+          error={title.error}
           style={[styles.title, isDone && styles.doneTitle]}
         />
-        <FieldError message={title.error} />
-        <TextInput
-          {...notes.inputProps}
-          label="Notes"
-          placeholder="Add notes"
-          multiline
-          scrollEnabled={false}
-          style={styles.notes}
-        />
-        <FieldError message={notes.error} />
+        <NotesInput {...notes.inputProps} error={notes.error} scrollEnabled={false} />
       </View>
     </View>
   );
@@ -60,5 +43,4 @@ const useStyles = createThemedStyles((colors) => ({
   texts: { flex: 1 },
   title: { paddingTop: spacing.sm },
   doneTitle: { color: colors.textSecondary, textDecorationLine: "line-through" },
-  notes: { minHeight: sizes.touchTarget, paddingTop: spacing.sm, color: colors.textSecondary },
 }));
