@@ -122,6 +122,14 @@ describe("while text is typed", () => {
     "1. pay rent\n2. swim every monday and saturday",
     "add rice, beans and tea to my shopping list",
     "find the receipt and scan it",
+    "swim every tuesday and friday at six",
+    "Groceries: rice, mac and cheese, wipes",
+    "renew my bus pass and buy stamps",
+    "call Ana tuesday make that wednesday",
+    "pay rent oh and cancel the gym",
+    "pay rent and then donate the coats",
+    "pay rent today dentist on the twenty eighth",
+    "add rice to the grocery list, and remind me to call Ana",
   ];
 
   function parsePrefixes(text) {
@@ -131,6 +139,10 @@ describe("while text is typed", () => {
   test.each(TEXTS)("no row of %j vanishes", (text) => {
     const rowCounts = parsePrefixes(text).map((items) => items.length);
     expect(rowCounts).toEqual([...rowCounts].sort((left, right) => left - right));
+  });
+
+  test("a name that starts like a weekday stays a name", () => {
+    expect(parseItem("Call Frida", { isPartial: true })).toMatchObject({ title: "Call Frida", date: null });
   });
 
   test("each row keeps its start index", () => {

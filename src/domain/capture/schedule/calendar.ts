@@ -15,6 +15,7 @@ export const SATURDAY = 6;
 export const SUNDAY = 7;
 
 const MONTHS_PER_YEAR = 12;
+export const LONGEST_MONTH_LENGTH = 31;
 const SHORTEST_MONTH_LENGTH = 28;
 /** 29 February can be eight years away. */
 const MAX_SEARCH_STEP_COUNT = 9;

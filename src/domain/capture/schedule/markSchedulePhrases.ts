@@ -18,7 +18,8 @@ import {
 } from "../tokens/token";
 import { defineWords } from "../vocabulary/defineWords";
 
-const PART_SEPARATORS = defineWords(", - of");
+/** The "t" is that of "2027-03-04T09:00". */
+const PART_SEPARATORS = defineWords(", - of t");
 
 const READING = defineChoice([...REPEAT_RULES, ...DATE_RULES, ...TIME_RULES]);
 const CLOCK_SUFFIX = definePhrases(true, [
@@ -80,6 +81,7 @@ function groupParts(parts: SchedulePart[]): SchedulePhrase[] {
   let phrase: SchedulePhrase | undefined;
   for (const part of parts) {
     if (phrase && continuesPhrase(phrase, part)) {
+      if (phrase.next.kind === "word") part.first = phrase.next;
       phrase.parts.push(part);
       phrase.next = part.next;
     } else {

@@ -13,11 +13,16 @@ function haveConflictingDates(left: Reading, right: Reading): boolean {
   return !isDayOfWeek(left, right) && !isDayOfWeek(right, left);
 }
 
+function haveConflictingRepeats(left: Reading, right: Reading): boolean {
+  if (!left.repeat || !right.repeat) return false;
+  // "Weekly" and "on Tuesdays" agree.
+  return left.repeat !== right.repeat || Boolean(left.repeatDays) === Boolean(right.repeatDays);
+}
+
 /** True when two readings can describe one item, because they say different things or agree. */
 export function canCombine(left: Reading, right: Reading): boolean {
-  if ((left.clock && right.clock) || (left.dayPart && right.dayPart) || (left.repeat && right.repeat))
-    return false;
-  return !haveConflictingDates(left, right);
+  if ((left.clock && right.clock) || (left.dayPart && right.dayPart)) return false;
+  return !haveConflictingRepeats(left, right) && !haveConflictingDates(left, right);
 }
 
 /** Returns what `parts` say together. */

@@ -9,6 +9,8 @@ import { RESCHEDULING_VERBS } from "../vocabulary/verbs";
 const DEADLINE_PREPOSITIONS = defineWords("by due before");
 const OBJECT_PREPOSITIONS = defineWords("for to from until till");
 const RELATIVE_STARTS = defineWords("today tomorrow tmrw tmr tonight in");
+/** The date in what these record is the item's own: "note that the party is on Friday". */
+const NOTING_VERBS = defineWords("note remember record mark add");
 const LIST_SEPARATORS = defineWords("or and & /");
 
 export type Selection = {
@@ -37,7 +39,7 @@ function rankPhrase({ first, parts }: SchedulePhrase, head: Token): number {
 /** True when the phrase is part of what the verb does: "move it to Friday", "tell Sam the party is on Friday". */
 function belongsToObject({ first, parts }: SchedulePhrase, verb: Token | null): boolean {
   if (!verb) return false;
-  if (LINKING_VERBS.has(first.previous.word) && first.word !== "due") return true;
+  if (LINKING_VERBS.has(first.previous.word) && first.word !== "due") return !NOTING_VERBS.has(verb.word);
   if (!RESCHEDULING_VERBS.has(verb.word)) return false;
   return (
     first.word === "to" ||

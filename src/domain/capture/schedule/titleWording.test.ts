@@ -23,6 +23,18 @@ test.each([
   "Meet Ana at 5 Elm Street",
   "Bake the bread at 350",
   "Pay Jo 20p",
+  "Raise the dose from 5 to 10",
+  "Buy an 8 by 10 frame",
+  "Plan from 3 to 5 years",
+  "Ask at 3 different shops",
+  "The 3rd may be better",
+  "Watch 28 Days Later",
+  "Read Romans 8:28",
+  "Buy daily contact lenses",
+  "Monthly report template",
+  "SAT prep book",
+  "Create a list named Monday",
+  "Book a meeting room for 6",
   "Call 555-0134",
   "Pay the bill Feb 30",
   "Pay the bill 31/4",
@@ -41,4 +53,25 @@ test("a time before the occasion being scheduled is the item's time", () => {
     title: "Schedule a meeting with Ana",
     time: "16:00",
   });
+});
+
+test.each([
+  "Remind me about Friday's dentist appointment",
+  "Give me a reminder of this Friday's class",
+  "Don't let me miss the Friday meeting",
+  "Set an alert for the match of January 15",
+  "Make an entry for Friday called school play",
+  "Note that the party is on Friday",
+  "Keep Friday free",
+])("%s is dated by the occasion that it records", (text) => {
+  expect(parseItem(text).date).toBe("2027-01-15");
+});
+
+test.each([
+  ["Remind me about tonight's game", "20:00"],
+  ["I need a 5pm reminder to feed the cat", "17:00"],
+  ["Set a meeting with Ana for three", "15:00"],
+  ["Set a timer for twenty minutes", "10:20"],
+])("%s is at %s", (text, time) => {
+  expect(parseItem(text)).toMatchObject({ date: "2027-01-13", time });
 });

@@ -1,14 +1,23 @@
 import { mergeReadings } from "./readings";
 import type { SchedulePart } from "./types";
-import { isSentenceBoundary, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
+import {
+  findWordBefore,
+  isSentenceBoundary,
+  listTokens,
+  type SchedulePhrase,
+  type Token,
+  TOKEN_CLASS,
+} from "../tokens/token";
 import {
   isCapitalized,
   isContentWord,
   isDescribedNoun,
   isSpelledNumber,
   isVerb,
+  startsObject,
 } from "../tokens/wordClasses";
 import {
+  ALERT_NOUNS,
   AMBIGUOUS_WEEKDAYS,
   DATE_QUALIFIERS,
   DAY_COMPOUND_HEADS,
@@ -16,10 +25,16 @@ import {
   WEEKDAY_EPITHETS,
 } from "../vocabulary/calendarWords";
 import { defineWords } from "../vocabulary/defineWords";
-import { PREPOSITIONS } from "../vocabulary/functionWords";
+import { FUNCTION_WORDS, PREPOSITIONS } from "../vocabulary/functionWords";
 import { OCCASIONS } from "../vocabulary/occasions";
 import { HONORIFICS } from "../vocabulary/people";
-import { SCHEDULING_VERBS } from "../vocabulary/verbs";
+import {
+  FREQUENT_VERBS,
+  MEDIA_VERBS,
+  PLAIN_VERBS,
+  SCHEDULING_VERBS,
+  SHOPPING_VERBS,
+} from "../vocabulary/verbs";
 
 /** Determiners that cannot also be an object, as "her" and "that" can. */
 const NOUN_MARKERS = defineWords("a an the my our your his their");
@@ -28,14 +43,21 @@ const ADVERBIAL_STARTS = defineWords("today tomorrow tmrw tmr tonight this next 
 /** These may belong to the noun after the phrase: "beef for Sunday lunch". */
 const OBJECT_PREPOSITIONS = defineWords("for to from");
 /** Like a scheduling verb, these come directly before an occasion that is being put in the calendar. */
-const SCHEDULING_WORDS = defineWords("me reminder calendar have got up");
-const SCHEDULED_NOUNS = defineWords("call reminder alarm alert");
+const SCHEDULING_WORDS = defineWords("me calendar have got up");
+const SCHEDULED_NOUNS = defineWords("call event entry");
+/** These ask the app for an alert: "I need a 5pm reminder". */
+const REQUESTING_VERBS = defineWords("need want like");
+const REMINDER_WORDS = defineWords(
+  "remind reminded reminder alert alerted alarm notify notified notification forget miss know",
+);
+const MAX_NOUN_PHRASE_LENGTH = 3;
+const MAX_LOOKBACK_WORD_COUNT = 6;
 const TOPIC_PREPOSITIONS = defineWords("about of for");
 /** "In the sun", "we sat". */
 const WORDS_BEFORE_NON_WEEKDAY = defineWords("in some full i we he she they");
 /** Before "about", these leave the date a date: "remind me about tomorrow", "what about Friday". */
 const PROPOSAL_WORDS = defineWords("me what how");
-const POSSESSIVE_DAY = /(?:day|tomorrow)'s$/;
+const POSSESSIVE_DAY = /(?:day|tomorrow|night|morning|afternoon|evening)'s$|^to(?:day|morrow)s$/;
 
 export function describesNoun({ reading, next }: SchedulePart): boolean {
   return reading.isAmbiguous === true && isDescribedNoun(next);
@@ -52,13 +74,26 @@ function awaitsObject(token: Token): boolean {
   );
 }
 
+/** True for "buy daily contact lenses" and "monthly report template", whose noun could also be a verb. */
+function describesVerbLikeNoun({ first, next, parts }: SchedulePhrase): boolean {
+  const reading = parts.length === 1 ? parts[0]?.reading : undefined;
+  if (!reading?.isAmbiguous || first.next !== next || PLAIN_VERBS.has(next.word) || startsObject(next.next))
+    return false;
+  const before = first.previous;
+  if (SHOPPING_VERBS.has(before.word) || before.word === "add") return awaitsObject(before);
+  const isAdjective = reading.repeat !== undefined && !reading.repeatDays;
+  return isAdjective && isSentenceBoundary(before) && !FREQUENT_VERBS.has(next.word);
+}
+
 /** True when the phrase sits inside a noun phrase: "the 3pm train", "Sunday roast", "Monday's notes". */
-export function isAttribute({ first, next, parts }: SchedulePhrase): boolean {
+export function isAttribute(phrase: SchedulePhrase): boolean {
+  const { first, next, parts } = phrase;
   if (POSSESSIVE_DAY.test(next.previous.word)) return true;
   if (!isContentWord(next)) return false;
-  if (parts.length === 1 && parts.some(describesNoun)) return true;
-
   const before = first.previous;
+  if (parts.length === 1 && parts.some(describesNoun)) return true;
+  if (describesVerbLikeNoun(phrase)) return true;
+
   const hasObjectPreposition = OBJECT_PREPOSITIONS.has(first.word);
   if (PREPOSITIONS.has(first.word) && !hasObjectPreposition) return false;
   if (NOUN_MARKERS.has(before.word)) return true;
@@ -72,10 +107,30 @@ export function isAttribute({ first, next, parts }: SchedulePhrase): boolean {
   );
 }
 
+/** Returns the last word of the noun phrase that starts at `first`. */
+function findHeadNoun(first: Token): Token {
+  let head = first;
+  for (let count = 1; count < MAX_NOUN_PHRASE_LENGTH && isContentWord(head.next); count += 1)
+    head = head.next;
+  return head;
+}
+
+/** True when `token` is in the topic of a reminder, and not in a task: "alert me about …", but not "remind me to …". */
+function isInReminderTopic(token: Token): boolean {
+  const opening = findWordBefore(
+    token,
+    MAX_LOOKBACK_WORD_COUNT,
+    ({ word }) => word === "to" || REMINDER_WORDS.has(word),
+  );
+  return opening !== null && opening.word !== "to";
+}
+
 /** True for "schedule a 4pm meeting" and "remind me about my Monday class", whose attribute dates the item. */
 function datesOwnOccasion({ first, next }: SchedulePhrase): boolean {
-  const occasion = [next, next.next].find(({ word }) => OCCASIONS.has(word) || SCHEDULED_NOUNS.has(word));
-  if (!occasion || isContentWord(occasion.next)) return false;
+  const head = findHeadNoun(next);
+  if (ALERT_NOUNS.has(head.word) && REQUESTING_VERBS.has(first.previous.previous.word)) return true;
+  if (!OCCASIONS.has(head.word) && !SCHEDULED_NOUNS.has(head.word) && !ALERT_NOUNS.has(head.word))
+    return false;
   const link = NOUN_MARKERS.has(first.previous.word) ? first.previous.previous : first.previous;
   const before = TOPIC_PREPOSITIONS.has(link.word) ? link.previous : link;
   const followsLeadIn =
@@ -84,8 +139,33 @@ function datesOwnOccasion({ first, next }: SchedulePhrase): boolean {
     isSentenceBoundary(before) ||
     followsLeadIn ||
     SCHEDULING_VERBS.has(before.word) ||
-    SCHEDULING_WORDS.has(before.word)
+    SCHEDULING_WORDS.has(before.word) ||
+    REMINDER_WORDS.has(before.word)
   );
+}
+
+/** True for a date or time word that has a capital only in a name, unlike "Friday", "March" and "PM". */
+function isCapitalizedCommonWord(token: Token): boolean {
+  const isProperNoun = token.key !== token.word && !isSpelledNumber(token);
+  return (
+    isCapitalized(token) &&
+    !isProperNoun &&
+    !FUNCTION_WORDS.has(token.word) &&
+    !ADVERBIAL_STARTS.has(token.word)
+  );
+}
+
+/** True when the phrase is part of the name of a work: "watch High Noon", "read Romans 8:28". */
+function isInNameOfWork(phrase: SchedulePhrase): boolean {
+  const { first, parts } = phrase;
+  const isVerse = first.key === TOKEN_CLASS.clock && parts.every(({ reading }) => reading.isAmbiguous);
+  if (!isVerse && !listTokens(phrase).some(isCapitalizedCommonWord)) return false;
+  const verb = findWordBefore(
+    first,
+    MAX_LOOKBACK_WORD_COUNT,
+    (token) => MEDIA_VERBS.has(token.word) || !(isCapitalized(token) || FUNCTION_WORDS.has(token.word)),
+  );
+  return verb !== null && MEDIA_VERBS.has(verb.word);
 }
 
 /** True for the sun, the SAT and Dr. Sun. */
@@ -93,7 +173,7 @@ function isOrdinaryWord({ first, next }: SchedulePhrase): boolean {
   const last = next.previous;
   if (!AMBIGUOUS_WEEKDAYS.has(last.word) || (first !== last && first.word !== "for")) return false;
   const before = first.previous;
-  const isInitialism = last.text === "SAT" && before.text !== before.text.toUpperCase();
+  const isInitialism = last.text === "SAT" && [before, next].some(({ text }) => text !== text.toUpperCase());
   const isSurname = HONORIFICS.has(before.word) && isCapitalized(last);
   return (
     isInitialism || isSurname || NOUN_MARKERS.has(before.word) || WORDS_BEFORE_NON_WEEKDAY.has(before.word)
@@ -106,6 +186,18 @@ function isModifiedWeekday({ key, previous }: Token): boolean {
   return key === TOKEN_CLASS.weekday && (isCounted || WEEKDAY_EPITHETS.has(previous.word));
 }
 
+/** True for the word before the date in "as of Friday", "an event dated May 3" and "remind me of the match of Friday". */
+function isDateOfEntry(link: Token): boolean {
+  if (link.word !== "of" && link.word !== "dated") return false;
+  const noun = link.previous.word;
+  return (
+    noun === "as" ||
+    noun === "event" ||
+    ALERT_NOUNS.has(noun) ||
+    (OCCASIONS.has(noun) && isInReminderTopic(link))
+  );
+}
+
 /** True when the date is past, a topic or part of a name: "notes from Tuesday", "about Friday", "Black Friday". */
 function isMention({ first, parts }: SchedulePhrase): boolean {
   const before = first.previous;
@@ -113,6 +205,7 @@ function isMention({ first, parts }: SchedulePhrase): boolean {
   if (!reading?.date || before.phrase) return false;
   if (first.word === "from") return RECORD_NOUNS.has(before.word) && !reading.endDate;
   if (isModifiedWeekday(first)) return true;
+  if (isDateOfEntry(before)) return false;
   return (
     DATE_QUALIFIERS.has(before.word) &&
     !PREPOSITIONS.has(first.word) &&
@@ -123,6 +216,6 @@ function isMention({ first, parts }: SchedulePhrase): boolean {
 /** True when `phrase` may be words of the title. A wrong date is worse than no date, so those stay there. */
 export function isTitleWording(phrase: SchedulePhrase): boolean {
   if (phrase.parts.some(({ reading }) => reading.isUnsupported)) return true;
-  if (isOrdinaryWord(phrase) || isMention(phrase)) return true;
-  return phrase.isAttribute && !datesOwnOccasion(phrase);
+  if (isOrdinaryWord(phrase) || isInNameOfWork(phrase)) return true;
+  return phrase.isAttribute ? !datesOwnOccasion(phrase) : isMention(phrase);
 }

@@ -39,6 +39,7 @@ function startsWithAuxiliary(clause: Clause, head: Token, link: Link): boolean {
   const subject = head.next;
   if (clause.awaitsAuxiliary) return false;
   if (isExplicit(link)) return true;
+  if (subject.isFragment) return false;
   // "It" can also be an object: "the shop that has it".
   if (SUBJECT_PRONOUNS.has(subject.word) && subject.word !== "it")
     return subject.word !== "there" || !clause.isEmbedding;

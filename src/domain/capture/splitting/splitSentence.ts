@@ -23,7 +23,8 @@ function startsItem(clause: Clause, leadIn: LeadIn, link: Link, reference: Refer
   const { head, hasRequest } = leadIn;
   const isInfinitive = head.previous.word === "to";
   // A request gets its row before its content arrives.
-  if (!isFreeWord(head)) return hasRequest && (link === "and" || link === "connector" || isInfinitive);
+  const awaitsVerb = isInfinitive || head.previous.word === "i";
+  if (!isFreeWord(head)) return hasRequest && (link === "and" || link === "connector" || awaitsVerb);
   // "Remind me to call Sam and to buy milk" has two items, and "ask Sam to call and to pay" one.
   if (isInfinitive && !hasRequest && clause.head.previous.word !== "to") return false;
   if (leadIn.hasQuestionLabel) return link !== "none" || head.previous.kind === "mark";
@@ -51,7 +52,8 @@ function findItemStart(clause: Clause, token: Token, sentence: Sentence): LeadIn
     clause.isEntry && startsEntry(clause, token, link, (sentence.separators ??= readSeparators(range)));
   if (!isNextEntry && !token.phrase && !canEndBefore(clause, token, link)) return null;
   const leadIn = readLeadIn(token, range.next, reference);
-  if (isNextEntry) return isFreeWord(leadIn.head) ? leadIn : null;
+  if (isNextEntry)
+    return (isFreeWord(leadIn.head) && !leadIn.head.isFragment) || leadIn.hasRequest ? leadIn : null;
 
   // "Should we rent a car and drive the coast?" is one question.
   if (clause.isQuestion && !leadIn.hasRequest && isQuestionMark(range.next)) {

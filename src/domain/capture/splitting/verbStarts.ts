@@ -53,7 +53,7 @@ function continuesClause(clause: Clause, head: Token, link: Link): boolean {
   const object = PREPOSITIONS.has(head.next.word) ? head.next.next : head.next;
   const isPossessiveHer = object.word === "her" && isContentWord(object.next) && link !== "and";
   if (ANAPHORIC_PRONOUNS.has(object.word)) return !isPossessiveHer;
-  if (object.word === "that" && !isFreeWord(object.next)) return true;
+  if (object.word === "that" && (!isFreeWord(object.next) || object.next.isFragment)) return true;
   // "Wash and dry the sheets".
   if (!clause.hasObject && !clause.hasDate && link === "and") return true;
   if (!CONTINUING_VERBS.has(head.word)) return false;
@@ -65,6 +65,7 @@ function continuesClause(clause: Clause, head: Token, link: Link): boolean {
 /** True when a word that can be a verb is one more thing in a list: "buy tape and paint rollers". */
 function isListedThing(clause: Clause, head: Token): boolean {
   const { word, next } = head;
+  if (next.isFragment && NOUN_LIKE_VERBS.has(word)) return true;
   if (PLAIN_VERBS.has(word) || startsObject(next) || isPerson(next) || isPureParticle(next)) return false;
   const isFrequent = FREQUENT_VERBS.has(word);
   const followsPhrase = head.previous.previous.phrase !== null;
@@ -92,7 +93,12 @@ function followsCompleteNoun({ previous }: Token): boolean {
 /** With nothing before it, only a clear verb with a clear object starts an item. */
 function isUnmistakableVerb(clause: Clause, head: Token): boolean {
   const { word, next, previous } = head;
-  if (!isFreeWord(next) || ADJECTIVES.has(previous.word) || (matchGrocery(previous) ?? head) !== head)
+  if (
+    !isFreeWord(next) ||
+    next.isFragment ||
+    ADJECTIVES.has(previous.word) ||
+    (matchGrocery(previous) ?? head) !== head
+  )
     return false;
   // "Come fix the sink".
   if (MOTION_VERBS.has(previous.word) && !isContentWord(previous.previous)) return false;
@@ -101,6 +107,7 @@ function isUnmistakableVerb(clause: Clause, head: Token): boolean {
   if (isPureParticle(next))
     return (
       isFreeWord(next.next) &&
+      !next.next.isFragment &&
       (!PREPOSITIONS.has(next.next.word) || FREQUENT_VERBS.has(word) || PLAIN_VERBS.has(word))
     );
 
@@ -119,7 +126,7 @@ function standsAlone(clause: Clause, head: Token, link: Link): boolean {
   // The object comes after a second verb: "and wash and dry the sheets".
   if (next.word === "and") return clause.hasObject && isVerb(next.next) && startsObject(next.next.next);
   if (next.phrase?.kind === "schedule" && (clause.hasDate || PLAIN_VERBS.has(word))) return true;
-  return link === "connector" && !NOUN_LIKE_VERBS.has(word);
+  return link === "connector" && !NOUN_LIKE_VERBS.has(word) && !head.isFragment;
 }
 
 /** True when a verb with its object starts a new item at `head`. */

@@ -4,10 +4,14 @@ import { CARDINALS, MONTHS, NUMBER_SUFFIXES, ORDINALS, WEEKDAYS } from "../vocab
 export type Piece = { word: string; key: string | null };
 
 const MAX_COMPOUND_LENGTH = 32;
-const FULL_NUMERIC_DATE = /^(?:\d{4}([-/.])\d\d?\1\d\d?|\d\d?([-/.])\d\d?\2(?:\d{4}|\d\d))$/;
+const FULL_DATE = String.raw`\d{4}-\d\d?-\d\d?|\d{4}/\d\d?/\d\d?|\d{4}\.\d\d?\.\d\d?|(?:\d\d?-\d\d?-|\d\d?/\d\d?/|\d\d?\.\d\d?\.)(?:\d{4}|\d\d)`;
+/** Groups: a date with its year, then either a second date ("3.4.27-9.4.27") or an ISO 8601 time. */
+const FULL_DATE_COMPOUND = new RegExp(
+  String.raw`^(${FULL_DATE})(?:-(${FULL_DATE})|t(\d\d:\d\d(?::\d\d)?))?$`,
+);
 /** Groups: numeric date, clock, ordinal, decimal, number. Letters and separators have no group. */
 const PIECE =
-  /(\d\d?\/\d\d?(?:\/\d{4}|\/\d\d)?(?!\d))|(\d\d?[:.h]\d\d(?::\d\d)?(?!\d))|(\d\d?(?:st|nd|rd|th))|(\d+\.\d+)|(\d+(?:\.(?=[ap]m))?)|[ap]\.m|[a-z']+|[-/.]/y;
+  /(\d\d?\/\d\d?(?:\/\d{4}|\/\d\d)?(?!\d))|(\d\d?[:.h]\d\d(?::\d\d)?(?!\d))|(\d\d?(?:st|nd|rd|th))|(\d+\.\d+)|(\d+(?:\.(?=[ap]m))?)|[ap]\.m|[a-z']+|[-/.@]/y;
 const PIECE_CLASSES = [
   TOKEN_CLASS.numericDate,
   TOKEN_CLASS.clock,
@@ -17,7 +21,7 @@ const PIECE_CLASSES = [
 ];
 /** "120/80", "30/4.85": two numbers that PIECE did not take for a date. */
 const RATIO = /^[\d./]+$/;
-const SEPARATORS = "-/.";
+const SEPARATORS = "-/.@";
 const STANDALONE_WORDS = new Set(["noon", "midnight", "ish", "today", "tomorrow", "quarter", "quarters"]);
 /** "1-1" is a meeting, not a range. */
 const ONE_TO_ONE = "1-1";
@@ -37,13 +41,24 @@ function isValidPiece({ word, key }: Piece, previous: Piece | undefined): boolea
   return previous !== undefined && previous.key !== null && NUMBER_SUFFIXES.has(word);
 }
 
+function splitFullDate(word: string): Piece[] | null {
+  const match = FULL_DATE_COMPOUND.exec(word);
+  if (!match) return null;
+  const [, date = "", endDate, time] = match;
+  const pieces: Piece[] = [{ word: date, key: TOKEN_CLASS.numericDate }];
+  if (endDate) pieces.push({ word: "-", key: null }, { word: endDate, key: TOKEN_CLASS.numericDate });
+  if (time) pieces.push({ word: "t", key: null }, { word: time, key: TOKEN_CLASS.clock });
+  return pieces;
+}
+
 /**
  * Splits a word such as "3:30pm", "feb13" or "mon-fri" into the pieces that rules match. Returns null when any
  * piece is not part of a schedule ("30-day", "a4", a phone number), so that the word stays whole.
  */
 export function splitCompound(word: string): Piece[] | null {
   if (word.length > MAX_COMPOUND_LENGTH || word === ONE_TO_ONE) return null;
-  if (FULL_NUMERIC_DATE.test(word)) return [{ word, key: TOKEN_CLASS.numericDate }];
+  const datePieces = splitFullDate(word);
+  if (datePieces) return datePieces;
 
   const pieces: Piece[] = [];
   let numberCount = 0;
@@ -56,6 +71,8 @@ export function splitCompound(word: string): Piece[] | null {
     if (piece.key !== null) numberCount += 1;
     pieces.push(piece);
   }
-  const isCode = numberCount > 2 || (numberCount === 2 && RATIO.test(word));
+  // "Fri@9" is a day and a time, and "jan@sun" an address.
+  const isAddress = word.includes("@") && !/@\d/.test(word);
+  const isCode = isAddress || numberCount > 2 || (numberCount === 2 && RATIO.test(word));
   return isCode ? null : pieces;
 }

@@ -29,6 +29,8 @@ export type Token = {
   startIndex: number;
   endIndex: number;
   hasSpaceBefore: boolean;
+  /** The last word of partial text, too short or too odd to be finished, so no item starts because of it. */
+  isFragment: boolean;
   previous: Token;
   next: Token;
   /** The interpreted phrase that contains this token. */
@@ -102,4 +104,17 @@ export function isQuestionMark({ kind, word }: Token): boolean {
 /** True for a word outside every interpreted phrase. */
 export function isFreeWord(token: Token): boolean {
   return token.kind === "word" && token.phrase === null;
+}
+
+/** Returns the nearest of the `maxCount` words before `token` that satisfies `isMatch`. Punctuation ends the search. */
+export function findWordBefore(
+  token: Token,
+  maxCount: number,
+  isMatch: (word: Token) => boolean,
+): Token | null {
+  let word = token.previous;
+  for (let count = 0; count < maxCount && word.kind === "word"; count += 1, word = word.previous) {
+    if (isMatch(word)) return word;
+  }
+  return null;
 }

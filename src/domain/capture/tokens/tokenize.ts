@@ -60,6 +60,7 @@ function createEdge(textLength: number): Token {
     startIndex: textLength,
     endIndex: 0,
     hasSpaceBefore: true,
+    isFragment: false,
     previous: {},
     next: {},
     phrase: null,
@@ -88,6 +89,7 @@ function appendToken(
     startIndex,
     endIndex: startIndex + text.length,
     hasSpaceBefore: previous.endIndex !== startIndex,
+    isFragment: false,
     previous,
     next: edge,
     phrase: null,
@@ -98,12 +100,16 @@ function appendToken(
   return token;
 }
 
+/** True for "w/", and for a "w" between two words that is not the unit of "2 w". */
+function abbreviatesWith(edge: Token, word: string, startIndex: number): boolean {
+  if (word !== "w") return word === "w/";
+  const isLast = startIndex + 1 === edge.startIndex;
+  return !isLast && edge.previous.endIndex < startIndex && !isNumeric(edge.previous);
+}
+
 function appendWord(edge: Token, text: string, startIndex: number): void {
   const lowerCase = text.toLowerCase();
-  if (
-    lowerCase === "w/" ||
-    (lowerCase === "w" && edge.previous.endIndex < startIndex && !isNumeric(edge.previous))
-  ) {
+  if (abbreviatesWith(edge, lowerCase, startIndex)) {
     appendToken(edge, "word", text, "with", startIndex);
     return;
   }

@@ -7,7 +7,8 @@ import { COMMON_VERBS, NOUN_LIKE_VERBS, PLAIN_VERBS } from "../vocabulary/verbs"
 
 /** The word before one of these is the subject of a new statement. */
 const PREDICATE_STARTS = defineWords("is are turns away off");
-const PRIORITY_TAGS = defineWords("p1 p2 p3 urgent");
+/** Content words that follow a date without being described by it: "keep Friday free". */
+const NON_NOUNS = defineWords("p1 p2 p3 urgent called named titled labeled labelled saying free clear");
 
 const VERBS = new Set([...PLAIN_VERBS, ...COMMON_VERBS, ...NOUN_LIKE_VERBS]);
 const DERIVED_VERB = /^(?:re|un|de|pre)-?(.{3,})$|^.{4,}(?:ize|ify)$/;
@@ -114,8 +115,9 @@ export function matchTerm(first: Token, terms: Terms): Token | null {
 export function isDescribedNoun(token: Token): boolean {
   if (!isContentWord(token) || token.key !== token.word || token.word.startsWith("#")) return false;
   if (PLAIN_VERBS.has(token.word) || isKnownPerson(token) || isPossessive(token)) return false;
+  if (token.isFragment && isSpelledNumber(token.previous)) return false;
   const { next } = token;
-  if (next.word === "priority" || PRIORITY_TAGS.has(token.word)) return false;
+  if (next.word === "priority" || NON_NOUNS.has(token.word)) return false;
   if (isVerb(token) && isFreeWord(next) && (PARTICLES.has(next.word) || isPerson(next))) return false;
   if (COMMON_VERBS.has(token.word) && (isContentWord(next) || next.word === "to")) return false;
   if (OCCASIONS.has(token.word) && next.word === "with") return false;

@@ -50,10 +50,10 @@ export const ORDINALS = defineValues([
 export type DayPart = "morning" | "afternoon" | "evening" | "night";
 
 export const DAY_PARTS = defineValues<DayPart>([
-  ["morning mornings morn", "morning"],
-  ["afternoon afternoons arvo", "afternoon"],
-  ["evening evenings eve", "evening"],
-  ["night nights nite", "night"],
+  ["morning morning's mornings morn mid-morning midmorning", "morning"],
+  ["afternoon afternoon's afternoons arvo mid-afternoon midafternoon", "afternoon"],
+  ["evening evening's evenings eve", "evening"],
+  ["night night's nights nite", "night"],
 ]);
 
 export type TimeUnit = "seconds" | "minutes" | "hours" | "days" | "weeks" | "fortnights" | "months" | "years";
@@ -62,7 +62,7 @@ export const TIME_UNITS = defineValues<TimeUnit>([
   ["seconds sec secs", "seconds"],
   ["minute minutes min mins m", "minutes"],
   ["hour hours hr hrs h", "hours"],
-  ["day days d nights", "days"],
+  ["day days d nights day's", "days"],
   ["week weeks wk wks w week's weeks'", "weeks"],
   ["fortnight fortnights fortnight's", "fortnights"],
   ["month months mo mos mth mths month's", "months"],
@@ -89,12 +89,12 @@ export const DAY_COMPOUND_HEADS = defineWords(`
 
 /** Before a weekday, these make it a name: "Black Friday". */
 export const WEEKDAY_EPITHETS = defineWords(
-  "black cyber good easter palm maundy shrove super taco casual meatless freaky",
+  "black cyber good easter palm maundy shrove super taco casual meatless freaky ruby ash pancake throwback giving",
 );
 
 /** Before a date, these make it a topic or put it in the past: "ask about Friday", "last Tuesday". */
 export const DATE_QUALIFIERS = defineWords(
-  "last past previous since about re regarding of except than not dated",
+  "last past previous since about re regarding of except than not dated named called titled",
 );
 
 /** Things that come from a past day: "the notes from Tuesday" has no date. */
@@ -102,3 +102,6 @@ export const RECORD_NOUNS = defineWords(`
   notes minutes photos photo pictures pics video videos footage recording receipt receipts email emails message messages
   voicemail letter leftovers invoice invoices bill bills results report reports data numbers figures slides feedback
   items actions expenses homework order charge takings sales calls logs paperwork dishes samples`);
+
+/** Things that go off at a time: "a 5pm reminder", "a timer for 10 minutes". */
+export const ALERT_NOUNS = defineWords("reminder alarm alert timer notification");

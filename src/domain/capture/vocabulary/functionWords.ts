@@ -78,7 +78,7 @@ export const FUNCTION_WORDS: ReadonlySet<string> = new Set(
 export const ADJECTIVES = defineWords(`
   new old big small little large long short quick full spare extra other next last second third final main good best
   bad fresh clean dirty broken early late annual daily weekly monthly yearly quarterly regular free cheap proper deep
-  red blue green black white yellow brown grey gray pink front upstairs downstairs same whole own few several`);
+  red blue green black white yellow brown grey gray pink front upstairs downstairs same whole own few several different separate`);
 
 /** Their stop never ends a sentence. */
 export const PREFIX_ABBREVIATIONS = defineWords(`

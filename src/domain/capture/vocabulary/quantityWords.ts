@@ -23,10 +23,10 @@ export const NUMBER_LABELS = defineWords(`
   levels grade grades year years round room rooms rm bed beds bay ward floor floors gate platform terminal aisle row rows
   seat seats table tables desk lot plot site suite apt apartment flat building block door doors lane line lines route
   bus highway zone field pitch court size sizes age ages aged turns turning turn score scored rated rating ratio scale
-  model ticket item items slide slides figure fig task sprint option form track channel batch pod hole x bp pressure`);
+  model ticket item items slide slides figure fig task sprint option form track channel batch pod hole x bp pressure sub`);
 
 export const STREET_SUFFIXES = defineWords(`
-  street st road rd avenue ave lane ln drive boulevard blvd court ct crescent terrace close way place square gardens`);
+  street st road rd avenue ave lane ln drive boulevard blvd court ct crescent terrace close way place square gardens plaza`);
 
 /** The UNITS that can also start the rest of a sentence: "at 3 drive to the airport". */
 export const AMBIGUOUS_UNITS = defineWords("each class drive try place hand round");

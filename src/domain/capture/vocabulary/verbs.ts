@@ -139,3 +139,13 @@ export const INTRANSITIVE_PARTICIPLES = defineWords(`
 export const FREQUENT_VERBS = defineWords(`
   book call charge chase check clean do drop email e-mail empty file fix look message order pack phone ping plan post print
   return review ring schedule set sign sort text update vacuum visit walk wash`);
+
+/** After these, "from", "to" and "by" introduce amounts: "raise the dose from 5 to 10". */
+export const AMOUNT_VERBS = defineWords(
+  "count increase decrease reduce raise lower divide multiply scale resize shrink extend shorten widen",
+);
+
+/** Their object is often the name of a book, a film, a song or a periodical. */
+export const MEDIA_VERBS = defineWords(
+  "read reread watch rewatch stream rent borrow download listen play learn memorize memorise subscribe renew cancel",
+);

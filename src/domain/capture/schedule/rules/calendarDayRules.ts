@@ -1,6 +1,6 @@
 import { defineWords } from "../../vocabulary/defineWords";
 import { getYear } from "../calendar";
-import { DAY_NUMBER, MONTH, NUMBER, YEAR } from "./terminals";
+import { DAY_NUMBER, MONTH, NEXT, NUMBER, ORDINAL, YEAR } from "./terminals";
 import {
   defineChoice,
   defineRule,
@@ -9,10 +9,12 @@ import {
   type Reference,
 } from "../../matching/defineRule";
 import { type Token, TOKEN_CLASS } from "../../tokens/token";
-import { isContentWord } from "../../tokens/wordClasses";
+import { isContentWord, isVerb } from "../../tokens/wordClasses";
+import { DETERMINERS } from "../../vocabulary/functionWords";
 import { NUMBER_LABELS } from "../../vocabulary/quantityWords";
 import type { DayQuery } from "../types";
 
+/** After one of these, "may" is a verb. */
 const WORDS_AFTER_AUXILIARY = defineWords("be have not need");
 
 /** A number before a month is its year only when it is close to this year. */
@@ -32,8 +34,12 @@ function readNumericDate(word: string, { dateOrder }: Reference): DayQuery | nul
 
 /** True when the day number before a month's name is really a label ("turns 5 March 20") or "may" is a verb. */
 function isFalseDayAndMonth(first: Token, next: Token, reference: Reference): boolean {
-  const isAuxiliary = first.word === "one" || WORDS_AFTER_AUXILIARY.has(next.word);
-  if (first.next.word === "may" && isAuxiliary) return true;
+  const isAuxiliary =
+    first.word === "one" ||
+    WORDS_AFTER_AUXILIARY.has(next.word) ||
+    (isVerb(next) && DETERMINERS.has(first.previous.word));
+  const month = next.previous;
+  if (month.word === "may" && month.previous.word !== "of" && isAuxiliary) return true;
   if (first.key !== TOKEN_CLASS.number && first.key !== TOKEN_CLASS.ordinal) return false;
   const isLabelled = NUMBER_LABELS.has(first.previous.word) || first.previous.word.endsWith("'s");
   return (isLabelled || next.key === TOKEN_CLASS.ordinal) && DAY_NUMBER.match(next, reference) !== null;
@@ -53,6 +59,16 @@ export const CALENDAR_DAY = defineChoice<DayQuery>([
     (year, month, day, { reference }) =>
       Math.abs(year - getYear(reference.today)) <= MAX_LEADING_YEAR_DISTANCE ? { year, month, day } : null,
   ),
+  defineRule(
+    "next year on a day",
+    [`${NEXT} year ,? on?`, MONTH, "the?", DAY_NUMBER],
+    (month, day, { reference }) => ({
+      year: getYear(reference.today) + 1,
+      month,
+      day,
+    }),
+  ),
+  defineRule("in a month on a day", ["in", MONTH, "on the", ORDINAL], (month, day) => ({ month, day })),
   defineRule(
     "hyphenated month and day",
     [NUMBER, "-", NUMBER],

@@ -1,7 +1,8 @@
 /** Decides from the words around a number whether it can be a time of day. */
-import type { Token, TokenRange } from "../../tokens/token";
+import { findWordBefore, type Token, TOKEN_CLASS, type TokenRange } from "../../tokens/token";
 import { isContentWord, isKnownPerson, isPlural, isSpelledNumber } from "../../tokens/wordClasses";
 import { defineWords } from "../../vocabulary/defineWords";
+import { ADJECTIVES } from "../../vocabulary/functionWords";
 import {
   AMBIGUOUS_UNITS,
   NUMBER_LABELS,
@@ -9,6 +10,7 @@ import {
   STREET_SUFFIXES,
   UNITS,
 } from "../../vocabulary/quantityWords";
+import { AMOUNT_VERBS } from "../../vocabulary/verbs";
 import { NOON_HOUR } from "../calendar";
 import type { SpokenClock } from "./clockRules";
 
@@ -16,6 +18,8 @@ const TIME_PREPOSITIONS = defineWords("at @ around by before after from until ti
 const APPROXIMATIONS = defineWords("about like approx approximately exactly roughly");
 /** After these, "for" introduces a time and not a number of people. */
 const TIMED_NOUNS = defineWords("alarm reminder meeting appointment appt call it taxi cab");
+const APPOINTMENT_NOUNS = defineWords("meeting appointment appt call interview");
+const MAX_LOOKBACK_WORD_COUNT = 5;
 /** "At one point", "in one go". */
 const NOUNS_AFTER_ONE = defineWords("point time go end");
 const QUARTER_HOUR_MINUTES = [15, 30, 45];
@@ -26,11 +30,45 @@ export function opensRange({ word }: Token): boolean {
   return word === "from" || word === "between";
 }
 
+function isDayName({ key, word }: Token): boolean {
+  return key === TOKEN_CLASS.weekday || word === "today" || word === "tomorrow";
+}
+
+/** True for "a meeting with Ana for 3", and false for "a meeting room for 3". */
+function isTimeOfAppointment(preposition: Token): boolean {
+  if (TIMED_NOUNS.has(preposition.previous.word)) return true;
+  const noun = findWordBefore(preposition, MAX_LOOKBACK_WORD_COUNT, ({ word }) =>
+    APPOINTMENT_NOUNS.has(word),
+  );
+  return noun !== null && (!isContentWord(noun.next) || isDayName(noun.next));
+}
+
 export function hasTimePreposition(first: Token): boolean {
-  const { word, previous } = first.previous;
-  if (word === "for") return TIMED_NOUNS.has(previous.word);
+  const preposition = first.previous;
+  const { word, previous } = preposition;
+  if (word === "for") return isTimeOfAppointment(preposition);
   if (APPROXIMATIONS.has(word)) return TIME_PREPOSITIONS.has(previous.word);
   return TIME_PREPOSITIONS.has(word) && !SETTING_WORDS.has(previous.word);
+}
+
+/** True when `preposition` introduces an amount: "8 by 10", "divide by 4", "raise the dose from 5 to 10". */
+function introducesAmount(preposition: Token): boolean {
+  const { word, previous } = preposition;
+  if (word !== "by" && word !== "from") return false;
+  const isDimension =
+    word === "by" &&
+    previous.key === TOKEN_CLASS.number &&
+    previous.previous.key !== TOKEN_CLASS.month &&
+    !NUMBER_LABELS.has(previous.previous.word);
+  return (
+    isDimension ||
+    findWordBefore(preposition, MAX_LOOKBACK_WORD_COUNT, (token) => AMOUNT_VERBS.has(token.word)) !== null
+  );
+}
+
+/** True for the "at 15" of "tomorrow at 15", which the day before it makes an hour. */
+function followsDayName({ previous: { word, previous } }: Token): boolean {
+  return word === "at" && isDayName(previous);
 }
 
 function isUnit({ word, next }: Token): boolean {
@@ -40,18 +78,21 @@ function isUnit({ word, next }: Token): boolean {
 /** True when the number before `next` is an amount, a house number or part of a code. */
 function isQuantity(next: Token): boolean {
   const isAttached = !next.hasSpaceBefore && (next.kind === "word" || next.word === "-");
-  if (isUnit(next) || isAttached || next.word === "of") return true;
+  const opensAmountRange =
+    next.word === "to" && next.next.key === TOKEN_CLASS.number && isUnit(next.next.next);
+  if (isUnit(next) || isAttached || opensAmountRange || next.word === "of") return true;
   if (!isContentWord(next) || isKnownPerson(next)) return false;
   const second = next.next;
   return (
     isPlural(next) ||
+    (ADJECTIVES.has(next.word) && isPlural(second)) ||
     (isContentWord(second) && (STREET_SUFFIXES.has(second.word) || STREET_SUFFIXES.has(second.next.word)))
   );
 }
 
 /** A bare number is an hour on the 12-hour clock, or "730" or "1030"; "at 20" and "at 350" are amounts. */
 function isPlausibleNumber({ hour, minute }: SpokenClock, token: Token): boolean {
-  if (isSpelledNumber(token) || token.word.length <= 2) return hour <= NOON_HOUR;
+  if (isSpelledNumber(token) || token.word.length <= 2) return hour <= NOON_HOUR || followsDayName(token);
   return token.word.length === 3
     ? QUARTER_HOUR_MINUTES.includes(minute)
     : minute % 5 === 0 && !YEAR.test(token.word);
@@ -61,7 +102,8 @@ export function isValidClock(clock: SpokenClock, { first, next }: TokenRange): b
   const { certainty } = clock;
   if (certainty === "certain") return true;
   if (certainty === "likely" || (certainty === "possible" && isSpelledNumber(first))) return !isUnit(next);
-  if (certainty === "number" && !isPlausibleNumber(clock, first)) return false;
+  if (certainty === "number" && (!isPlausibleNumber(clock, first) || introducesAmount(first.previous)))
+    return false;
   return !isQuantity(next) && !(first.word === "one" && NOUNS_AFTER_ONE.has(next.word));
 }
 
@@ -70,7 +112,8 @@ export function isValidClockRange(
   endClock: SpokenClock,
   { first, next }: TokenRange,
 ): boolean {
-  const isLabelled = clock.certainty === "number" && NUMBER_LABELS.has(first.previous.word);
+  const isLabelled =
+    clock.certainty === "number" && (NUMBER_LABELS.has(first.previous.word) || introducesAmount(first));
   if (endClock.certainty !== "certain" && (isLabelled || isQuantity(next))) return false;
   const start = opensRange(first) ? first.next : first;
   const isValidStart = clock.certainty !== "number" || endClock.isExact || isPlausibleNumber(clock, start);

@@ -8,9 +8,8 @@ import {
   makeOptional,
 } from "../../matching/defineRule";
 import { type Token, TOKEN_CLASS } from "../../tokens/token";
-import { isSpelledNumber } from "../../tokens/wordClasses";
-import { defineWords } from "../../vocabulary/defineWords";
-import { defineValues } from "../../vocabulary/defineWords";
+import { isNumeric, isSpelledNumber } from "../../tokens/wordClasses";
+import { defineValues, defineWords } from "../../vocabulary/defineWords";
 import { HOURS_PER_DAY, MINUTES_PER_HOUR, NOON_HOUR } from "../calendar";
 import type { Clock } from "../types";
 
@@ -48,8 +47,9 @@ function readClockToken({ word }: Token): SpokenClock | null {
 }
 
 /** "7", and "730" or "1030" with the colon left out. */
-function readNumberToken({ word, value }: Token): SpokenClock | null {
-  if (word >= "a" || word.length <= 2) return value >= 1 ? createClock(value, 0, "number") : null;
+function readNumberToken(token: Token): SpokenClock | null {
+  const { word, value } = token;
+  if (isSpelledNumber(token) || word.length <= 2) return value >= 1 ? createClock(value, 0, "number") : null;
   return word.length <= 4
     ? createClock(Math.floor(value / 100), value % 100, "number", word.startsWith("0"))
     : null;
@@ -68,6 +68,20 @@ const DIGITS = defineChoice<SpokenClock>([
       ? createClock(hour, minute, "possible")
       : null,
   ),
+  defineRule("24-hour time in words", [NUMBER, NUMBER], (hour, minute, { first, next }) =>
+    hour > NOON_HOUR && minute >= 10 && isSpelledNumber(next.previous) && AT_WORDS.has(first.previous.word)
+      ? createClock(hour, minute, "possible")
+      : null,
+  ),
+  defineRule("fifteen hundred", [NUMBER, "hundred"], (hour, { first, next }) =>
+    hour > NOON_HOUR &&
+    isSpelledNumber(first) &&
+    !isNumeric(next) &&
+    next.word !== "and" &&
+    AT_WORDS.has(first.previous.word)
+      ? createClock(hour, 0, "possible")
+      : null,
+  ),
   defineRule("hour oh minutes", [HOUR, "oh|o|zero", NUMBER], (hour, minute) =>
     minute < 10 ? createClock(hour, minute, "possible") : null,
   ),
@@ -79,7 +93,10 @@ const NAMED_CLOCK = defineChoice<SpokenClock>([
     "mid day",
   ]),
   // Midnight is the end of the day that it is said with.
-  definePhrases({ hour: 23, minute: 59, isExact: true, certainty: "likely" }, ["midnight"]),
+  definePhrases({ hour: 23, minute: 59, isExact: true, certainty: "likely" }, [
+    "midnight|mid-night",
+    "mid night",
+  ]),
 ]);
 
 /** "Ten to four" is a range unless "at" precedes it; "twenty to four" cannot be one. */
@@ -96,8 +113,8 @@ function isMinutesToHour(count: number, first: Token): boolean {
 
 /** Minutes after the hour; negative before it. */
 const MINUTE_OFFSET = defineChoice<number>([
-  definePhrases(30, ["half past|after?"]),
-  definePhrases(15, ["a? quarter past|after"]),
+  definePhrases(30, ["half past|after?", "half-past"]),
+  definePhrases(15, ["a? quarter past|after", "a? quarter-past"]),
   definePhrases(-15, ["a? quarter to|till|til|of|before"]),
   defineRule("minutes past", [NUMBER, "minute|minutes|min|mins? past|after"], (count) =>
     count < 60 ? count : null,
@@ -145,6 +162,11 @@ const PLAIN_CLOCK = defineChoice<SpokenClock>([
   defineRule("24-hour suffix", [DIGITS, "h|hrs"], (clock, { first }) =>
     // "2h" and "3 hrs" are durations.
     clock.hour > NOON_HOUR || first.word.length === 4 || AT_WORDS.has(first.previous.word)
+      ? { ...clock, isExact: true, certainty: "likely" }
+      : null,
+  ),
+  defineRule("1500 hours", [DIGITS, "hours"], (clock, { first }) =>
+    AT_WORDS.has(first.previous.word) && (clock.isExact || first.word.length >= 4)
       ? { ...clock, isExact: true, certainty: "likely" }
       : null,
   ),

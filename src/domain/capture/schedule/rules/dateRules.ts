@@ -14,7 +14,7 @@ import {
 } from "../calendar";
 import { opensRange } from "./clockContext";
 import { DAY } from "./dayRules";
-import { DATE_OFFSET, DAY_NUMBER, NEXT, RANGE_WORDS, WEEK } from "./terminals";
+import { DATE_OFFSET, DAY_NUMBER, MONTH, NEXT, RANGE_WORDS, WEEK, WEEKDAY } from "./terminals";
 import type { CalendarDate } from "../../../../types/entities";
 import { addDays } from "../../../calendarDates";
 import {
@@ -31,7 +31,8 @@ import { NUMBER_LABELS, UNITS } from "../../vocabulary/quantityWords";
 import type { DayQuery, Reading } from "../types";
 
 const AMOUNT_PREPOSITIONS = defineWords("in with into");
-
+/** After these, even "the first", "the second" and "the third" are days. */
+const WORDS_BEFORE_DAY_NUMBER = defineWords("is for");
 const UNSUPPORTED: Reading = { isUnsupported: true };
 const DAY_PREPOSITIONS = new Set(["on", "by", "due", "before", "until", "till", "starting", "from"]);
 /** A phrase that ends in one of these may describe a noun: "on Christmas cards", "end of year gifts". */
@@ -68,6 +69,7 @@ function isMarkedDayNumber({ first, next }: RuleScope): boolean {
   if (
     next.word === "of" ||
     next.word === "one" ||
+    next.word === "may" ||
     (next.key === TOKEN_CLASS.weekday && isSpelledNumber(number)) ||
     UNITS.has(next.word)
   )
@@ -77,7 +79,7 @@ function isMarkedDayNumber({ first, next }: RuleScope): boolean {
   if (DAY_PREPOSITIONS.has(preposition)) return preposition !== "from" || first.word === "the";
   return (
     first.word === "the" &&
-    (!isSpelledNumber(number) || number.value > 3 || preposition === "is" || preposition === "for")
+    (!isSpelledNumber(number) || number.value > 3 || WORDS_BEFORE_DAY_NUMBER.has(preposition))
   );
 }
 
@@ -85,6 +87,13 @@ const BARE_DAY_NUMBER = defineRule("day number", ["the?", DAY_NUMBER], (day): Da
 const RANGE_END = defineChoice([DAY, BARE_DAY_NUMBER]);
 const RANGE_START = defineChoice([
   RANGE_END,
+  // The "Mon 7" of "Mon 7 - Fri 11 June"; elsewhere that number is an hour.
+  defineRule(
+    "weekday and number",
+    [WEEKDAY, DAY_NUMBER],
+    (_weekday, day, { next: { next: end } }): DayQuery | null =>
+      end.key === TOKEN_CLASS.weekday && end.next.next.key === TOKEN_CLASS.month ? { day } : null,
+  ),
   defineRule("now", ["now"], ({ reference }): DayQuery => ({ date: reference.today })),
 ]);
 
@@ -137,6 +146,9 @@ const PERIOD = defineChoice<Reading>([
   defineRule("next week", [`early|all? of? ${NEXT} ${WEEK}`], ({ reference }) =>
     readWeek(reference.today, 1),
   ),
+  defineRule("the coming week", [`the|this coming|upcoming ${WEEK}`], ({ reference }) =>
+    readWeek(reference.today, 1),
+  ),
   defineRule("the week after next", [`the? ${WEEK} after next`], ({ reference }) =>
     readWeek(reference.today, 2),
   ),
@@ -148,6 +160,9 @@ const PERIOD = defineChoice<Reading>([
     date: `${getYear(reference.today) + 1}-01-01`,
   })),
   defineRule("this weekend", [`this coming? ${WEEKEND}`], ({ reference }) => readWeekend(reference.today, 0)),
+  defineRule("the coming weekend", [`the? coming|upcoming ${WEEKEND}`], ({ reference }) =>
+    readWeekend(reference.today, 0),
+  ),
   defineRule("at the weekend", [`at|on|over|for|by|during|before|all the? ${WEEKEND}`], ({ reference }) => ({
     ...readWeekend(reference.today, 0),
     isAmbiguous: true,
@@ -161,10 +176,18 @@ export const DATE_RULES: Matcher<Reading>[] = [
     const date = isMarkedDayNumber(scope) ? findDay(dayQuery, scope.reference.today) : null;
     return date ? { date, dayQuery, isAmbiguous: true } : null;
   }),
-  defineRule("today's", ["today's"], ({ reference }) => ({ date: reference.today })),
-  defineRule("tomorrow's", ["tomorrow's"], ({ reference }) => ({ date: addDays(reference.today, 1) })),
+  defineRule("today's", ["today's|todays"], ({ reference }) => ({ date: reference.today })),
+  defineRule("tomorrow's", ["tomorrow's|tomorrows"], ({ reference }) => ({
+    date: addDays(reference.today, 1),
+  })),
   defineRule("Monday's", [POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
     date: findWeekday(weekday, reference.today, 1),
+  })),
+  defineRule("next Monday's", [NEXT, POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
+    date: getDayOfWeek(reference.today, weekday, 1),
+  })),
+  defineRule("this Monday's", ["this", POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
+    date: findWeekday(weekday, reference.today),
   })),
   PERIOD,
   defineRule("starting a day", [`${STARTING} on|from?`, RANGE_END], (day, { next, reference }) => {
@@ -174,7 +197,22 @@ export const DATE_RULES: Matcher<Reading>[] = [
   }),
   defineRule("starting a period", [`${STARTING} from?`, PERIOD], (reading) => reading),
 
-  defineRule("range", ["from?", RANGE_START, `${RANGE_WORDS} to?`, RANGE_END], readRange),
+  defineRule("range", ["from?", RANGE_START, `up? ${RANGE_WORDS} to?`, RANGE_END], readRange),
+  defineRule(
+    "range with a start and an end",
+    [`${STARTING} on|from?`, RANGE_START, `,|and? ending|${RANGE_WORDS} on?`, RANGE_END],
+    readRange,
+  ),
+  defineRule(
+    "range after its month",
+    ["in?", MONTH, ",? from|between the?", DAY_NUMBER, `and|${RANGE_WORDS} the?`, DAY_NUMBER],
+    (month, day, endDay, scope) => readRange({ month, day }, { month, day: endDay }, scope),
+  ),
+  defineRule(
+    "range before its month",
+    ["from|between the?", DAY_NUMBER, `and|${RANGE_WORDS} the?`, DAY_NUMBER, "in", MONTH],
+    (day, endDay, month, scope) => readRange({ day }, { month, day: endDay }, scope),
+  ),
   defineRule("range between", ["between", RANGE_START, "and|&|-", RANGE_END], readRange),
   defineRule(
     "from a day for a duration",

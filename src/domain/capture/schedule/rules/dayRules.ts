@@ -4,15 +4,24 @@ import { PERIOD_RULES } from "./periodRules";
 import { addDays } from "../../../calendarDates";
 import { defineChoice, defineRule, type Matcher } from "../../matching/defineRule";
 import { TOKEN_CLASS } from "../../tokens/token";
+import { isContentWord } from "../../tokens/wordClasses";
 import { addOffset, findUpcomingDay, findWeekday, getDayOfWeek } from "../calendar";
-import { DATE_OFFSET, DAY_NUMBER, NUMBER, PLURAL_WEEKDAY, WEEKDAY, NEXT, WEEK } from "./terminals";
+import {
+  DATE_OFFSET,
+  DAY_NUMBER,
+  NUMBER,
+  ORDINAL,
+  PLURAL_WEEKDAY,
+  WEEKDAY,
+  NEXT,
+  TOMORROW,
+  WEEK,
+} from "./terminals";
 import { defineWords } from "../../vocabulary/defineWords";
 import type { DayQuery } from "../types";
 
 /** After these, "a week" is a duration or a frequency. */
 const DURATION_MARKERS = defineWords("for once twice times every");
-
-const TOMORROW = "tomorrow|tmrw|tmr|tmw|tmrow|tomoz|tomorow|tommorow|tommorrow|2moro|2morrow";
 
 const RELATIVE_DAY_RULES: Matcher<DayQuery>[] = [
   defineRule("today", ["today|tdy|2day"], ({ reference }) => ({ date: reference.today })),
@@ -28,9 +37,13 @@ const WEEKDAY_RULES: Matcher<DayQuery>[] = [
       ? { date: findWeekday(weekday, reference.today) }
       : { weekday },
   ),
-  defineRule("weekday this week", [WEEKDAY, `of? this ${WEEK}`], (weekday, { reference }) => ({
-    date: findWeekday(weekday, reference.today),
-  })),
+  defineRule(
+    "weekday this week",
+    [WEEKDAY, `of|in? the? this|current ${WEEK}`],
+    (weekday, { reference }) => ({
+      date: findWeekday(weekday, reference.today),
+    }),
+  ),
   defineRule("this week on a weekday", [`this ${WEEK} ,? on?`, WEEKDAY], (weekday, { reference }) => ({
     date: findWeekday(weekday, reference.today),
   })),
@@ -41,9 +54,19 @@ const WEEKDAY_RULES: Matcher<DayQuery>[] = [
       date: getDayOfWeek(reference.today, weekday, 1),
     }),
   ),
-  defineRule("weekday next week", [WEEKDAY, `of? the? ${NEXT} ${WEEK}`], (weekday, { reference }) => ({
-    date: getDayOfWeek(reference.today, weekday, 1),
-  })),
+  defineRule(
+    "weekday next week",
+    [WEEKDAY, `of|in? the? ${NEXT}|following ${WEEK}`],
+    (weekday, { reference }) => ({
+      date: getDayOfWeek(reference.today, weekday, 1),
+    }),
+  ),
+  defineRule("weekday week", [WEEKDAY, "week"], (weekday, { next, reference }) =>
+    // "Friday week" is a week on Friday, and "Friday week 3" is not.
+    isContentWord(next)
+      ? null
+      : { date: addOffset(findWeekday(weekday, reference.today, 1), { count: 1, unit: "weeks" }) },
+  ),
   defineRule("weekday after next", ["the?", WEEKDAY, "after next"], (weekday, { reference }) => ({
     date: getDayOfWeek(reference.today, weekday, 2),
   })),
@@ -74,6 +97,9 @@ const ANCHOR_DATE = defineChoice([
   defineRule("named day", [defineChoice([NAMED_DAY, FIXED_HOLIDAY])], (day, { reference }) =>
     findUpcomingDay(day, reference.today),
   ),
+  defineRule("day number", ["the", ORDINAL], (day, { next, reference }) =>
+    isContentWord(next) || next.word === "of" ? null : findUpcomingDay({ day }, reference.today),
+  ),
   defineRule("now", ["right? now"], ({ reference }) => reference.today),
 ]);
 
@@ -84,6 +110,17 @@ const OFFSET_RULES: Matcher<DayQuery>[] = [
     (offset, { reference }) => ({
       date: addOffset(reference.today, offset),
     }),
+  ),
+  defineRule(
+    "in weeks and days",
+    ["in", DATE_OFFSET, "and|,?", DATE_OFFSET],
+    (first, second, { reference }) => ({
+      date: addOffset(addOffset(reference.today, first), second),
+    }),
+  ),
+  defineRule("after a number of days", ["after", DATE_OFFSET], (offset, { next, reference }) =>
+    // "After 2 weeks of rain" counts from some other day.
+    next.kind === "word" ? null : { date: addOffset(reference.today, offset) },
   ),
   defineRule("days later", [DATE_OFFSET, "later|hence"], (offset, { reference }) => ({
     date: addOffset(reference.today, offset),

@@ -83,7 +83,7 @@ export const PERIOD_RULES: Matcher<DayQuery>[] = [
     findInMonths(monthStarts, reference.today, getMonthEnd),
   ),
   defineRule("EOM", ["eom"], ({ reference }) => ({ date: getMonthEnd(reference.today) })),
-  defineRule("month end", ["month end"], ({ first, reference }) =>
+  defineRule("month end", ["month|month's end"], ({ first, reference }) =>
     first.previous.word === "by" ? { date: getMonthEnd(reference.today) } : null,
   ),
   defineRule("start of a month", ["the? start|beginning of", MONTH_STARTS], (monthStarts, { reference }) =>

@@ -16,6 +16,11 @@ describe("a repeat, at 10:00 on Wednesday 2027-01-13", () => {
     ["fortnightly starting Feb 1", "biweekly", "2027-02-01"],
     ["on the 1st of every month", "monthly", "2027-02-01"],
     ["monthly on the 20th", "monthly", "2027-01-20"],
+    ["on the first day of every month", "monthly", "2027-02-01"],
+    ["on June 2 each year", "yearly", "2027-06-02"],
+    ["every 24 hours", "daily", "2027-01-13"],
+    ["on week days", "weekdays", "2027-01-13"],
+    ["bi weekly", "biweekly", "2027-01-13"],
     ["annually", "yearly", "2027-01-13"],
     ["every March 3", "yearly", "2027-03-03"],
   ])("%s is %s from %s", (phrase, repeat, date) => {
@@ -26,6 +31,13 @@ describe("a repeat, at 10:00 on Wednesday 2027-01-13", () => {
     expect(parseItem("Feed the fish every weekday", { referenceDateTime: "2027-01-16T09:00" }).date).toBe(
       "2027-01-18",
     );
+  });
+
+  test("a frequency and its weekday may stand apart", () => {
+    expect(parseItem("Set up a weekly call on Tuesdays")).toMatchObject({
+      repeat: "weekly",
+      date: "2027-01-19",
+    });
   });
 
   test("several weekdays make one weekly task each", () => {

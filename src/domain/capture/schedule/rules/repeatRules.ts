@@ -1,4 +1,4 @@
-import { findDay, FRIDAY, getMonthEnd, MONDAY, SATURDAY } from "../calendar";
+import { findDay, FRIDAY, getMonthEnd, LONGEST_MONTH_LENGTH, MONDAY, SATURDAY } from "../calendar";
 import { DAY } from "./dayRules";
 import { POSITION } from "./periodRules";
 import {
@@ -22,6 +22,7 @@ import {
   type Matcher,
 } from "../../matching/defineRule";
 import { TOKEN_CLASS } from "../../tokens/token";
+import { isPlural } from "../../tokens/wordClasses";
 import { defineValues } from "../../vocabulary/defineWords";
 import type { Reading } from "../types";
 
@@ -60,6 +61,7 @@ function readWeekdayRange(first: number, last: number): Reading {
 }
 
 const FREQUENCY_BY_INTERVAL = new Map<string, RepeatFrequency>([
+  ["24 hours", "daily"],
   ["1 days", "daily"],
   ["7 days", "weekly"],
   ["14 days", "biweekly"],
@@ -100,6 +102,7 @@ const FREQUENCY = defineChoice<Reading>([
   ),
   defineRule("once an interval", ["once a|an|per", TIME_UNIT], (unit) => readInterval(1, unit)),
   defineRule("adverb", ["once?", FREQUENCY_ADVERB], (repeat) => ({ repeat, isAmbiguous: true })),
+  definePhrases({ repeat: "biweekly", isAmbiguous: true }, ["bi weekly"]),
   defineRule("on a regular basis", ["on a", FREQUENCY_ADVERB, "basis"], (repeat) => ({ repeat })),
 ]);
 
@@ -112,10 +115,11 @@ export const REPEAT_RULES: Matcher<Reading>[] = [
   definePhrases({ repeat: "weekdays" }, [
     `${EVERY} weekday|workday`,
     `${EVERY} week|work|working|business day`,
+    "on week|work|working|business days",
   ]),
   definePhrases({ repeat: "weekdays", isAmbiguous: true }, ["weekdays|workdays"]),
   defineRule("weekday mornings", ["weekday", DAY_PART], (dayPart, { next }) =>
-    next.previous.word.endsWith("s") ? { repeat: "weekdays", dayPart } : null,
+    isPlural(next.previous) ? { repeat: "weekdays", dayPart } : null,
   ),
   defineRule(
     "every Monday to Friday",
@@ -135,11 +139,11 @@ export const REPEAT_RULES: Matcher<Reading>[] = [
     readWeekdays("weekly", weekdays),
   ),
   defineRule("plural weekdays", [WEEKDAY_LIST], (weekdays, { first, next }) => {
-    const isPlural =
+    const hasPlural =
       first.key === TOKEN_CLASS.pluralWeekday || next.previous.key === TOKEN_CLASS.pluralWeekday;
     // "Tuesdays with Morrie" is a title.
     if (
-      !isPlural ||
+      !hasPlural ||
       (first.previous.word !== "on" &&
         next.word === "with" &&
         /ing$|^(?:read|buy|watch)$/.test(first.previous.word))
@@ -148,7 +152,7 @@ export const REPEAT_RULES: Matcher<Reading>[] = [
     return { ...readWeekdays("weekly", weekdays), isAmbiguous: first.previous.word !== "on" };
   }),
   defineRule("Tuesday afternoons", [WEEKDAY_LIST, DAY_PART], (weekdays, dayPart, { next }) =>
-    next.previous.word.endsWith("s") ? { ...readWeekdays("weekly", weekdays), dayPart } : null,
+    isPlural(next.previous) ? { ...readWeekdays("weekly", weekdays), dayPart } : null,
   ),
   defineRule("every other weekday named", ["every", INTERVAL_COUNT, WEEKDAY_LIST], (count, weekdays) =>
     count === 2 ? readWeekdays("biweekly", weekdays) : UNSUPPORTED,
@@ -163,15 +167,19 @@ export const REPEAT_RULES: Matcher<Reading>[] = [
     repeat === "weekly" || repeat === "biweekly" ? readWeekdays(repeat, weekdays) : null,
   ),
 
-  defineRule("day of every month", ["the?", DAY_NUMBER, "day?", EACH_MONTH], (day, _marker, { first }) =>
+  defineRule("day of every month", ["the?", DAY_NUMBER, EACH_MONTH], (day, _marker, { first }) =>
     first.key === TOKEN_CLASS.number && first.next.word !== "of"
       ? null
       : { repeat: "monthly", repeatDays: [{ day }] },
   ),
+  defineRule("nth day of every month", ["the?", ORDINAL, "day", EACH_MONTH], (day) =>
+    day <= LONGEST_MONTH_LENGTH ? { repeat: "monthly", repeatDays: [{ day }] } : null,
+  ),
   defineRule(
     "every 15th",
     [EVERY, ORDINAL, makeOptional(definePhrases(true, ["of the|each|every month"]))],
-    (day) => (day <= 31 ? { repeat: "monthly", repeatDays: [{ day }], isAmbiguous: true } : null),
+    (day) =>
+      day <= LONGEST_MONTH_LENGTH ? { repeat: "monthly", repeatDays: [{ day }], isAmbiguous: true } : null,
   ),
   defineRule("start of every month", ["the? start|beginning", EACH_MONTH], () => ({
     repeat: "monthly",

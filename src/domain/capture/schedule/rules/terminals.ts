@@ -4,21 +4,21 @@ import { isSpelledNumber } from "../../tokens/wordClasses";
 import { DAY_PARTS, TIME_UNITS } from "../../vocabulary/calendarWords";
 import { defineWords } from "../../vocabulary/defineWords";
 import { UNITS } from "../../vocabulary/quantityWords";
-import { getYear, MINUTES_PER_HOUR } from "../calendar";
+import { getYear, LONGEST_MONTH_LENGTH, MINUTES_PER_HOUR } from "../calendar";
 import type { DateOffset } from "../types";
 
 /** The UNITS that also follow a date: "March 3 birthday party". */
-const UNITS_AFTER_DATES = defineWords("birthday anniversary class night drive try round place");
+const UNITS_AFTER_DATES = defineWords("birthday anniversary class night drive try round place each");
 
 const MAX_COUNT = 999;
 /** The 28 of "3 March 28" is a year only when that year is near. */
 const MAX_SHORT_YEAR_DISTANCE = 5;
-const LONGEST_MONTH_LENGTH = 31;
 
 const CLOCK_SUFFIXES = new Set(["am", "pm", "a.m", "p.m", "o'clock", "oclock", "ish"]);
 
 export const NEXT = "next|nxt";
 export const WEEK = "week|wk";
+export const TOMORROW = "tomorrow|tmrw|tmr|tmw|tmrow|tomoz|tomorow|tommorow|tommorrow|2moro|2morrow|2mrw";
 /** Words between the two ends of a range of days or times. */
 export const RANGE_WORDS = "-|to|through|thru|until|till|til|untill|~|→";
 
@@ -29,7 +29,6 @@ function readValue(token: Token): number {
 /** True when the number before `token` is an amount or an hour, and so not a day or a year. */
 function followsOtherNumber(token: Token): boolean {
   if (CLOCK_SUFFIXES.has(token.word)) return true;
-
   if (UNITS.has(token.word)) return !UNITS_AFTER_DATES.has(token.word);
   return token.kind === "word" && !token.hasSpaceBefore && token.key !== TOKEN_CLASS.month;
 }
@@ -63,6 +62,11 @@ export const YEAR = defineChoice([
     const isLast = first.previous.key === TOKEN_CLASS.month && next.kind !== "word" && next.kind !== "mark";
     return isLast && yearCount >= 0 && yearCount <= MAX_SHORT_YEAR_DISTANCE ? 2000 + digits : null;
   }),
+  defineRule(
+    "this or next year",
+    [`,|of? this|${NEXT} year`],
+    ({ next, reference }) => getYear(reference.today) + (next.previous.previous.word === "this" ? 0 : 1),
+  ),
   defineRule("apostrophe and two digits", ["'", NUMBER], (year) => (year < 100 ? 2000 + year : null)),
   defineRule("twenty twenty-eight", [",|of?", NUMBER, NUMBER], (century, year, { next }) =>
     century === 20 && year >= 20 && year < 100 && isSpelledNumber(next.previous) ? 2000 + year : null,
@@ -73,7 +77,7 @@ export const YEAR = defineChoice([
 ]);
 
 const COUNT = defineChoice([
-  defineRule("number", [NUMBER], (count) => (count <= MAX_COUNT ? count : null)),
+  defineRule("number", [NUMBER, "more?"], (count) => (count <= MAX_COUNT ? count : null)),
   defineRule("a or an", ["a|an|another"], () => 1),
   defineRule("a couple", ["a? couple|pair of?"], () => 2),
   defineRule("a few", ["a few"], () => 3),
@@ -120,7 +124,10 @@ export const MINUTE_COUNT = defineChoice([
   defineRule("half an hour", [`a? half a|an? ${HOURS}`], () => toMinutes(0.5)),
   defineRule("a half-hour", ["a? half-hour"], () => toMinutes(0.5)),
   defineRule("an hour and a half", [COUNT, `${HOURS} and a half`], (count) => toMinutes(count + 0.5)),
-  defineRule("two and a half hours", [COUNT, `and a half ${HOURS}`], (count) => toMinutes(count + 0.5)),
+  defineRule("two and a half hours", [COUNT, `and a? half ${HOURS}`], (count) => toMinutes(count + 0.5)),
+  defineRule("1 1/2 hours", [NUMBER, FRACTION, HOURS], (count, fraction) =>
+    fraction < 1 ? toMinutes(count + fraction) : null,
+  ),
   defineRule("quarter of an hour", ["quarter of? an? hour"], () => toMinutes(0.25)),
   defineRule("quarters of an hour", [COUNT, "quarter|quarters of? an? hour"], (count) =>
     toMinutes(count / 4),

@@ -8,28 +8,37 @@ import {
   type RuleScope,
 } from "../../matching/defineRule";
 import { TOKEN_CLASS } from "../../tokens/token";
+import { ALERT_NOUNS } from "../../vocabulary/calendarWords";
+import { defineWords } from "../../vocabulary/defineWords";
 import { NUMBER_LABELS } from "../../vocabulary/quantityWords";
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from "../calendar";
-import type { Reading } from "../types";
+import { findDay, MINUTES_PER_DAY, MINUTES_PER_HOUR } from "../calendar";
+import type { Clock, Reading } from "../types";
 import { hasTimePreposition, isValidClock, isValidClockRange, opensRange } from "./clockContext";
 import { CLOCK, type SpokenClock } from "./clockRules";
 import { DAY } from "./dayRules";
-import { DAY_PART, MINUTE_COUNT, RANGE_WORDS } from "./terminals";
+import { DAY_NUMBER, DAY_PART, MINUTE_COUNT, RANGE_WORDS } from "./terminals";
 
 /** A smaller number before a date is more often a count or a sequel than an hour. */
 const MIN_UNMARKED_HOUR = 5;
 /** These precede amounts as often as hours. */
 const WEAK_PREPOSITIONS = new Set(["from", "after", "until", "till"]);
+/** After these, minutes count from some other time: "a reminder for 10 minutes before". */
+const OFFSET_PREPOSITIONS = defineWords("before after prior ahead early earlier");
+const END_OF_WORKDAY: Clock = { hour: 17, minute: 0, isExact: true };
 
 const TODAY_PART = defineChoice<Reading>([
   defineRule("this morning", ["early|late|later? this", DAY_PART], (dayPart, { reference }) => ({
     date: reference.today,
     dayPart,
   })),
-  defineRule("tonight", ["early|late|later? tonight|tonite|2nite|tn"], ({ reference }) => ({
-    date: reference.today,
-    dayPart: "night",
-  })),
+  defineRule(
+    "tonight",
+    ["early|late|later? tonight|tonight's|to-night|tonite|2nite|tn"],
+    ({ reference }) => ({
+      date: reference.today,
+      dayPart: "night",
+    }),
+  ),
 ]);
 
 const ANY_DAY_PART = defineChoice<Reading>([
@@ -86,7 +95,8 @@ function readRange(clock: SpokenClock, endClock: SpokenClock, scope: RuleScope):
     ({ certainty }) => certainty === "certain" || certainty === "likely",
   );
   if (isMarked) return { clock, endClock };
-  const { first } = scope;
+  const { first, next, reference } = scope;
+  if (TODAY_PART.match(next, reference) && clock.hour >= MIN_UNMARKED_HOUR) return { clock, endClock };
   const hasPreposition = opensRange(first) || first.previous.word === "at" || first.previous.word === "@";
   return hasPreposition || (clock.certainty === "possible" && precedesDay(scope))
     ? { clock, endClock, isAmbiguous: true }
@@ -108,15 +118,29 @@ export const TIME_RULES: Matcher<Reading>[] = [
   defineRule("one time", [CLOCK], readClock),
   defineRule("time range", ["from?", CLOCK, RANGE_WORDS, CLOCK], readRange),
   defineRule("time range between", ["between", CLOCK, "and|&|-", CLOCK], readRange),
-  definePhrases({ clock: { hour: 17, minute: 0, isExact: true }, isAmbiguous: true }, [
+  definePhrases({ clock: END_OF_WORKDAY, isAmbiguous: true }, [
     "eod|cob|eob",
     "the? end of the? work|business? day",
     "close|end of business|play",
   ]),
+  defineRule("end of a day", ["the? end of"], (scope) =>
+    scope.next.word === "today" || scope.next.word === "tomorrow" ? { clock: END_OF_WORKDAY } : null,
+  ),
   defineRule(
     "in a number of minutes",
-    ["in|within|after about|around|like?", MINUTE_COUNT, "'? time?"],
+    ["in|within|after about|around|like|exactly|just|roughly|approximately?", MINUTE_COUNT, "'? time?"],
     (minuteCount, { reference }) => readMinutesFromNow(minuteCount, reference),
+  ),
+  defineRule("within the next minutes", ["in|within the next", MINUTE_COUNT], (minuteCount, { reference }) =>
+    readMinutesFromNow(minuteCount, reference),
+  ),
+  defineRule("within the hour", ["within the hour"], ({ reference }) =>
+    readMinutesFromNow(MINUTES_PER_HOUR, reference),
+  ),
+  defineRule("a reminder for minutes", ["for", MINUTE_COUNT], (minuteCount, { first, next, reference }) =>
+    ALERT_NOUNS.has(first.previous.word) && !OFFSET_PREPOSITIONS.has(next.word)
+      ? readMinutesFromNow(minuteCount, reference)
+      : null,
   ),
   defineRule(
     "minutes from now",
@@ -131,6 +155,17 @@ export const TIME_RULES: Matcher<Reading>[] = [
   ),
   defineRule("morning of a day", ["the?", DAY_PART, "of"], (dayPart, scope) =>
     precedesDay(scope) ? { dayPart } : null,
+  ),
+  defineRule(
+    "morning of a day number",
+    ["the?", DAY_PART, "of the", DAY_NUMBER],
+    (dayPart, day, { next, reference }) => {
+      const date =
+        next.previous.key === TOKEN_CLASS.ordinal && !DAY.match(next.previous, reference)
+          ? findDay({ day }, reference.today)
+          : null;
+      return date ? { date, dayPart, isAmbiguous: true } : null;
+    },
   ),
 ];
 
