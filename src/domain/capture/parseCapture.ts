@@ -32,12 +32,14 @@ export function parseCapture(text: string, context: CaptureContext): CaptureItem
   markKeywordPhrases(tokens, reference);
   const segments = splitItems(tokens, reference, context);
 
+  const items: CaptureItem[] = [];
   let openingParts: SchedulePart[] = [];
-  return segments.flatMap((segment, index) => {
+  segments.forEach((segment, index) => {
     const draft = draftItem(segment, context, reference);
     // A date that opens a sentence carries over its tasks, up to the first item with a date of its own.
     if (!segment.carriesDate) {
-      openingParts = draft.parts.filter(({ first }) => first.phrase === segment.leadIn.openingPhrase);
+      const { openingPhrase } = segment.leadIn;
+      openingParts = openingPhrase ? draft.parts.filter(({ first }) => first.phrase === openingPhrase) : [];
     } else if (draft.reading.date ?? draft.reading.repeat) {
       openingParts = [];
     } else if (draft.type === "task" || draft.reading.clock) {
@@ -47,6 +49,7 @@ export function parseCapture(text: string, context: CaptureContext): CaptureItem
       startIndex: index === 0 ? 0 : segment.first.startIndex,
       endIndex: segments[index + 1]?.first.startIndex ?? text.length,
     };
-    return buildItems(segment, draft, { text, context, reference, listIndex, extent });
+    items.push(...buildItems(segment, draft, { text, context, reference, listIndex, extent }));
   });
+  return items;
 }

@@ -117,7 +117,6 @@ const REQUEST = defineChoice([
     "make|be sure to",
     "make sure that? i|we|you",
     "note to self",
-
     `new? ${NOTE} :`,
     "to do :",
   ]),

@@ -77,7 +77,7 @@ function isShownInFields({ reading }: SchedulePart, event: EventReading | null):
 
 /** Returns `reading` with the days of an absence: "next week" is Monday to Sunday. */
 function extendAbsence(reading: Reading, { today }: Reference): Reading {
-  const extended = { ...reading, ...reading.absence };
+  const extended = reading.absence ? { ...reading, ...reading.absence } : reading;
   const { date = today, endDate, duration } = extended;
   return duration && !endDate ? { ...extended, ...createRange(date, duration) } : extended;
 }
@@ -95,7 +95,7 @@ function draftStatement(
   const selectTitle = (start: Token, removedParts: SchedulePart[]): Token[] =>
     selectTitleTokens(words, {
       start,
-      removedRanges: [...removedParts, ...discardedRanges],
+      removedRanges: discardedRanges.concat(removedParts),
       isStatement: true,
     });
 

@@ -6,6 +6,8 @@ import { CONNECTORS, LINKING_VERBS } from "../vocabulary/functionWords";
 const SEPARATORS = defineWords(", : - … ... . ; ? ! / @ |");
 const CLOSING_WORDS = defineWords("please pls plz thanks thx okay ok yeah");
 const SPACES_AND_CONTROLS = /(?:\s|[^ -~\u0080-\uffff])+/g;
+/** A URL, an email address and a name such as "iPhone" keep their case. */
+const CASE_SENSITIVE_START = /^(?:https?:|www\.|[a-z][A-Z]|[\w.+-]{1,64}@)/;
 const BRACKETS = new Map([
   ["(", ")"],
   ["[", "]"],
@@ -31,31 +33,39 @@ function isDangling(token: Token, titleLength: number, isStatement: boolean): bo
   );
 }
 
-/** Drops the punctuation and the linking words that removing phrases has left without a purpose. */
-export function trimTitleTokens(tokens: readonly Token[], isStatement: boolean): Token[] {
+/** Drops the line breaks, and the separators and empty brackets that removing phrases has left behind. */
+function removeStrayMarks(tokens: readonly Token[]): Token[] {
   const kept: Token[] = [];
   for (const token of tokens) {
     const last = kept[kept.length - 1];
     const followsGap = last !== token.previous;
-    if (token.kind === "lineBreak" || (isSeparator(token) && (!last || (followsGap && isSeparator(last)))))
-      continue;
-    if (last && BRACKETS.get(last.word) === token.word && followsGap) kept.pop();
-    else if (!(isStatement && token.word === "please")) kept.push(token);
-  }
-  const endsWithRequest =
-    kept.length > 2 && kept[kept.length - 2]?.word === "remind" && kept[kept.length - 1]?.word === "me";
-  if (isStatement && endsWithRequest && kept[kept.length - 3]?.word !== "to") kept.length -= 2;
-  for (
-    let last = kept[kept.length - 1];
-    last && isDangling(last, kept.length, isStatement);
-    last = kept[kept.length - 1]
-  ) {
-    kept.pop();
+    const isStray = isSeparator(token) && (!last || (followsGap && isSeparator(last)));
+    if (last && followsGap && BRACKETS.get(last.word) === token.word) kept.pop();
+    else if (token.kind !== "lineBreak" && !isStray) kept.push(token);
   }
   return kept;
 }
 
-function joinTokens(tokens: readonly Token[]): string {
+/** True for "… tomorrow remind me", and false for "ask Ana to remind me". */
+function endsWithRequest(tokens: readonly Token[]): boolean {
+  if (tokens.length <= 2 || tokens[tokens.length - 1]?.word !== "me") return false;
+  return tokens[tokens.length - 2]?.word === "remind" && tokens[tokens.length - 3]?.word !== "to";
+}
+
+/** Drops the punctuation and the linking words that removing phrases has left without a purpose. */
+export function trimTitleTokens(tokens: readonly Token[], isStatement: boolean): Token[] {
+  let kept = tokens.filter(({ word }) => !isStatement || word !== "please");
+  if (kept.some(({ kind }) => kind !== "word")) kept = removeStrayMarks(kept);
+  if (isStatement && endsWithRequest(kept)) kept.length -= 2;
+  let last = kept[kept.length - 1];
+  while (last && isDangling(last, kept.length, isStatement)) {
+    kept.pop();
+    last = kept[kept.length - 1];
+  }
+  return kept;
+}
+
+function joinTokenTexts(tokens: readonly Token[]): string {
   let text = "";
   let previous: Token | null = null;
   for (const token of tokens) {
@@ -70,14 +80,13 @@ function joinTokens(tokens: readonly Token[]): string {
 }
 
 function capitalize(text: string): string {
-  // A URL, an email address and a name such as "iPhone" keep their case.
-  if (/^(?:https?:|www\.|[a-z][A-Z]|[\w.+-]{1,64}@)/.test(text)) return text;
-  return text.charAt(0).toUpperCase() + text.slice(1);
+  const initial = text.charAt(0).toUpperCase();
+  return text.startsWith(initial) || CASE_SENSITIVE_START.test(text) ? text : initial + text.slice(1);
 }
 
 /** Returns the title that `tokens` spell, and as notes whatever does not fit in a title. */
 export function formatTitle(tokens: readonly Token[], isQuestion: boolean): { title: string; notes: string } {
-  const text = capitalize(joinTokens(tokens));
+  const text = capitalize(joinTokenTexts(tokens));
   const ending = isQuestion ? "?" : "";
   const maxLength = MAX_TITLE_LENGTH - ending.length;
   if (text.length <= maxLength) return { title: text + ending, notes: "" };

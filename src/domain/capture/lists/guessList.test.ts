@@ -70,3 +70,8 @@ describe("an earlier title", () => {
     expect(parseItem("Call Ana", { listIdsByTitle: new Map([["call ana", "deleted"]]) }).listId).toBeNull();
   });
 });
+
+test("a renamed list is found by its new name", () => {
+  parseItem("Paint the shed #garden", { lists: [{ id: "a", name: "Garden" }] });
+  expect(parseItem("Paint the shed #yard", { lists: [{ id: "a", name: "Yard" }] }).listId).toBe("a");
+});

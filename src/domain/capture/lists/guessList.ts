@@ -19,13 +19,16 @@ function findByKeyword(
   index: ListIndex,
   rejectedRanges: readonly TextRange[],
 ): string | null {
+  const keywords = titleTokens.filter(
+    (token) => token !== verb && index.entriesByKeyword.has(toStem(token.word)),
+  );
+  if (keywords.length === 0) return null;
+
   const matchesByListId = new Map<string, { stems: Set<string>; isDistinctive: boolean }>();
-  for (const token of titleTokens) {
+  for (const token of keywords) {
+    if (overlapsAny({ first: token, next: token.next }, rejectedRanges)) continue;
     const stem = toStem(token.word);
-    const entries = index.entriesByKeyword.get(stem);
-    if (!entries || token === verb || overlapsAny({ first: token, next: token.next }, rejectedRanges))
-      continue;
-    for (const { listId, isDistinctive } of entries) {
+    for (const { listId, isDistinctive } of index.entriesByKeyword.get(stem) ?? []) {
       const match = matchesByListId.get(listId) ?? { stems: new Set(), isDistinctive };
       match.stems.add(stem);
       match.isDistinctive ||= isDistinctive || match.stems.size > 1;

@@ -10,6 +10,8 @@ export type ListIndex = {
   idsByName: ReadonlyMap<string, string>;
   /** Keyed by the stem of each word of a name. */
   entriesByKeyword: ReadonlyMap<string, readonly { listId: string; isDistinctive: boolean }[]>;
+  /** The first character of each key of `idsByName`. */
+  initials: ReadonlySet<string>;
   groceryListId: string | null;
   /** No longer run of words can be a name, even with "#", punctuation and a plural ending. */
   maxNameLength: number;
@@ -22,8 +24,8 @@ const NAME_LENGTH_MARGIN = 4;
 const GENERIC_STEMS = new Set([...GENERIC_LIST_WORDS].map(toStem));
 const GROCERY_STEMS = new Set([...GROCERY_LIST_WORDS].map(toStem));
 
-/** The parser runs on every keystroke with the same lists. */
-const indexesByLists = new WeakMap<readonly CaptureList[], ListIndex>();
+/** The parser runs on every keystroke with equal lists. */
+let cache: { lists: readonly CaptureList[]; index: ListIndex } | null = null;
 
 function toNameKey(words: string): string {
   return toStem(words.replace(NON_LETTERS, ""));
@@ -51,17 +53,27 @@ function createListIndex(lists: readonly CaptureList[]): ListIndex {
     }
   }
   const maxNameLength = Math.max(0, ...lists.map(({ name }) => name.length)) + NAME_LENGTH_MARGIN;
-  return { idsByName, entriesByKeyword, groceryListId, maxNameLength };
+  const initials = new Set([...idsByName.keys()].map((key) => key.charAt(0)));
+  return { idsByName, entriesByKeyword, initials, groceryListId, maxNameLength };
+}
+
+function areEqualLists(left: readonly CaptureList[], right: readonly CaptureList[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every(({ id, name }, index) => id === right[index]?.id && name === right[index].name)
+  );
 }
 
 export function getListIndex(lists: readonly CaptureList[]): ListIndex {
-  const index = indexesByLists.get(lists) ?? createListIndex(lists);
-  indexesByLists.set(lists, index);
-  return index;
+  if (!cache || (cache.lists !== lists && !areEqualLists(cache.lists, lists)))
+    cache = { lists, index: createListIndex(lists) };
+  return cache.index;
 }
 
-/** Returns the list whose whole name starts at `first`, preferring the longest name. */
-export function matchListName(first: Token, index: ListIndex): { listId: string; next: Token } | null {
+type NameMatch = { listId: string; next: Token };
+
+function matchWholeName(first: Token, index: ListIndex): NameMatch | null {
+  if (!index.initials.has(first.word.charAt(first.word.startsWith("#") ? 1 : 0))) return null;
   let match = null;
   let words = "";
   let token = first;
@@ -76,6 +88,12 @@ export function matchListName(first: Token, index: ListIndex): { listId: string;
     token = token.next;
     if (listId) match = { listId, next: token };
   }
+  return match;
+}
+
+/** Returns the list whose whole name starts at `first`, preferring the longest name. */
+export function matchListName(first: Token, index: ListIndex): NameMatch | null {
+  const match = matchWholeName(first, index);
   // Any name for the shopping list means the one that the user has.
   const isGroceryAlias = !match && first.next.word === "list" && GROCERY_STEMS.has(toStem(first.word));
   return isGroceryAlias && index.groceryListId ? { listId: index.groceryListId, next: first.next } : match;

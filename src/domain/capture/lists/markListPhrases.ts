@@ -23,7 +23,10 @@ export type ListOptions = {
 const ADD_VERBS = defineWords("add put");
 /** Also nouns, so they count only at the start of a clause. */
 const INFORMAL_ADD_VERBS = defineWords("stick pop throw chuck");
-const PREPOSITIONS = defineWords("to on onto in into under for");
+const DESTINATION_PREPOSITIONS = defineWords("to on onto in into under for");
+/** Outside a scope, no other word starts or prepares a list phrase. */
+const TRIGGER_WORDS = new Set([...ADD_VERBS, ...INFORMAL_ADD_VERBS, ...DESTINATION_PREPOSITIONS, "hashtag"]);
+/** After a list's name, these are no noun that the name describes. */
 const RELATIVE_DAYS = defineWords("today tomorrow tonight next");
 const MAX_HEADING_TOKEN_COUNT = 8;
 
@@ -133,7 +136,7 @@ function scopeGroceries(phrase: ListPhrase): Scope | null {
 
 function readListPhrase(token: Token, addVerb: Token | null, options: ListOptions): ListPhrase | null {
   const { word } = token;
-  if (PREPOSITIONS.has(word)) return readDestination(token, addVerb, options);
+  if (DESTINATION_PREPOSITIONS.has(word)) return readDestination(token, addVerb, options);
   if (word === ":" || (word === "-" && token.hasSpaceBefore)) return readHeading(token, options.listIndex);
   const isTag = token.kind === "word" && (word[0] === "#" || word === "hashtag");
   return isTag ? readTag(token, options.listIndex) : null;
@@ -145,7 +148,7 @@ function isAddVerb({ word, previous, next }: Token): boolean {
     ADD_VERBS.has(word) ||
     (INFORMAL_ADD_VERBS.has(word) &&
       !isContentWord(previous) &&
-      !PREPOSITIONS.has(next.word) &&
+      !DESTINATION_PREPOSITIONS.has(next.word) &&
       !endsClause(next));
   return isCandidate && !DETERMINERS.has(previous.word) && !ADD_VERBS.has(previous.word);
 }
@@ -155,7 +158,7 @@ function applyPhrase(phrase: ListPhrase, addVerb: Token | null, { groceryListId 
   const { first, next, listId } = phrase;
   if (next.previous.kind === "mark")
     return { phrase, reach: next.kind === "lineBreak" ? "paragraph" : "line" };
-  const isDestination = PREPOSITIONS.has(first.word);
+  const isDestination = DESTINATION_PREPOSITIONS.has(first.word);
   if (isDestination && addVerb) {
     markPhrase({ kind: "add", first: addVerb, next: addVerb.next });
     setScope(addVerb, first, phrase);
@@ -173,6 +176,7 @@ export function markListPhrases(range: TokenRange, options: ListOptions): void {
   let scope: Scope | null = null;
 
   for (let token = range.first; token !== range.next; token = token.next) {
+    if (!scope && token.kind === "word" && !TRIGGER_WORDS.has(token.word) && token.word[0] !== "#") continue;
     // Any heading ends the paragraph of the heading before it.
     const endsHeading = token.word === ":" && token.next.kind === "lineBreak";
     if (scope && (isScopeOver(scope, token) || endsHeading)) scope = null;
@@ -190,6 +194,6 @@ export function markListPhrases(range: TokenRange, options: ListOptions): void {
     if (!phrase || overlapsAny(phrase, options.rejectedRanges)) continue;
     markPhrase(phrase);
     scope = applyPhrase(phrase, addVerb, options.listIndex) ?? scope;
-    if (PREPOSITIONS.has(token.word)) addVerb = null;
+    if (DESTINATION_PREPOSITIONS.has(token.word)) addVerb = null;
   }
 }

@@ -1,6 +1,15 @@
 import type { CalendarDate } from "../../../types/entities";
 import type { Token, TokenRange } from "../tokens/token";
 import type { DateOrder } from "../types";
+import {
+  collectFirstKeys,
+  collectSecondKeys,
+  compileSteps,
+  type Element,
+  MATCH_END,
+  ONE_TOKEN,
+  type Step,
+} from "./steps";
 
 /** What a rule needs to know besides its tokens. */
 export type Reference = { today: CalendarDate; minuteOfDay: number; dateOrder: DateOrder };
@@ -10,17 +19,13 @@ export type Match<Value> = { value: Value; next: Token };
 export type Matcher<Value> = {
   /** The keys of the tokens at which a match can start. */
   firstKeys: ReadonlySet<string>;
+  /** Returns the keys that can come second in a match that starts with `firstKey`, with MATCH_END if none has to. */
+  getSecondKeys: (firstKey: string) => ReadonlySet<string>;
   isOptional: boolean;
   match: (token: Token, reference: Reference) => Match<Value> | null;
 };
 
 export type Rule<Value> = Matcher<Value> & { name: string };
-
-/**
- * A matcher, which passes its value to the rule, or literal words, which pass none. In "the? end|close of", a
- * space separates consecutive words, "|" separates alternatives, and "?" makes a word optional.
- */
-type Element = string | Matcher<unknown>;
 
 type ValuesOf<Pattern> = Pattern extends readonly [infer Head, ...infer Tail]
   ? Head extends Matcher<infer Value>
@@ -29,35 +34,6 @@ type ValuesOf<Pattern> = Pattern extends readonly [infer Head, ...infer Tail]
   : [];
 
 export type RuleScope = TokenRange & { reference: Reference };
-
-/** `matcher` is null for a literal word. */
-type Step = { firstKeys: ReadonlySet<string>; isOptional: boolean; matcher: Matcher<unknown> | null };
-
-/** Many patterns share words such as "the?", and every pattern is compiled when the module loads. */
-const stepsByWord = new Map<string, Step>();
-
-function compileWord(source: string): Step {
-  const isOptional = source.endsWith("?");
-  const step = {
-    firstKeys: new Set((isOptional ? source.slice(0, -1) : source).split("|")),
-    isOptional,
-    matcher: null,
-  };
-  stepsByWord.set(source, step);
-  return step;
-}
-
-function compileSteps(element: Element): Step[] {
-  return typeof element === "string"
-    ? element.split(" ").map((source) => stepsByWord.get(source) ?? compileWord(source))
-    : [{ firstKeys: element.firstKeys, isOptional: element.isOptional, matcher: element }];
-}
-
-function collectFirstKeys(steps: readonly Step[]): ReadonlySet<string> {
-  const requiredIndex = steps.findIndex(({ isOptional }) => !isOptional);
-  if (steps[0] && requiredIndex === 0) return steps[0].firstKeys;
-  return new Set(steps.slice(0, requiredIndex + 1).flatMap(({ firstKeys }) => [...firstKeys]));
-}
 
 /**
  * Defines a phrase. `read` gets the value of each matcher in `pattern` and then the scope, and returns the
@@ -69,13 +45,14 @@ export function defineRule<const Pattern extends readonly Element[], Value>(
   read: (...values: [...ValuesOf<Pattern>, RuleScope]) => Value | null,
 ): Rule<Value> {
   const steps = pattern.flatMap(compileSteps);
+  const stepCount = steps.length;
 
   function match(first: Token, reference: Reference): Match<Value> | null {
     const values: unknown[] = [];
     let next = first;
     // An indexed loop, because this is the parser's hottest one and an iterator is slow without a JIT.
-    for (let index = 0, step = steps[0]; step; index += 1, step = steps[index]) {
-      const { firstKeys, isOptional, matcher } = step;
+    for (let index = 0; index < stepCount; index += 1) {
+      const { firstKeys, isOptional, matcher } = steps[index] as Step;
       const canStart = firstKeys.has(next.key);
       if (!canStart && !isOptional) return null;
       if (matcher) {
@@ -92,30 +69,62 @@ export function defineRule<const Pattern extends readonly Element[], Value>(
     return value === null ? null : { value, next };
   }
 
-  return { name, firstKeys: collectFirstKeys(steps), isOptional: false, match };
+  const getSecondKeys = (firstKey: string): ReadonlySet<string> => collectSecondKeys(steps, firstKey);
+  return { name, firstKeys: collectFirstKeys(steps), getSecondKeys, isOptional: false, match };
 }
 
-/** Returns a matcher for the longest match among `rules`; of equally long ones, the first. */
-export function defineChoice<Value>(rules: readonly Matcher<Value>[]): Matcher<Value> {
-  const rulesByKey = new Map<string, Matcher<Value>[]>();
-  for (const rule of rules) {
-    rule.firstKeys.forEach((key) => {
-      const candidates = rulesByKey.get(key);
-      if (candidates) candidates.push(rule);
-      else rulesByKey.set(key, [rule]);
+/** The rules of a choice that start with one key, in their order, by the key that comes second. */
+type Dispatch<Value> = {
+  secondKeys: ReadonlySet<string>;
+  rulesBySecondKey: ReadonlyMap<string, Matcher<Value>[]>;
+  oneTokenRules: Matcher<Value>[];
+};
+
+function createDispatch<Value>(rules: readonly Matcher<Value>[], firstKey: string): Dispatch<Value> {
+  const rulesBySecondKey = new Map<string, Matcher<Value>[]>();
+  // These can end after one token, so they are candidates whatever comes second.
+  const oneTokenRules: Matcher<Value>[] = [];
+  for (const rule of rules.filter(({ firstKeys }) => firstKeys.has(firstKey))) {
+    const keys = rule.getSecondKeys(firstKey);
+    keys.forEach((key) => {
+      if (!rulesBySecondKey.has(key)) rulesBySecondKey.set(key, oneTokenRules.slice());
     });
+    const canEnd = keys.has(MATCH_END);
+    if (canEnd) oneTokenRules.push(rule);
+    (canEnd ? rulesBySecondKey : keys).forEach((_value, key) => rulesBySecondKey.get(key)?.push(rule));
   }
+  return { secondKeys: new Set(rulesBySecondKey.keys()), rulesBySecondKey, oneTokenRules };
+}
+
+/**
+ * Returns a matcher for the longest match among `rules`; of equally long ones, the first. It tries only the rules
+ * that fit the next two tokens.
+ */
+export function defineChoice<Value>(rules: readonly Matcher<Value>[]): Matcher<Value> {
+  const firstKeys = new Set<string>();
+  for (const rule of rules) rule.firstKeys.forEach((key) => firstKeys.add(key));
+  const dispatchesByFirstKey = new Map<string, Dispatch<Value>>();
   // Several rules ask for the same choice at the same token in turn. A token belongs to one parse only.
   let cachedToken: Token | null = null;
   let cachedMatch: Match<Value> | null = null;
 
+  function getDispatch(firstKey: string): Dispatch<Value> {
+    let dispatch = dispatchesByFirstKey.get(firstKey);
+    if (!dispatch) {
+      dispatch = createDispatch(rules, firstKey);
+      dispatchesByFirstKey.set(firstKey, dispatch);
+    }
+    return dispatch;
+  }
+
   function match(token: Token, reference: Reference): Match<Value> | null {
-    const candidates = rulesByKey.get(token.key);
-    if (!candidates) return null;
     if (token === cachedToken) return cachedMatch;
+    if (!firstKeys.has(token.key)) return null;
+    const { rulesBySecondKey, oneTokenRules } = getDispatch(token.key);
+    const candidates = rulesBySecondKey.get(token.next.key) ?? oneTokenRules;
     let longest: Match<Value> | null = null;
-    for (let index = 0, rule = candidates[0]; rule; index += 1, rule = candidates[index]) {
-      const result = rule.match(token, reference);
+    for (let index = 0; index < candidates.length; index += 1) {
+      const result = candidates[index]?.match(token, reference);
       if (result && (!longest || result.next.startIndex > longest.next.startIndex)) longest = result;
     }
     cachedToken = token;
@@ -123,7 +132,12 @@ export function defineChoice<Value>(rules: readonly Matcher<Value>[]): Matcher<V
     return longest;
   }
 
-  return { firstKeys: new Set(rulesByKey.keys()), isOptional: false, match };
+  return {
+    firstKeys,
+    getSecondKeys: (firstKey) => getDispatch(firstKey).secondKeys,
+    isOptional: false,
+    match,
+  };
 }
 
 /** Returns a matcher for one token with one of `keys`; `read` may refuse it by returning null. */
@@ -134,6 +148,7 @@ export function defineTerminal<Value>(
   const firstKeys = new Set(keys);
   return {
     firstKeys,
+    getSecondKeys: () => ONE_TOKEN,
     isOptional: false,
     match(token, reference) {
       const value = firstKeys.has(token.key) ? read(token, reference) : null;

@@ -2,7 +2,7 @@ import moment from "moment";
 
 import type { DateOffset, DateRange, DayQuery } from "./types";
 import type { CalendarDate } from "../../../types/entities";
-import { addDays, toCalendarDate, toMoment } from "../../calendarDates";
+import { toCalendarDate, toMoment } from "../../calendarDates";
 
 export const MINUTES_PER_HOUR = 60;
 export const NOON_HOUR = 12;
@@ -19,6 +19,7 @@ export const LONGEST_MONTH_LENGTH = 31;
 const SHORTEST_MONTH_LENGTH = 28;
 /** 29 February can be eight years away. */
 const MAX_SEARCH_STEP_COUNT = 9;
+const MAX_CACHED_DAY_COUNT = 100;
 
 export function getYear(date: CalendarDate): number {
   return Number(date.slice(0, 4));
@@ -28,12 +29,36 @@ export function getMonth(date: CalendarDate): number {
   return Number(date.slice(5, 7));
 }
 
+/** What moment has computed from one date. */
+type CachedDay = { weekday: number; datesByDayCount: Map<number, CalendarDate> };
+
+/** Each keystroke parses the same phrases against the same today, and a moment costs more than a rule does. */
+const cachedDays = new Map<CalendarDate, CachedDay>();
+
+function getCachedDay(date: CalendarDate): CachedDay {
+  let day = cachedDays.get(date);
+  if (!day) {
+    if (cachedDays.size >= MAX_CACHED_DAY_COUNT) cachedDays.clear();
+    day = { weekday: toMoment(date).isoWeekday(), datesByDayCount: new Map() };
+    cachedDays.set(date, day);
+  }
+  return day;
+}
+
 export function getWeekday(date: CalendarDate): number {
-  return toMoment(date).isoWeekday();
+  return getCachedDay(date).weekday;
 }
 
 export function addOffset(date: CalendarDate, { count, unit }: DateOffset): CalendarDate {
   return toCalendarDate(toMoment(date).add(count, unit));
+}
+
+/** Like addOffset in days, and cached. */
+export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
+  const { datesByDayCount } = getCachedDay(date);
+  const shiftedDate = datesByDayCount.get(dayCount) ?? addOffset(date, { count: dayCount, unit: "days" });
+  datesByDayCount.set(dayCount, shiftedDate);
+  return shiftedDate;
 }
 
 /** Returns null when the month has no such day. */
@@ -48,15 +73,13 @@ export function getMonthEnd(date: CalendarDate): CalendarDate {
 
 /** Returns `weekday` in the Monday-to-Sunday week that is `weekCount` weeks after the week of `date`. */
 export function getDayOfWeek(date: CalendarDate, weekday: number, weekCount: number): CalendarDate {
-  const day = toMoment(date);
-  return toCalendarDate(day.add(weekday - day.isoWeekday() + weekCount * DAYS_PER_WEEK, "days"));
+  return shiftDate(date, weekday - getWeekday(date) + weekCount * DAYS_PER_WEEK);
 }
 
 /** Returns the first `weekday` that is at least `minDayCount` days after `fromDate`. */
 export function findWeekday(weekday: number, fromDate: CalendarDate, minDayCount = 0): CalendarDate {
-  const day = toMoment(fromDate);
-  const dayCount = (weekday - day.isoWeekday() - minDayCount + 2 * DAYS_PER_WEEK) % DAYS_PER_WEEK;
-  return toCalendarDate(day.add(dayCount + minDayCount, "days"));
+  const dayCount = (weekday - getWeekday(fromDate) - minDayCount + 2 * DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  return shiftDate(fromDate, dayCount + minDayCount);
 }
 
 /** Returns the first day on or after `fromDate` that fits `query`, or the one day that it names in full. */
@@ -86,8 +109,8 @@ export function findWeekdayOfMonth(
   weekday: number,
   position: number,
 ): CalendarDate {
-  if (position < 0) return findWeekday(weekday, addDays(getMonthEnd(monthStart), 1 - DAYS_PER_WEEK));
-  return addDays(findWeekday(weekday, monthStart), (position - 1) * DAYS_PER_WEEK);
+  if (position < 0) return findWeekday(weekday, shiftDate(getMonthEnd(monthStart), 1 - DAYS_PER_WEEK));
+  return shiftDate(findWeekday(weekday, monthStart), (position - 1) * DAYS_PER_WEEK);
 }
 
 /** Gives the start of "3 to 5 December 2028" the month and year that only its end names. */
@@ -117,5 +140,5 @@ export function findRange(start: DayQuery, end: DayQuery, today: CalendarDate): 
 
 /** Both ends count, so 3 days from Friday end on Sunday. */
 export function createRange(date: CalendarDate | null, duration: DateOffset): DateRange | null {
-  return date && duration.count > 0 ? { date, endDate: addDays(addOffset(date, duration), -1) } : null;
+  return date && duration.count > 0 ? { date, endDate: shiftDate(addOffset(date, duration), -1) } : null;
 }

@@ -10,6 +10,7 @@ import { defineWords } from "../vocabulary/defineWords";
 
 const FIRST_PERSON_SUBJECTS = defineWords("i we");
 
+/** Says that what follows replaces the date or time before it. */
 const MARKER = definePhrases(true, [
   "no|nope|wait|sorry|actually|oops|whoops|correction",
   "or? rather",
@@ -27,6 +28,7 @@ const MAX_MARKER_STEP_COUNT = 10;
 
 /** Returns the token after a run of markers and pauses such as ", no wait,", or null when it has no marker. */
 function skipMarkers(first: Token, reference: Reference): Token | null {
+  if (!MARKER.firstKeys.has(first.key) && !PAUSES.has(first.word)) return null;
   let token = first;
   let hasMarker = false;
   for (let count = 0; count < MAX_MARKER_STEP_COUNT && !token.phrase; count += 1) {

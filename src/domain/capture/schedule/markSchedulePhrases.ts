@@ -32,11 +32,6 @@ const CLOCK_SUFFIX = definePhrases(true, [
 ]);
 const DATE_SUFFIX = definePhrases(true, ["at the latest", "all day"]);
 
-/** Dozens of rules start with an optional "the", so its next word decides whether any of them is worth trying. */
-function canStartReading({ key, next }: Token): boolean {
-  return READING.firstKeys.has(key === "the" ? next.key : key);
-}
-
 function matchReading(
   token: Token,
   lastPart: SchedulePart | undefined,
@@ -53,7 +48,7 @@ function findParts(range: TokenRange, reference: Reference): SchedulePart[] {
   const parts: SchedulePart[] = [];
   let lastPart: SchedulePart | undefined;
   for (let token = range.first; token !== range.next;) {
-    const canMatch = token.phrase === null && (canStartReading(token) || lastPart?.next === token);
+    const canMatch = token.phrase === null && (READING.firstKeys.has(token.key) || lastPart?.next === token);
     const match = canMatch ? matchReading(token, lastPart, reference) : null;
     if (!match || !isUnmarked({ first: token, next: match.next })) {
       token = token.next;
@@ -122,7 +117,9 @@ function trimAmbiguousPart(phrase: SchedulePhrase): void {
 
 /** Marks the date, time and repeat phrases in `range` on their tokens. Adjacent parts make one phrase. */
 export function markSchedulePhrases(range: TokenRange, reference: Reference): void {
-  const candidates = joinRanges(groupParts(findParts(range, reference)));
+  const parts = findParts(range, reference);
+  if (parts.length === 0) return;
+  const candidates = joinRanges(groupParts(parts));
   // All are marked first, because each is judged by whether free words surround it.
   candidates.forEach(markPhrase);
   const phrases = candidates.filter((phrase) => {

@@ -6,10 +6,11 @@ import {
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   MONDAY,
+  shiftDate,
 } from "./calendar";
 import type { Clock, Reading } from "./types";
 import type { CalendarDate, RepeatFrequency, WallClockTime } from "../../../types/entities";
-import { addDays, toWallClockTime } from "../../calendarDates";
+import { toWallClockTime } from "../../calendarDates";
 import type { Reference } from "../matching/defineRule";
 import type { Token } from "../tokens/token";
 import { type DayPart, EVENING_WORDS, MORNING_WORDS } from "../vocabulary/calendarWords";
@@ -82,7 +83,7 @@ function formatMinute(minute: number | null): WallClockTime | null {
 /** Returns the day on which `minute`, counted from the start of `day`, falls. */
 function addOverflowDays(day: CalendarDate, minute: number | null): CalendarDate {
   return minute !== null && minute >= MINUTES_PER_DAY
-    ? addDays(day, Math.floor(minute / MINUTES_PER_DAY))
+    ? shiftDate(day, Math.floor(minute / MINUTES_PER_DAY))
     : day;
 }
 
@@ -111,15 +112,16 @@ export function resolveSchedules(
     reading.endClock && earliestEndMinute !== null
       ? resolveEndMinute(reading.endClock, earliestEndMinute)
       : null;
-  const times = { time: formatMinute(startMinute), endTime: formatMinute(endMinute) };
+  const time = formatMinute(startMinute);
+  const endTime = formatMinute(endMinute);
   const findEarliestDate = (): CalendarDate =>
     startMinute !== null && startMinute <= reference.minuteOfDay
-      ? addDays(reference.today, 1)
+      ? shiftDate(reference.today, 1)
       : reference.today;
 
   const { repeat = null } = reading;
   if (!repeat && !reading.date && startMinute === null)
-    return [{ date: null, endDate: null, ...times, repeat }];
+    return [{ date: null, endDate: null, time, endTime, repeat }];
 
   const days = repeat
     ? findFirstOccurrences(reading, findEarliestDate())
@@ -127,6 +129,6 @@ export function resolveSchedules(
   return days.map((day) => {
     const date = addOverflowDays(day, startMinute);
     const endDate = reading.endDate ?? addOverflowDays(day, endMinute);
-    return { date, endDate: endDate > date ? endDate : null, ...times, repeat };
+    return { date, endDate: endDate > date ? endDate : null, time, endTime, repeat };
   });
 }

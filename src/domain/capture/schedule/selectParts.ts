@@ -28,12 +28,14 @@ export type SelectionOptions = {
 };
 
 /** Of two dates the one that says when to act wins; a higher rank is likelier to say that. */
+const RANK = { opening: 5, deadline: 4, relative: 3, plain: 2, range: 1, object: 0 };
+
 function rankPhrase({ first, parts }: SchedulePhrase, head: Token): number {
-  if (first.startIndex < head.startIndex) return 5;
-  if (DEADLINE_PREPOSITIONS.has(first.word)) return 4;
-  if (OBJECT_PREPOSITIONS.has(first.word)) return 0;
-  if (RELATIVE_STARTS.has(first.word)) return 3;
-  return parts.some(({ reading }) => reading.endDate) ? 1 : 2;
+  if (first.startIndex < head.startIndex) return RANK.opening;
+  if (DEADLINE_PREPOSITIONS.has(first.word)) return RANK.deadline;
+  if (OBJECT_PREPOSITIONS.has(first.word)) return RANK.object;
+  if (RELATIVE_STARTS.has(first.word)) return RANK.relative;
+  return parts.some(({ reading }) => reading.endDate) ? RANK.range : RANK.plain;
 }
 
 /** True when the phrase is part of what the verb does: "move it to Friday", "tell Sam the party is on Friday". */
@@ -69,7 +71,8 @@ function inheritMeridiem(part: SchedulePart, replacedParts: SchedulePart[]): Sch
   return { ...part, reading: { ...part.reading, clock: { hour, minute: clock.minute, isExact: true } } };
 }
 
-function applyCorrection(selection: Selection, correction: SchedulePhrase, newParts: SchedulePart[]): void {
+function applyCorrection(selection: Selection, correction: SchedulePhrase): void {
+  const newParts = correction.parts;
   const replacedParts = selection.parts.filter((old) =>
     newParts.some(({ reading }) => !canCombine(old.reading, reading)),
   );
@@ -86,6 +89,7 @@ export function selectParts(
   { head, verb, rejectedRanges }: SelectionOptions,
 ): Selection {
   const selection: Selection = { parts: [], discardedRanges: [] };
+  if (phrases.length === 0) return selection;
   const candidates = phrases.filter(
     (phrase, index) =>
       !phrase.isCorrection &&
@@ -103,8 +107,7 @@ export function selectParts(
     if (isCompatible) selection.parts.push(...parts);
   }
   for (const phrase of phrases) {
-    if (phrase.isCorrection && !overlapsAny(phrase, rejectedRanges))
-      applyCorrection(selection, phrase, phrase.parts);
+    if (phrase.isCorrection && !overlapsAny(phrase, rejectedRanges)) applyCorrection(selection, phrase);
   }
   return selection;
 }

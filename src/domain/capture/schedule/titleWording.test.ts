@@ -75,3 +75,7 @@ test.each([
 ])("%s is at %s", (text, time) => {
   expect(parseItem(text)).toMatchObject({ date: "2027-01-13", time });
 });
+
+test.each(["Renew Passport Next Week", "Renew Passport In 5 Days"])("capitals hide no date in %s", (text) => {
+  expect(parseItem(text)).toMatchObject({ title: "Renew Passport", date: "2027-01-18" });
+});

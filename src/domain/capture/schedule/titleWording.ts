@@ -1,3 +1,4 @@
+import { datesOwnOccasion, isDateOfEntry } from "./occasionDates";
 import { mergeReadings } from "./readings";
 import type { SchedulePart } from "./types";
 import {
@@ -17,7 +18,6 @@ import {
   startsObject,
 } from "../tokens/wordClasses";
 import {
-  ALERT_NOUNS,
   AMBIGUOUS_WEEKDAYS,
   DATE_QUALIFIERS,
   DAY_COMPOUND_HEADS,
@@ -25,34 +25,16 @@ import {
   WEEKDAY_EPITHETS,
 } from "../vocabulary/calendarWords";
 import { defineWords } from "../vocabulary/defineWords";
-import { FUNCTION_WORDS, PREPOSITIONS } from "../vocabulary/functionWords";
+import { FUNCTION_WORDS, NOUN_MARKERS, PREPOSITIONS } from "../vocabulary/functionWords";
 import { OCCASIONS } from "../vocabulary/occasions";
 import { HONORIFICS } from "../vocabulary/people";
-import {
-  FREQUENT_VERBS,
-  MEDIA_VERBS,
-  PLAIN_VERBS,
-  SCHEDULING_VERBS,
-  SHOPPING_VERBS,
-} from "../vocabulary/verbs";
+import { FREQUENT_VERBS, MEDIA_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../vocabulary/verbs";
 
-/** Determiners that cannot also be an object, as "her" and "that" can. */
-const NOUN_MARKERS = defineWords("a an the my our your his their");
 /** A phrase that starts with one of these never describes a noun. */
 const ADVERBIAL_STARTS = defineWords("today tomorrow tmrw tmr tonight this next in every each");
 /** These may belong to the noun after the phrase: "beef for Sunday lunch". */
 const OBJECT_PREPOSITIONS = defineWords("for to from");
-/** Like a scheduling verb, these come directly before an occasion that is being put in the calendar. */
-const SCHEDULING_WORDS = defineWords("me calendar have got up");
-const SCHEDULED_NOUNS = defineWords("call event entry");
-/** These ask the app for an alert: "I need a 5pm reminder". */
-const REQUESTING_VERBS = defineWords("need want like");
-const REMINDER_WORDS = defineWords(
-  "remind reminded reminder alert alerted alarm notify notified notification forget miss know",
-);
-const MAX_NOUN_PHRASE_LENGTH = 3;
-const MAX_LOOKBACK_WORD_COUNT = 6;
-const TOPIC_PREPOSITIONS = defineWords("about of for");
+const MAX_NAME_WORD_COUNT = 6;
 /** "In the sun", "we sat". */
 const WORDS_BEFORE_NON_WEEKDAY = defineWords("in some full i we he she they");
 /** Before "about", these leave the date a date: "remind me about tomorrow", "what about Friday". */
@@ -107,43 +89,6 @@ export function isAttribute(phrase: SchedulePhrase): boolean {
   );
 }
 
-/** Returns the last word of the noun phrase that starts at `first`. */
-function findHeadNoun(first: Token): Token {
-  let head = first;
-  for (let count = 1; count < MAX_NOUN_PHRASE_LENGTH && isContentWord(head.next); count += 1)
-    head = head.next;
-  return head;
-}
-
-/** True when `token` is in the topic of a reminder, and not in a task: "alert me about …", but not "remind me to …". */
-function isInReminderTopic(token: Token): boolean {
-  const opening = findWordBefore(
-    token,
-    MAX_LOOKBACK_WORD_COUNT,
-    ({ word }) => word === "to" || REMINDER_WORDS.has(word),
-  );
-  return opening !== null && opening.word !== "to";
-}
-
-/** True for "schedule a 4pm meeting" and "remind me about my Monday class", whose attribute dates the item. */
-function datesOwnOccasion({ first, next }: SchedulePhrase): boolean {
-  const head = findHeadNoun(next);
-  if (ALERT_NOUNS.has(head.word) && REQUESTING_VERBS.has(first.previous.previous.word)) return true;
-  if (!OCCASIONS.has(head.word) && !SCHEDULED_NOUNS.has(head.word) && !ALERT_NOUNS.has(head.word))
-    return false;
-  const link = NOUN_MARKERS.has(first.previous.word) ? first.previous.previous : first.previous;
-  const before = TOPIC_PREPOSITIONS.has(link.word) ? link.previous : link;
-  const followsLeadIn =
-    before.phrase !== null && (before.phrase.kind !== "schedule" || link.word === "about");
-  return (
-    isSentenceBoundary(before) ||
-    followsLeadIn ||
-    SCHEDULING_VERBS.has(before.word) ||
-    SCHEDULING_WORDS.has(before.word) ||
-    REMINDER_WORDS.has(before.word)
-  );
-}
-
 /** True for a date or time word that has a capital only in a name, unlike "Friday", "March" and "PM". */
 function isCapitalizedCommonWord(token: Token): boolean {
   const isProperNoun = token.key !== token.word && !isSpelledNumber(token);
@@ -158,11 +103,14 @@ function isCapitalizedCommonWord(token: Token): boolean {
 /** True when the phrase is part of the name of a work: "watch High Noon", "read Romans 8:28". */
 function isInNameOfWork(phrase: SchedulePhrase): boolean {
   const { first, parts } = phrase;
+  // In "Renew Passport Next Week" and "… In 2 Weeks", capitals are only the writer's habit.
+  const isAdverbial = first.word === "in" ? isCapitalized(first) : ADVERBIAL_STARTS.has(first.word);
+  if (isAdverbial || first.word === "at" || first.word === "by") return false;
   const isVerse = first.key === TOKEN_CLASS.clock && parts.every(({ reading }) => reading.isAmbiguous);
   if (!isVerse && !listTokens(phrase).some(isCapitalizedCommonWord)) return false;
   const verb = findWordBefore(
     first,
-    MAX_LOOKBACK_WORD_COUNT,
+    MAX_NAME_WORD_COUNT,
     (token) => MEDIA_VERBS.has(token.word) || !(isCapitalized(token) || FUNCTION_WORDS.has(token.word)),
   );
   return verb !== null && MEDIA_VERBS.has(verb.word);
@@ -184,18 +132,6 @@ function isOrdinaryWord({ first, next }: SchedulePhrase): boolean {
 function isModifiedWeekday({ key, previous }: Token): boolean {
   const isCounted = previous.key === TOKEN_CLASS.ordinal && previous.value > 1 && isSpelledNumber(previous);
   return key === TOKEN_CLASS.weekday && (isCounted || WEEKDAY_EPITHETS.has(previous.word));
-}
-
-/** True for the word before the date in "as of Friday", "an event dated May 3" and "remind me of the match of Friday". */
-function isDateOfEntry(link: Token): boolean {
-  if (link.word !== "of" && link.word !== "dated") return false;
-  const noun = link.previous.word;
-  return (
-    noun === "as" ||
-    noun === "event" ||
-    ALERT_NOUNS.has(noun) ||
-    (OCCASIONS.has(noun) && isInReminderTopic(link))
-  );
 }
 
 /** True when the date is past, a topic or part of a name: "notes from Tuesday", "about Friday", "Black Friday". */

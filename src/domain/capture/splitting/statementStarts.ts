@@ -18,7 +18,9 @@ import { CONNECTORS, PREPOSITIONS } from "../vocabulary/functionWords";
 import { MEALS, OCCASIONS, STANDALONE_OCCASIONS } from "../vocabulary/occasions";
 import { ARRANGING_VERBS, CONTACT_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../vocabulary/verbs";
 
+/** Their object can be a meal, which is also an occasion. */
 const MEAL_VERBS = defineWords("make cook pack");
+/** Before a relative, these belong to the same subject: "my little brother". */
 const KINSHIP_ADJECTIVES = defineWords("little baby big older younger best");
 
 const MAX_WORD_COUNT = 9;

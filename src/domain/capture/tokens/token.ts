@@ -88,8 +88,9 @@ export function toTextRange({ first, next }: TokenRange): TextRange {
 }
 
 export function overlapsAny({ first, next }: TokenRange, ranges: readonly TextRange[]): boolean {
-  return ranges.some(
-    (range) => range.startIndex < next.previous.endIndex && range.endIndex > first.startIndex,
+  return (
+    ranges.length > 0 &&
+    ranges.some((range) => range.startIndex < next.previous.endIndex && range.endIndex > first.startIndex)
   );
 }
 

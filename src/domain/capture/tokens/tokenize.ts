@@ -1,6 +1,6 @@
 import { joinTokens } from "./joinTokens";
 import { splitCompound } from "./splitCompound";
-import { type Token, TOKEN_CLASS } from "./token";
+import { type Token, TOKEN_CLASS, type TokenRange } from "./token";
 import { isNumeric } from "./wordClasses";
 import { normalizeText } from "../../normalizeText";
 import { CARDINALS, MONTHS, ORDINALS, PLURAL_WEEKDAYS, WEEKDAYS } from "../vocabulary/calendarWords";
@@ -20,6 +20,9 @@ const STOP = String.raw`[.;。；]+|[?？][?!]*|!+\?[?!]*|!(?!!)`;
 const MARK = String.raw`!+|(?:[\ud800-\udfff\u2600-\u27bf]|\ufe0f|\u200d)+|[^${SPACE}]`;
 /** Groups: line break, quotation or URL, word, stop. A mark has no group. */
 const TOKEN = new RegExp(`(${LINE_BREAK})|(${QUOTATION}|${URL})|(${WORD})|(${STOP})|${MARK}`, "g");
+
+/** Most words are only letters before a space, and need none of TOKEN's alternatives. */
+const SIMPLE_WORD = /[A-Za-z]{2,}(?= |$)/y;
 
 const BULLETS =
   /(?:[^\S\r\n]*(?:[-*+>•·‣⁃◦▪▫■□●○➤→–—−☐☑☒✓✔✅⬜]\ufe0f?(?!\d)|•|\[[ xX✓]?\]|\(?(?:\d{1,3}[.)]|[a-z]\))(?=\s|$)))+/y;
@@ -141,25 +144,40 @@ function skipBullets(text: string, lineStartIndex: number): number {
   return BULLETS.test(text) ? BULLETS.lastIndex : lineStartIndex;
 }
 
+/** Appends the next token at or after `index`, and returns the index after it. */
+function appendNextToken(edge: Token, text: string, index: number): number {
+  TOKEN.lastIndex = index;
+  const match = TOKEN.exec(text);
+  if (!match) return text.length;
+  const source = match[0];
+  const endIndex = TOKEN.lastIndex;
+  if (match[1]) {
+    appendToken(edge, "lineBreak", source, "\n", match.index);
+    return skipBullets(text, endIndex);
+  }
+  if (match[2]) appendToken(edge, "word", source, '""', match.index);
+  else if (match[3]) appendWord(edge, source, match.index);
+  else appendToken(edge, match[4] ? "stop" : "mark", source, normalizeWord(source), match.index);
+  return endIndex;
+}
+
 /**
  * Returns all of `text` as a linked list of tokens. Bullets and hesitation sounds get no token, and a
  * quotation or a URL is one word that no rule matches.
  */
-export function tokenize(text: string): { first: Token; next: Token } {
+export function tokenize(text: string): TokenRange {
   const edge = createEdge(text.length);
-  TOKEN.lastIndex = skipBullets(text, 0);
-  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
-    const source = match[0];
-    if (match[3]) {
-      appendWord(edge, source, match.index);
-    } else if (match[2]) {
-      appendToken(edge, "word", source, '""', match.index);
-    } else if (match[1]) {
-      appendToken(edge, "lineBreak", source, "\n", match.index);
-      TOKEN.lastIndex = skipBullets(text, TOKEN.lastIndex);
+  let index = skipBullets(text, 0);
+  while (index < text.length) {
+    SIMPLE_WORD.lastIndex = index;
+    if (SIMPLE_WORD.test(text)) {
+      const source = text.slice(index, SIMPLE_WORD.lastIndex);
+      appendToken(edge, "word", source, source.toLowerCase(), index);
+      index += source.length;
     } else {
-      appendToken(edge, match[4] ? "stop" : "mark", source, normalizeWord(source), match.index);
+      index = appendNextToken(edge, text, index);
     }
+    if (text[index] === " ") index += 1;
   }
   joinTokens(edge, text);
   return { first: edge.next, next: edge };

@@ -13,19 +13,10 @@ const NON_NOUNS = defineWords("p1 p2 p3 urgent called named titled labeled label
 const VERBS = new Set([...PLAIN_VERBS, ...COMMON_VERBS, ...NOUN_LIKE_VERBS]);
 const DERIVED_VERB = /^(?:re|un|de|pre)-?(.{3,})$|^.{4,}(?:ize|ify)$/;
 /** Look like a prefix and a verb, and are nouns. */
-const UNDERIVED_NOUNS = new Set([
-  "recover",
-  "resource",
-  "resort",
-  "retail",
-  "detail",
-  "demo",
-  "depot",
-  "denote",
-  "preview",
-]);
+const UNDERIVED_NOUNS = defineWords("recover resource resort retail detail demo depot denote preview");
 const CAPITALIZED = /^[A-ZÀ-Þ](?![A-Z])/;
-const INFLECTED_ENDINGS = "sye";
+/** The "e" that is left of "berries", "tomatoes" and "boxes". */
+const PLURAL_E = /(?:i|o|x|ch|sh|ss)e$/;
 const MAX_TERM_WORD_COUNT = 4;
 
 /** True for "Sam" and "I", and false for "SAM", whose capitals say nothing about it. */
@@ -53,10 +44,10 @@ function removePossessive(word: string): string {
 
 /** Returns a form that a word shares with its plural and its possessive. */
 export function toStem(word: string): string {
-  if (!INFLECTED_ENDINGS.includes(word.slice(-1))) return word;
-  const singular = word.endsWith("s") ? word.replace(/'s$|([^s])s$/, "$1") : word;
+  const singular =
+    word.endsWith("s") && !word.endsWith("ss") ? word.slice(0, word.endsWith("'s") ? -2 : -1) : word;
   if (singular.endsWith("y")) return `${singular.slice(0, -1)}i`;
-  return singular.endsWith("e") ? singular.replace(/(i|o|x|ch|sh|ss)e$/, "$1") : singular;
+  return singular.endsWith("e") && PLURAL_E.test(singular) ? singular.slice(0, -1) : singular;
 }
 
 export function isPlural(token: Token): boolean {

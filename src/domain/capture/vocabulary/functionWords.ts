@@ -8,6 +8,9 @@ export const DEFINITE_DETERMINERS = defineWords("the my our his their");
 export const DETERMINERS = defineWords(`
   a an the my our your his her their its this that these those some any all both each every another more no`);
 
+/** Determiners that cannot also be an object, as "her" and "that" can. */
+export const NOUN_MARKERS = defineWords("a an the my our your his their");
+
 export const SUBJECT_PRONOUNS = defineWords(
   "i we you he she they it there anyone anybody someone somebody everyone",
 );

@@ -14,6 +14,7 @@ import { HOURS_PER_DAY, MINUTES_PER_HOUR, NOON_HOUR } from "../calendar";
 import type { Clock } from "../types";
 
 const AT_WORDS = defineWords("at @");
+/** After these, the "a" of "9a" is am. */
 const WORDS_BEFORE_TIME = defineWords("at @ from to - by until today tomorrow tmrw tmr");
 
 /**

@@ -11,12 +11,12 @@ import {
   MONDAY,
   SATURDAY,
   SUNDAY,
+  shiftDate,
 } from "../calendar";
 import { opensRange } from "./clockContext";
 import { DAY } from "./dayRules";
 import { DATE_OFFSET, DAY_NUMBER, MONTH, NEXT, RANGE_WORDS, WEEK, WEEKDAY } from "./terminals";
 import type { CalendarDate } from "../../../../types/entities";
-import { addDays } from "../../../calendarDates";
 import {
   defineChoice,
   defineLookup,
@@ -30,6 +30,7 @@ import { AMBIGUOUS_WEEKDAYS, WEEKDAYS } from "../../vocabulary/calendarWords";
 import { NUMBER_LABELS, UNITS } from "../../vocabulary/quantityWords";
 import type { DayQuery, Reading } from "../types";
 
+/** After these, "3/4" is an amount. */
 const AMOUNT_PREPOSITIONS = defineWords("in with into");
 /** After these, even "the first", "the second" and "the third" are days. */
 const WORDS_BEFORE_DAY_NUMBER = defineWords("is for");
@@ -121,18 +122,19 @@ function readRange(start: DayQuery, end: DayQuery, { first, next, reference }: R
   const range = findRange(start, end, reference.today);
   if (!range) return UNSUPPORTED;
   const isAmbiguous = last.key === TOKEN_CLASS.numericDate || (isBareStart && isBareEnd);
-  return range.endDate === range.date ? { date: range.date } : { ...range, isAmbiguous };
+  const { date, endDate } = range;
+  return endDate === date ? { date } : { date, endDate, isAmbiguous };
 }
 
 function readWeek(today: CalendarDate, weekCount: number): Reading {
   const date = getDayOfWeek(today, MONDAY, weekCount);
-  return { date, weekStart: date, absence: { date, endDate: addDays(date, SUNDAY - MONDAY) } };
+  return { date, weekStart: date, absence: { date, endDate: shiftDate(date, SUNDAY - MONDAY) } };
 }
 
 function readWeekend(today: CalendarDate, weekCount: number): Reading {
   const saturday = getDayOfWeek(today, SATURDAY, weekCount);
   const date = saturday < today ? today : saturday;
-  return { date, absence: { date, endDate: addDays(saturday, 1) } };
+  return { date, absence: { date, endDate: shiftDate(saturday, 1) } };
 }
 
 const POSSESSIVE_WEEKDAY = defineLookup(
@@ -153,7 +155,7 @@ const PERIOD = defineChoice<Reading>([
     readWeek(reference.today, 2),
   ),
   defineRule("next month", [`early|all? of? ${NEXT} month`], ({ reference }) => {
-    const date = addDays(getMonthEnd(reference.today), 1);
+    const date = shiftDate(getMonthEnd(reference.today), 1);
     return { date, absence: { date, endDate: getMonthEnd(date) } };
   }),
   defineRule("next year", [`early? ${NEXT} year|yr`], ({ reference }) => ({
@@ -178,7 +180,7 @@ export const DATE_RULES: Matcher<Reading>[] = [
   }),
   defineRule("today's", ["today's|todays"], ({ reference }) => ({ date: reference.today })),
   defineRule("tomorrow's", ["tomorrow's|tomorrows"], ({ reference }) => ({
-    date: addDays(reference.today, 1),
+    date: shiftDate(reference.today, 1),
   })),
   defineRule("Monday's", [POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
     date: findWeekday(weekday, reference.today, 1),

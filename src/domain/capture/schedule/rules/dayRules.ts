@@ -1,11 +1,10 @@
 import { CALENDAR_DAY } from "./calendarDayRules";
 import { FIXED_HOLIDAY, HOLIDAY_RULE } from "./holidayRules";
 import { PERIOD_RULES } from "./periodRules";
-import { addDays } from "../../../calendarDates";
 import { defineChoice, defineRule, type Matcher } from "../../matching/defineRule";
 import { TOKEN_CLASS } from "../../tokens/token";
 import { isContentWord } from "../../tokens/wordClasses";
-import { addOffset, findUpcomingDay, findWeekday, getDayOfWeek } from "../calendar";
+import { addOffset, findUpcomingDay, findWeekday, getDayOfWeek, shiftDate } from "../calendar";
 import {
   DATE_OFFSET,
   DAY_NUMBER,
@@ -25,9 +24,9 @@ const DURATION_MARKERS = defineWords("for once twice times every");
 
 const RELATIVE_DAY_RULES: Matcher<DayQuery>[] = [
   defineRule("today", ["today|tdy|2day"], ({ reference }) => ({ date: reference.today })),
-  defineRule("tomorrow", [TOMORROW], ({ reference }) => ({ date: addDays(reference.today, 1) })),
+  defineRule("tomorrow", [TOMORROW], ({ reference }) => ({ date: shiftDate(reference.today, 1) })),
   defineRule("the day after tomorrow", [`the? day after ${TOMORROW}`], ({ reference }) => ({
-    date: addDays(reference.today, 2),
+    date: shiftDate(reference.today, 2),
   })),
 ];
 
@@ -148,9 +147,9 @@ const OFFSET_RULES: Matcher<DayQuery>[] = [
   defineRule("days before a day", [DATE_OFFSET, "before", ANCHOR_DATE], ({ count, unit }, date) => ({
     date: addOffset(date, { count: -count, unit }),
   })),
-  defineRule("the day after a day", ["the day after", ANCHOR_DATE], (date) => ({ date: addDays(date, 1) })),
+  defineRule("the day after a day", ["the day after", ANCHOR_DATE], (date) => ({ date: shiftDate(date, 1) })),
   defineRule("the day before a day", ["the day before", ANCHOR_DATE], (date) => ({
-    date: addDays(date, -1),
+    date: shiftDate(date, -1),
   })),
 ];
 

@@ -21,6 +21,7 @@ import {
   makeOptional,
   type Matcher,
 } from "../../matching/defineRule";
+import { MATCH_END } from "../../matching/steps";
 import { TOKEN_CLASS } from "../../tokens/token";
 import { isPlural } from "../../tokens/wordClasses";
 import { defineValues } from "../../vocabulary/defineWords";
@@ -36,6 +37,7 @@ const ANY_WEEKDAY = defineChoice([WEEKDAY, PLURAL_WEEKDAY]);
 /** "Monday", "Mon/Wed", "Mondays, Wednesdays and Fridays". */
 const WEEKDAY_LIST: Matcher<number[]> = {
   ...ANY_WEEKDAY,
+  getSecondKeys: () => new Set([MATCH_END, ...LIST_SEPARATORS, "every", ...ANY_WEEKDAY.firstKeys]),
   match(first, reference) {
     const weekdays = new Set<number>();
     let next = first;

@@ -1,4 +1,3 @@
-import { addDays } from "../../../calendarDates";
 import {
   defineChoice,
   definePhrases,
@@ -11,7 +10,7 @@ import { TOKEN_CLASS } from "../../tokens/token";
 import { ALERT_NOUNS } from "../../vocabulary/calendarWords";
 import { defineWords } from "../../vocabulary/defineWords";
 import { NUMBER_LABELS } from "../../vocabulary/quantityWords";
-import { findDay, MINUTES_PER_DAY, MINUTES_PER_HOUR } from "../calendar";
+import { findDay, MINUTES_PER_DAY, MINUTES_PER_HOUR, shiftDate } from "../calendar";
 import type { Clock, Reading } from "../types";
 import { hasTimePreposition, isValidClock, isValidClockRange, opensRange } from "./clockContext";
 import { CLOCK, type SpokenClock } from "./clockRules";
@@ -111,7 +110,7 @@ function readMinutesFromNow(minuteCount: number, { today, minuteOfDay }: Referen
     minute: minute % MINUTES_PER_HOUR,
     isExact: true,
   };
-  return { date: dayCount === 0 ? today : addDays(today, dayCount), clock };
+  return { date: dayCount === 0 ? today : shiftDate(today, dayCount), clock };
 }
 
 export const TIME_RULES: Matcher<Reading>[] = [
