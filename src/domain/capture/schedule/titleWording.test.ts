@@ -23,6 +23,7 @@ test.each([
   "Meet Ana at 5 Elm Street",
   "Bake the bread at 350",
   "Pay Jo 20p",
+  "Work 40 hours in a week",
   "Raise the dose from 5 to 10",
   "Buy an 8 by 10 frame",
   "Plan from 3 to 5 years",

@@ -1,6 +1,7 @@
 /** Decides from the words around a number whether it can be a time of day. */
 import { findWordBefore, type Token, TOKEN_CLASS, type TokenRange } from "../../tokens/token";
 import { isContentWord, isKnownPerson, isPlural, isSpelledNumber } from "../../tokens/wordClasses";
+import { DAY_PARTS } from "../../vocabulary/calendarWords";
 import { defineWords } from "../../vocabulary/defineWords";
 import { ADJECTIVES } from "../../vocabulary/functionWords";
 import {
@@ -18,7 +19,7 @@ const TIME_PREPOSITIONS = defineWords("at @ around by before after from until ti
 const APPROXIMATIONS = defineWords("about like approx approximately exactly roughly");
 /** After these, "for" introduces a time and not a number of people. */
 const TIMED_NOUNS = defineWords("alarm reminder meeting appointment appt call it taxi cab");
-const APPOINTMENT_NOUNS = defineWords("meeting appointment appt call interview");
+const APPOINTMENT_NOUNS = defineWords("meeting appointment appt call interview reminder alarm");
 const MAX_LOOKBACK_WORD_COUNT = 5;
 /** "At one point", "in one go". */
 const NOUNS_AFTER_ONE = defineWords("point time go end");
@@ -47,7 +48,7 @@ export function hasTimePreposition(first: Token): boolean {
   const preposition = first.previous;
   const { word, previous } = preposition;
   if (word === "for") return isTimeOfAppointment(preposition);
-  if (APPROXIMATIONS.has(word)) return TIME_PREPOSITIONS.has(previous.word);
+  if (APPROXIMATIONS.has(word)) return TIME_PREPOSITIONS.has(previous.word) || DAY_PARTS.has(previous.word);
   return TIME_PREPOSITIONS.has(word) && !SETTING_WORDS.has(previous.word);
 }
 

@@ -140,7 +140,7 @@ function readWeekend(today: CalendarDate, weekCount: number): Reading {
 const POSSESSIVE_WEEKDAY = defineLookup(
   new Map([...WEEKDAYS].map(([name, weekday]) => [`${name}'s`, weekday])),
 );
-const WEEKEND = "weekend|wknd|w/e";
+const WEEKEND = "weekend|week-end|wknd|w/e";
 const STARTING = "starting|beginning|commencing|effective";
 const UNTIL = "until|till|til|untill|through|thru";
 

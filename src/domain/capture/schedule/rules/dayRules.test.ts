@@ -14,6 +14,7 @@ describe("a phrase that names one day, on Wednesday 2027-01-13", () => {
     ["the Friday after next", "2027-01-29"],
     ["a week from Friday", "2027-01-22"],
     ["a week on Monday", "2027-01-25"],
+    ["tomorrow week", "2027-01-21"],
     ["Friday week", "2027-01-22"],
     ["Friday of the following week", "2027-01-22"],
     ["after two days", "2027-01-15"],

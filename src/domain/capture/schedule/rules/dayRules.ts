@@ -3,7 +3,7 @@ import { FIXED_HOLIDAY, HOLIDAY_RULE } from "./holidayRules";
 import { PERIOD_RULES } from "./periodRules";
 import { defineChoice, defineRule, type Matcher } from "../../matching/defineRule";
 import { TOKEN_CLASS } from "../../tokens/token";
-import { isContentWord } from "../../tokens/wordClasses";
+import { isContentWord, isNumeric } from "../../tokens/wordClasses";
 import { addOffset, findUpcomingDay, findWeekday, getDayOfWeek, shiftDate } from "../calendar";
 import {
   DATE_OFFSET,
@@ -16,6 +16,7 @@ import {
   TOMORROW,
   WEEK,
 } from "./terminals";
+import { TIME_UNITS } from "../../vocabulary/calendarWords";
 import { defineWords } from "../../vocabulary/defineWords";
 import type { DayQuery } from "../types";
 
@@ -60,12 +61,6 @@ const WEEKDAY_RULES: Matcher<DayQuery>[] = [
       date: getDayOfWeek(reference.today, weekday, 1),
     }),
   ),
-  defineRule("weekday week", [WEEKDAY, "week"], (weekday, { next, reference }) =>
-    // "Friday week" is a week on Friday, and "Friday week 3" is not.
-    isContentWord(next)
-      ? null
-      : { date: addOffset(findWeekday(weekday, reference.today, 1), { count: 1, unit: "weeks" }) },
-  ),
   defineRule("weekday after next", ["the?", WEEKDAY, "after next"], (weekday, { reference }) => ({
     date: getDayOfWeek(reference.today, weekday, 2),
   })),
@@ -106,9 +101,14 @@ const OFFSET_RULES: Matcher<DayQuery>[] = [
   defineRule(
     "in a number of days",
     ["in|within about|around|exactly?", DATE_OFFSET, "'? time?"],
-    (offset, { reference }) => ({
-      date: addOffset(reference.today, offset),
-    }),
+    (offset, { first, next, reference }) => {
+      // "24 hours in a day" is a rate.
+      const isRate =
+        TIME_UNITS.has(first.previous.word) &&
+        isNumeric(first.previous.previous) &&
+        next.previous.previous.word === "a";
+      return isRate ? null : { date: addOffset(reference.today, offset) };
+    },
   ),
   defineRule(
     "in weeks and days",
@@ -140,6 +140,10 @@ const OFFSET_RULES: Matcher<DayQuery>[] = [
     offset.unit === "weeks" && !DURATION_MARKERS.has(first.previous.word)
       ? { date: addOffset(date, offset) }
       : null,
+  ),
+  defineRule("a day and week", [ANCHOR_DATE, "week"], (date, { next }) =>
+    // "Friday week" is a week on Friday, and "Friday week 3" is not.
+    isContentWord(next) ? null : { date: addOffset(date, { count: 1, unit: "weeks" }) },
   ),
   defineRule("in weeks on a weekday", ["in", DATE_OFFSET, "on", WEEKDAY], (offset, weekday, { reference }) =>
     offset.unit === "weeks" ? { date: getDayOfWeek(reference.today, weekday, offset.count) } : null,

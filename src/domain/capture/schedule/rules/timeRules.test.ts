@@ -22,6 +22,7 @@ describe("a time, at 10:00 on Wednesday 2027-01-13", () => {
     ["at fifteen thirty", TODAY, "15:30"],
     ["half-past three", TODAY, "15:30"],
     ["tomorrow at 15", TOMORROW, "15:00"],
+    ["tomorrow afternoon about 4", TOMORROW, "16:00"],
     ["tomorrow@9", TOMORROW, "09:00"],
     ["2027-01-14T09:00", TOMORROW, "09:00"],
     ["by the end of tomorrow", TOMORROW, "17:00"],
