@@ -33,4 +33,4 @@ export const AMBIGUOUS_UNITS = defineWords("each class drive try place hand roun
 
 /** Before "at", these make the number a setting or a price: "oven at 180". */
 export const SETTING_WORDS = defineWords(`
-  oven fridge freezer thermostat temperature temp bake roast volume price priced capped cap stay keep rate look looking`);
+  oven thermostat temperature temp bake roast volume price priced capped cap stay keep rate look looking`);
