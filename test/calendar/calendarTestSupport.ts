@@ -8,6 +8,12 @@ export const TRIP = {
   schedule: createAllDaySchedule("2027-12-03", "2027-12-05"),
 } as const;
 
+export const BIRTHDAY = {
+  title: "Mia’s birthday",
+  kind: "birthday",
+  schedule: createAllDaySchedule("2019-03-16"),
+} as const;
+
 export function createAllDayTiming(startDate: string, endDate = startDate) {
   return { isAllDay: true as const, startDate, endDate };
 }

@@ -8,16 +8,6 @@ import { toSingleLine } from "../toSingleLine";
 
 const DEFAULT_DURATION_MS = 60 * 60_000;
 const UNTITLED_EVENT_TITLE = "Untitled event";
-const EVENT_LINK_PATTERN = /offhand:\/\/event\/([\w-]{1,64})/;
-
-/** An entry's notes hold a link to its event, which identifies the entry after a crash or a reinstall. */
-export function createEntryNotes(eventId: string): string {
-  return `offhand://event/${eventId}`;
-}
-
-export function findEventId(entryNotes: string): string | null {
-  return EVENT_LINK_PATTERN.exec(entryNotes)?.[1] ?? null;
-}
 
 export function getEventContent({ title, schedule, kind }: CalendarEvent): EventContent {
   return { title, schedule, isYearly: kind === "birthday" };

@@ -1,11 +1,11 @@
 import {
-  findEventId,
   getEntryTimeKey,
   getEventContent,
   getEventTimeKey,
   toEventContent,
   toSchedule,
 } from "./entryContent";
+import { findEventId, getWriteTime } from "./entryNotes";
 import type { CalendarEntry, EntryContent } from "../../types/adapters/calendar";
 import type { CalendarLink, EventContent } from "../../types/calendar";
 import type { EntityFields } from "../../types/changes";
@@ -30,6 +30,8 @@ export type PullPlan = {
   updates: { eventId: string; fields: EventFields }[];
   /** Entries without an event. `eventId` is set when another install wrote the entry. */
   additions: { eventId: string | null; link: CalendarLink }[];
+  /** Deleted events whose entry another device has written again since. */
+  restoredEventIds: string[];
   savedLinks: CalendarLink[];
   removedEntryIds: string[];
 };
@@ -47,11 +49,17 @@ export function isEventEdited(event: CalendarEvent, { eventContent }: CalendarLi
   return content.title !== eventContent.title || getEventTimeKey(content) !== getEventTimeKey(eventContent);
 }
 
+function hasSameContent(first: EntryContent, second: EntryContent): boolean {
+  return first.title === second.title && getEntryTimeKey(first) === getEntryTimeKey(second);
+}
+
 function isUnchanged(entry: CalendarEntry, link: CalendarLink | undefined): boolean {
-  if (link?.entryId !== entry.id) return false;
-  return (
-    entry.title === link.entryContent.title && getEntryTimeKey(entry) === getEntryTimeKey(link.entryContent)
-  );
+  return link?.entryId === entry.id && hasSameContent(entry, link.entryContent);
+}
+
+/** Two devices on one calendar account can each write an entry for a shared event. Both keep the earlier one. */
+function isEarlierDuplicate(candidate: CalendarEntry, entry: CalendarEntry): boolean {
+  return hasSameContent(candidate, entry) && getWriteTime(candidate.notes) < getWriteTime(entry.notes);
 }
 
 /** Merges the title and the time separately. Where both sides changed one, the app's value is kept. */
@@ -84,27 +92,50 @@ function indexFirstOccurrences(entries: CalendarEntry[]): Map<string, CalendarEn
   return new Map([...entries].reverse().map((entry) => [entry.id, entry]));
 }
 
+/** Where several of `entries` name one event, the index holds the one that was written first. */
+function indexByEventId(entries: CalendarEntry[]): Map<string | null, CalendarEntry> {
+  const latestFirst = [...entries].sort(
+    (first, second) => getWriteTime(second.notes) - getWriteTime(first.notes),
+  );
+  return new Map(latestFirst.map((entry) => [findEventId(entry.notes), entry]));
+}
+
 /** Decides how the events and links follow what was added, edited and deleted in the calendar. */
 export function planPull({ events, links, entries, range, now }: PullInput): PullPlan {
-  const plan: PullPlan = { updates: [], additions: [], savedLinks: [], removedEntryIds: [] };
+  const plan: PullPlan = {
+    updates: [],
+    additions: [],
+    restoredEventIds: [],
+    savedLinks: [],
+    removedEntryIds: [],
+  };
   const entriesById = indexFirstOccurrences(entries);
   const linksByEntryId = new Map(links.map((link) => [link.entryId, link]));
   const unlinkedEntries = [...entriesById.values()].filter(
     (entry) => !linksByEntryId.has(entry.id) && entry.recurrence !== "other",
   );
-  const unlinkedEntriesByEventId = new Map(unlinkedEntries.map((entry) => [findEventId(entry.notes), entry]));
+  const unlinkedEntriesByEventId = indexByEventId(unlinkedEntries);
   const isReset =
     entries.length === 0 &&
     links.filter((link) => isExpectedInRange(link, range)).length >= MIN_RESET_ENTRY_COUNT;
 
   for (const event of events) {
     const link = linksByEntryId.get(event.calendarEventId ?? "");
-    const entry = (link && entriesById.get(link.entryId)) ?? unlinkedEntriesByEventId.get(event.id);
+    const linkedEntry = link && entriesById.get(link.entryId);
+    const unlinkedEntry = unlinkedEntriesByEventId.get(event.id);
     unlinkedEntriesByEventId.delete(event.id);
-    if (entry !== undefined) {
-      if (link && link.entryId !== entry.id) plan.removedEntryIds.push(link.entryId);
-      if (entry.recurrence !== "other" && !isUnchanged(entry, link))
-        pullEdits(plan, event, link ?? createLink(entry), entry);
+
+    if (linkedEntry) {
+      // The link to a later duplicate is left without an event, so the push deletes that entry.
+      const entry =
+        unlinkedEntry && isEarlierDuplicate(unlinkedEntry, linkedEntry) ? unlinkedEntry : linkedEntry;
+      if (entry.recurrence !== "other" && !isUnchanged(entry, link)) pullEdits(plan, event, link, entry);
+    } else if (unlinkedEntry) {
+      if (link) plan.removedEntryIds.push(link.entryId);
+      if (event.deletedAt !== null && getWriteTime(unlinkedEntry.notes) > Date.parse(event.deletedAt)) {
+        plan.restoredEventIds.push(event.id);
+      }
+      pullEdits(plan, event, link ?? createLink(unlinkedEntry), unlinkedEntry);
     } else if (link && isExpectedInRange(link, range)) {
       const keepsEvent = isReset || event.deletedAt !== null || isEventEdited(event, link);
       plan.removedEntryIds.push(link.entryId);

@@ -8,6 +8,7 @@ import { createEntityChange } from "../../domain/newEntities";
 import type { CalendarStore } from "../../types/adapters/calendar";
 import type { Change } from "../../types/changes";
 import type { CommandContext, Core } from "../core";
+import { restoreEntity } from "../deletion/restoreEntity";
 
 // Together they stay within the four years that iOS searches at once.
 const PAST_DAY_COUNT = 365;
@@ -45,6 +46,9 @@ export async function pullEntries(core: Core, store: CalendarStore, calendarId: 
     await writeCalendarLinks(transaction, savedLinks, plan.removedEntryIds);
 
     const updates = plan.updates.map(({ eventId, fields }) => createChange("event", eventId, fields));
+    for (const entityId of plan.restoredEventIds) {
+      updates.push(...(await restoreEntity({ entityType: "event", entityId })(context)));
+    }
     // An entry is only a partial copy, so the full event from a backup or a shared list must win over it.
     const additions = plan.additions.map((addition) => stampAsDefaults(createAddedEvent(addition, context)));
     return [...(await stampChanges(transaction, updates, now)), ...additions];

@@ -1,10 +1,6 @@
 import { selectSyncRecords, writeCalendarLinks } from "../../database/calendar/calendarLinks";
-import {
-  createEntryNotes,
-  getEventContent,
-  getEventTimeKey,
-  toEntryContent,
-} from "../../domain/calendar/entryContent";
+import { getEventContent, getEventTimeKey, toEntryContent } from "../../domain/calendar/entryContent";
+import { createEntryNotes } from "../../domain/calendar/entryNotes";
 import { isEventEdited } from "../../domain/calendar/planPull";
 import { createChange } from "../../domain/changes";
 import type { CalendarStore, EntryContent, EntryLocator } from "../../types/adapters/calendar";
@@ -30,6 +26,7 @@ async function writeEntry(
   calendarId: string,
   event: CalendarEvent,
   link: CalendarLink | undefined,
+  now: Date,
 ): Promise<CalendarLink> {
   const eventContent = getEventContent(event);
   const entryContent = link ? mergeEntryContent(eventContent, link) : toEntryContent(eventContent);
@@ -40,7 +37,7 @@ async function writeEntry(
     if (isSeries) await store.deleteEntry(entry);
     else if (await store.updateEntry(entry, entryContent)) return { ...link, eventContent, entryContent };
   }
-  const entryId = await store.createEntry(calendarId, entryContent, createEntryNotes(event.id));
+  const entryId = await store.createEntry(calendarId, entryContent, createEntryNotes(event.id, now));
   return { entryId, eventContent, entryContent };
 }
 
@@ -57,7 +54,7 @@ export async function pushEvents(core: Core, store: CalendarStore, calendarId: s
       const link = unusedLinks.get(event.calendarEventId ?? "");
       if (link) unusedLinks.delete(link.entryId);
       if (link && !isEventEdited(event, link)) continue;
-      const savedLink = await writeEntry(store, calendarId, event, link);
+      const savedLink = await writeEntry(store, calendarId, event, link, core.adapters.clock.getNow());
       savedLinks.push(savedLink);
       if (link) removedEntryIds.push(link.entryId);
       if (savedLink.entryId !== event.calendarEventId) newEntryIdsByEventId.set(event.id, savedLink.entryId);

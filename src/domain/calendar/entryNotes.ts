@@ -1,0 +1,17 @@
+import { createItemLink } from "../system/links";
+
+const EVENT_LINK_PATTERN = /offhand:\/\/event\/([\w-]{1,64})(?:\?written=(\d+))?/;
+
+/** An entry's notes link to its event, which identifies the entry after a crash and on another install. */
+export function createEntryNotes(eventId: string, now: Date): string {
+  return `${createItemLink("event", eventId)}?written=${now.getTime()}`;
+}
+
+export function findEventId(entryNotes: string): string | null {
+  return EVENT_LINK_PATTERN.exec(entryNotes)?.[1] ?? null;
+}
+
+/** Returns when the app wrote the entry, in epoch milliseconds, or 0 for an entry that it did not write. */
+export function getWriteTime(entryNotes: string): number {
+  return Number(EVENT_LINK_PATTERN.exec(entryNotes)?.[2] ?? 0);
+}
