@@ -1,17 +1,15 @@
 import { getLocalDate } from "../../domain/calendarDates";
 import { EMPTY_DRAFT } from "../../domain/captureDraft/draft";
 import { previewDraft } from "../../domain/captureDraft/previewDraft";
+import { applyQuickAddDefaults, type QuickAddDefaults } from "../../domain/captureDraft/quickAdd";
 import { describeSavedRows } from "../../domain/captureDraft/rowChanges";
 import { createDateFormatter } from "../../domain/dateFormatter";
 import { UserFacingError } from "../../domain/UserFacingError";
 import { saveCaptureRows } from "../../services/capture/saveCaptureRows";
-import type { CalendarDate } from "../../types/entities";
 import { SAVE_FAILED_MESSAGE, useFeedback } from "../useFeedback";
 import { useLists } from "../useLists";
 import { useRunCommand } from "../useRunCommand";
 import { useRuntime } from "../useRuntime";
-
-type QuickAddDefaults = { listId?: string; dueDate?: CalendarDate };
 
 /** Parses and saves `text` with no preview, and resolves to whether it was saved. */
 export type QuickAdd = (text: string, defaults: QuickAddDefaults) => Promise<boolean>;
@@ -29,10 +27,7 @@ export function useQuickAdd(): QuickAdd {
     if (preview.error !== null) showError(new UserFacingError(preview.error), SAVE_FAILED_MESSAGE);
     if (preview.rows.length === 0) return false;
 
-    const rows = preview.rows.map((row) => {
-      const hasOwnDate = row.spans.some(({ kind }) => kind === "date" || kind === "repeat");
-      return dueDate === undefined || hasOwnDate ? row : { ...row, date: dueDate };
-    });
+    const rows = preview.rows.map((row) => applyQuickAddDefaults(row, { listId, dueDate }, lists));
     // One task that appears where it was typed needs no confirmation.
     const [row] = rows;
     const isInView =
