@@ -26,3 +26,9 @@ export function createNextTimestamp(
   if (counter < MAX_COUNTER) return formatTimestamp(milliseconds, counter + 1, nodeId);
   return formatTimestamp(milliseconds + 1, 0, nodeId);
 }
+
+/** Maps `timestamp` into 1970, so that it sorts before any edit's. Backdated ones keep their order, to the second. */
+export function backdateTimestamp(timestamp: HybridTimestamp): HybridTimestamp {
+  const [milliseconds, counter, nodeId = ""] = timestamp.split("-");
+  return formatTimestamp(Math.floor(Number(milliseconds) / 1000), Number(counter), nodeId);
+}

@@ -5,7 +5,8 @@ import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { createMemorySource } from "../../dev/backup/simulatedDestination";
 import { ENTITY_TYPES } from "../../src/database/entityTables";
 import { createAllDaySchedule } from "../../src/domain/events/eventSchedule";
-import type { TestDevice } from "../support/createTestDevice";
+import { createEntityChange } from "../../src/domain/newEntities";
+import { createTestDevice, type TestDevice } from "../support/createTestDevice";
 
 export function computeHash(bytes: Uint8Array) {
   return createHash("sha256").update(bytes).digest("hex");
@@ -86,6 +87,32 @@ export async function addEveryEntityType(device: TestDevice) {
   });
   await addAttachment(device, taskId, "lease.txt", strToU8("The tenant may keep a cat."));
   return { listId, taskId, noteId };
+}
+
+export async function createBackedUpDevice() {
+  const device = await createTestDevice();
+  const ids = await addEveryEntityType(device);
+  const backup = await exportBackup(device);
+  device.adapters.clock.advanceMinutes(60);
+  return { device, backup, ...ids };
+}
+
+export async function restoreOnEmptyInstall(backup: Uint8Array) {
+  const device = await createTestDevice();
+  device.adapters.clock.advanceMinutes(600);
+  await restoreBackup(device, backup);
+  return device;
+}
+
+export function createTaskChanges(device: TestDevice, taskCount: number) {
+  return Array.from({ length: taskCount }, (_, index) =>
+    createEntityChange(
+      "task",
+      device.adapters.createId(),
+      { title: `Task ${index}` },
+      device.adapters.clock.getNow(),
+    ),
+  );
 }
 
 /** Returns every live entity, and the hash of every stored file. */

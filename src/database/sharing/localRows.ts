@@ -1,6 +1,8 @@
+import { DEFAULT_TIMESTAMP } from "../../domain/defaultTimestamps";
 import { getEntityKey } from "../../domain/sharing/replica";
 import type { SharedEntityType, SharedFields } from "../../domain/sharing/sharedChange";
 import type { FieldTimestamps } from "../../types/changes";
+import type { Attachment } from "../../types/entities";
 import type { SqlReader } from "../../types/sql";
 import { JSON_VALUES, selectEntitiesById } from "../entities";
 import { ENTITY_TABLES } from "../entityTables";
@@ -34,14 +36,40 @@ export async function selectUsedIds(reader: SqlReader, ids: string[]): Promise<s
   return (await reader.selectRows<{ id: string }>(sql, [JSON.stringify(ids)])).map(({ id }) => id);
 }
 
-/** Returns those of `taskIds` that have an attachment, on the task itself or on a subtask. */
+/**
+ * Returns those of `eventIds` that calendar sync created from another install's entry, and that are in
+ * no list. Such an event is a partial copy of the one with its id.
+ */
+export async function selectCalendarCopyIds(reader: SqlReader, eventIds: string[]): Promise<string[]> {
+  const rows = await reader.selectRows<{ id: string }>(
+    `SELECT id FROM events JOIN entityVersions ON entityType = 'event' AND entityId = id
+     WHERE id IN ${JSON_VALUES} AND listId IS NULL AND timestamps ->> 'createdAt' = ?`,
+    [JSON.stringify(eventIds), DEFAULT_TIMESTAMP],
+  );
+  return rows.map(({ id }) => id);
+}
+
+/** Returns those of `taskIds` that have an attachment, live or deleted with its owner, on the task or a subtask. */
 export async function selectTaskIdsWithAttachments(reader: SqlReader, taskIds: string[]): Promise<string[]> {
   const rows = await reader.selectRows<{ id: string }>(
     `SELECT value AS id FROM json_each(?) AS task WHERE EXISTS (
-       SELECT 1 FROM attachments WHERE deletedAt IS NULL
+       SELECT 1 FROM attachments JOIN tasks AS owner ON owner.id = ownerId
+       WHERE (attachments.deletedAt IS NULL OR attachments.deletedAt = owner.deletedAt)
        AND ownerId IN (SELECT task.value UNION ALL SELECT id FROM tasks WHERE parentTaskId = task.value)
      )`,
     [JSON.stringify(taskIds)],
   );
   return rows.map(({ id }) => id);
+}
+
+/** Returns the attachments of `taskIds` that are live with their owner, or were deleted with it. */
+export function selectAttachmentsInOwnerState(
+  reader: SqlReader,
+  taskIds: string[],
+): Promise<Pick<Attachment, "id" | "ownerId">[]> {
+  return reader.selectRows(
+    `SELECT attachments.id, ownerId FROM attachments JOIN tasks AS owner ON owner.id = ownerId
+     WHERE ownerId IN ${JSON_VALUES} AND attachments.deletedAt IS owner.deletedAt`,
+    [JSON.stringify(taskIds)],
+  );
 }

@@ -1,6 +1,6 @@
 import { v5 as createNameBasedId } from "uuid";
 
-import type { Change } from "../../types/changes";
+import type { Change, FieldTimestamps } from "../../types/changes";
 import type { Task } from "../../types/entities";
 import { getLocalDate } from "../calendarDates";
 import { createChange } from "../changes";
@@ -12,6 +12,16 @@ const SUCCESSOR_NAMESPACE = "7c0f3a52-6f0b-4d0e-9a55-3f1d2b8e4c61";
 /** Every device derives the same id, so completing a repeating task twice leaves one successor. */
 export function getSuccessorId(taskId: string): string {
   return createNameBasedId(taskId, SUCCESSOR_NAMESPACE);
+}
+
+/** The fields of a group get one timestamp at creation. The groups' differ when another member created the task. */
+const CREATION_FIELD_GROUPS: (keyof Task)[][] = [
+  ["createdAt", "parentTaskId", "title", "notes", "dueDate", "dueTime", "priority", "status", "repeatRule"],
+  ["listId", "isFavorite", "snoozedUntil"],
+];
+
+export function isUneditedTask(timestamps: FieldTimestamps): boolean {
+  return CREATION_FIELD_GROUPS.every((names) => new Set(names.map((name) => timestamps[name])).size === 1);
 }
 
 export function markTaskDone(task: Task, now: Date): Change {

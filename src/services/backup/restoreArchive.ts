@@ -6,26 +6,33 @@ import { stampChanges } from "../../database/hybridClockState";
 import { type BackupManifest, type BackupRecord, PARENTS_FIRST } from "../../domain/backup/backupFormat";
 import { toRestoreChange } from "../../domain/backup/backupRecords";
 import { createChange } from "../../domain/changes";
+import { INBOX_ID } from "../../domain/newEntities";
 import type { Change } from "../../types/changes";
 import type { EntityType } from "../../types/entities";
 import type { SqlReader } from "../../types/sql";
 import type { Core, MergeCommand } from "../core";
 
-/** Returns the changes that undelete `records`. One that was moved to a list deleted since returns to its earlier list. */
+/**
+ * Returns the changes that undelete `records`. One that was moved to a list deleted since returns to its
+ * earlier list, or to Inbox if that is shared, because it may have gained private text.
+ */
 async function createUndeleteChanges(
   reader: SqlReader,
   entityType: EntityType,
   records: BackupRecord[],
 ): Promise<Change[]> {
   if (records.length === 0) return [];
-  const listIds = new Set(
-    (await selectEntities(reader, "list", "WHERE deletedAt IS NULL")).map(({ id }) => id),
+  const lists = await selectEntities(reader, "list", "WHERE deletedAt IS NULL");
+  const listIds = new Set(lists.map(({ id }) => id));
+  const sharedListIds = new Set<unknown>(
+    lists.filter(({ sharedId }) => sharedId !== null).map(({ id }) => id),
   );
   const fieldsById = new Map(records.map(({ id, fields }) => [id, fields]));
   const entities = await selectEntitiesById(reader, entityType, [...fieldsById.keys()]);
   return entities.map((entity) => {
     const isListDeleted = "listId" in entity && entity.listId !== null && !listIds.has(entity.listId);
-    const listId = fieldsById.get(entity.id)?.listId;
+    const earlierListId = fieldsById.get(entity.id)?.listId;
+    const listId = sharedListIds.has(earlierListId) ? INBOX_ID : earlierListId;
     return createChange(entityType, entity.id, { deletedAt: null, ...(isListDeleted && { listId }) });
   });
 }

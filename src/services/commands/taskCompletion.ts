@@ -3,7 +3,13 @@ import { selectFieldTimestamps } from "../../database/entityVersions";
 import { selectDescendants } from "../../database/queries/descendants";
 import { selectSubtasks } from "../../database/queries/tasks";
 import { DISCARDED_AT } from "../../domain/changes";
-import { createSuccessor, getSuccessorId, markTaskDone, markTaskOpen } from "../../domain/tasks/completion";
+import {
+  createSuccessor,
+  getSuccessorId,
+  isUneditedTask,
+  markTaskDone,
+  markTaskOpen,
+} from "../../domain/tasks/completion";
 import type { Change } from "../../types/changes";
 import type { Task } from "../../types/entities";
 import type { SqlReader } from "../../types/sql";
@@ -25,17 +31,18 @@ export function completeTask(taskId: string): Command {
   };
 }
 
-/** A successor is unedited while it has only copied subtasks and each has the one timestamp of its creation. */
+/** A successor is unedited while it has exactly the copied subtasks, and no field was written after its creation. */
 async function isUneditedSuccessor(reader: SqlReader, task: Task): Promise<boolean> {
   const successorId = getSuccessorId(task.id);
   const copiedIds = new Set(
     (await selectSubtasks(reader, task.id)).map((subtask) => getSuccessorId(subtask.id)),
   );
   const descendants = await selectDescendants(reader, { entityType: "task", entityId: successorId });
-  if (descendants.some(({ entityId, deletedAt }) => deletedAt === null && !copiedIds.has(entityId)))
+  if (descendants.some(({ entityId, deletedAt }) => (deletedAt === null) !== copiedIds.has(entityId))) {
     return false;
+  }
   const timestampsById = await selectFieldTimestamps(reader, "task", [successorId, ...copiedIds]);
-  return [...timestampsById.values()].every((timestamps) => new Set(Object.values(timestamps)).size === 1);
+  return [...timestampsById.values()].every(isUneditedTask);
 }
 
 /** Returns the changes that reopen `task` and discard its next instance, unless somebody has edited that. */

@@ -1,6 +1,7 @@
 import { pushOutbox } from "./exchangeChanges";
 import { stampChanges } from "../../database/hybridClockState";
 import { selectDescendants } from "../../database/queries/descendants";
+import { selectNextSortIndex } from "../../database/queries/lists";
 import { writeLocalIds } from "../../database/sharing/replicas";
 import {
   deleteShare,
@@ -94,10 +95,7 @@ export async function joinShare(
     }
     await deleteShare(transaction, sharedId);
     await attachList(transaction, listId, membership);
-    const [last] = await transaction.selectRows<{ sortIndex: number }>(
-      "SELECT max(sortIndex) AS sortIndex FROM lists",
-    );
-    const fields = { name: listName, sharedId, sortIndex: (last?.sortIndex ?? 0) + 1 };
+    const fields = { name: listName, sharedId, sortIndex: await selectNextSortIndex(transaction) };
     const detachChanges = share ? [createChange("list", share.listId, { sharedId: null })] : [];
     return stampChanges(
       transaction,

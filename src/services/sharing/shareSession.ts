@@ -12,7 +12,7 @@ import type { SharingContext } from "./sharingContext";
 
 const FIRST_RETRY_DELAY_MS = 1_000;
 /** How long a deleted list stays in its share, so that Undo restores the sharing too. */
-export const DELETION_GRACE_MS = 6 * UNDO_DURATION_MS;
+const DELETION_GRACE_MS = 6 * UNDO_DURATION_MS;
 
 /** Doubles up to the poll interval. The jitter spreads out devices that lost the server together. */
 function getRetryDelay(failureCount: number): number {
@@ -94,12 +94,12 @@ export class ShareSession {
     const shouldPresent = this.isNotificationDue || !this.stream.isReady;
     this.isNotificationDue = false;
     const notify = await preferences.getNotify();
-    // The first pull after joining is the list's history, not news.
-    const isNews = notify && share.cursor > 0;
+    // The first pull after joining returns the list's history, which must not notify.
+    const collectsActivities = notify && share.cursor > 0;
     try {
       await pushOutbox(core, api, share.sharedId);
       const membership = await pullChanges(core, api, share, (activities) => {
-        if (isNews) this.notifier.addActivities(activities);
+        if (collectsActivities) this.notifier.addActivities(activities);
       });
       if (membership.notify !== notify) await api.setNotify(membership.memberId, notify);
     } catch (error) {

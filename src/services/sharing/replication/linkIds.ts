@@ -1,4 +1,4 @@
-import { selectUsedIds } from "../../../database/sharing/localRows";
+import { selectCalendarCopyIds, selectUsedIds } from "../../../database/sharing/localRows";
 import { reserveLocalIds, selectReplicasBy, writeLocalIds } from "../../../database/sharing/replicas";
 import { createReplica, getEntityKey, type Replica } from "../../../domain/sharing/replica";
 import type { SharedEntityType } from "../../../domain/sharing/sharedChange";
@@ -37,9 +37,9 @@ export async function linkLocalEntities(
   const linkedByKey = new Map(
     linked.map((replica) => [getEntityKey(replica.entityType, replica.localId), replica]),
   );
-  const namesakes = await selectReplicasBy(context.transaction, sharedId, "remoteId", ids);
+  const sameIdReplicas = await selectReplicasBy(context.transaction, sharedId, "remoteId", ids);
   const usedRemoteIds = new Set(
-    namesakes.filter(({ localId }) => localId !== null).map(({ remoteId }) => remoteId),
+    sameIdReplicas.filter(({ localId }) => localId !== null).map(({ remoteId }) => remoteId),
   );
 
   const replicas = references.map(
@@ -52,7 +52,8 @@ export async function linkLocalEntities(
 
 /**
  * Gives each replica that needs a new row an unused local id. This is what keeps another member's
- * change away from everything outside the shared list, whatever id the change names.
+ * change away from everything outside the shared list, whatever id the change names. The one
+ * exception is an event's copy from the calendar, which the shared event replaces.
  */
 export async function linkRemoteEntities(
   context: CommandContext,
@@ -63,6 +64,10 @@ export async function linkRemoteEntities(
   const { transaction, createId } = context;
   const preferredIds = replicas.map(({ localId, remoteId }) => localId ?? remoteId);
   const usedIds = new Set(await selectUsedIds(transaction, preferredIds));
+  const eventIds = replicas
+    .filter(({ entityType }) => entityType === "event")
+    .map(({ remoteId }) => remoteId);
+  for (const copyId of await selectCalendarCopyIds(transaction, eventIds)) usedIds.delete(copyId);
   const reservedIds = new Set(
     (await selectReplicasBy(transaction, sharedId, "localId", preferredIds)).map(({ localId }) => localId),
   );

@@ -1,3 +1,4 @@
+import { createAttachmentChanges } from "./createAttachmentChanges";
 import { linkRemoteEntities } from "./linkIds";
 import { takeTimestamp } from "./takeTimestamp";
 import { selectFieldTimestamps } from "../../../database/entityVersions";
@@ -97,6 +98,11 @@ export async function projectReplicas(context: CommandContext, share: Share): Pr
   const missing = affected.filter((replica) => !rows.has(getLocalKey(replica)) && isLiveReplica(replica));
   const created = await linkRemoteEntities(context, sharedId, missing);
 
+  const calendarCopies = await selectLocalRows(
+    transaction,
+    created.flatMap(({ entityType, localId }) => (entityType === "event" && localId) || []),
+  );
+
   const parents = await selectParents(transaction, sharedId, affected);
   const parentRows = await selectListRows(transaction, listId, [...parents.values()]);
   const keysInList = new Set([...parentRows.keys(), ...created.map(getLocalKey)]);
@@ -107,6 +113,7 @@ export async function projectReplicas(context: CommandContext, share: Share): Pr
 
   function getRowFields(replica: Replica): SharedFields {
     const fields = { ...replica.fields };
+    if (calendarCopies.has(getLocalKey(replica))) fields.listId = listId;
     const parentField = PARENT_FIELDS[replica.entityType];
     if (parentField && parentField in fields) {
       const parent = parents.get(getEntityKey("task", getParentId(replica.entityType, fields)));
@@ -124,8 +131,9 @@ export async function projectReplicas(context: CommandContext, share: Share): Pr
   const list = { id: listId, createdTimestamp: listTimestamps.get(listId)?.createdAt ?? "" };
   await markReplicasClean(transaction, sharedId);
   const timestamp = await takeTimestamp(context);
-  return [...existing, ...created].flatMap((replica) => {
-    const row = rows.get(getLocalKey(replica)) ?? null;
+  const changes = [...existing, ...created].flatMap((replica) => {
+    const row = rows.get(getLocalKey(replica)) ?? calendarCopies.get(getLocalKey(replica)) ?? null;
     return createRowChange({ ...replica, fields: getRowFields(replica) }, row, list, timestamp) ?? [];
   });
+  return [...changes, ...(await createAttachmentChanges(context, changes))];
 }

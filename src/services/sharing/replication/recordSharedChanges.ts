@@ -5,6 +5,7 @@ import { deleteOutboxEntries, enqueueChanges, selectOutboxEntries } from "../../
 import { markReplicasDirty, selectReplicasBy } from "../../../database/sharing/replicas";
 import { selectShares } from "../../../database/sharing/shares";
 import { DISCARDED_AT } from "../../../domain/changes";
+import { backdateTimestamp } from "../../../domain/hybridClock";
 import { getOutgoingEdits, type OutgoingEdit, restoresList } from "../../../domain/sharing/outgoingEdits";
 import {
   filterFields,
@@ -16,9 +17,26 @@ import {
   type VersionedFields,
 } from "../../../domain/sharing/replica";
 import type { SharedChange } from "../../../domain/sharing/sharedChange";
+import { isUneditedTask } from "../../../domain/tasks/completion";
 import type { AppliedChange, HybridTimestamp } from "../../../types/changes";
 import type { SqlTransaction } from "../../../types/sql";
 import type { CommandContext } from "../../core";
+
+function isNewTask(replica: Replica, row: LocalRow): boolean {
+  const isUnknownToShare = Object.keys(replica.fields).length === 0;
+  return replica.entityType === "task" && isUnknownToShare && isUneditedTask(row.timestamps);
+}
+
+/**
+ * Members create a repeat's next instance under the same id, one of them perhaps days later. Backdating
+ * makes that creation lose to every edit. deletedAt keeps its timestamp, so that it wins over an earlier Undo.
+ */
+function backdateCreation({ fields, timestamps }: VersionedFields): VersionedFields {
+  const entries = Object.entries(timestamps).map(
+    ([name, timestamp]) => [name, name === "deletedAt" ? timestamp : backdateTimestamp(timestamp)] as const,
+  );
+  return { fields, timestamps: Object.fromEntries(entries) };
+}
 
 /** To the other members, entering and leaving the list are writes to deletedAt, made at `timestamp`. */
 function getFieldsToSend(
@@ -31,6 +49,7 @@ function getFieldsToSend(
     return { fields: { deletedAt: DISCARDED_AT }, timestamps: { deletedAt: timestamp } };
   const shared = pickSharedFields(edit.entityType, row);
   if (edit.kind === "update") return filterFields(shared, (name) => edit.fieldNames.includes(name));
+  if (edit.kind === "create" && isNewTask(replica, row)) return backdateCreation(shared);
   // A backup can bring back a purged entity with a timestamp from before its deletion.
   const isCurrent = (shared.timestamps.deletedAt ?? "") > (replica.timestamps.deletedAt ?? "");
   if (edit.kind === "create" && isCurrent) return shared;
