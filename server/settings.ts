@@ -19,7 +19,7 @@ export type Settings = {
   host: string;
   port: number;
   logLevel: string;
-  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is believed. */
+  /** Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted. */
   trustedProxies: string | undefined;
   requestsPerMinute: number;
   joinsPerMinute: number;

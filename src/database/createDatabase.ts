@@ -1,4 +1,5 @@
 import type { SqlConnection, SqlReader, SqlTransaction } from "../types/sql";
+import { createSerialQueue } from "../domain/createSerialQueue";
 
 export type Database = {
   /** Runs `select` with no write in between its statements. */
@@ -25,16 +26,9 @@ export async function runInTransaction<Result>(
 
 /** Puts every access in one queue, since the statements of two transactions would interleave on one connection. */
 export function createDatabase(getConnection: () => Promise<SqlConnection>): Database {
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueue<Result>(operation: (connection: SqlConnection) => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(getConnection).then(operation);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
-
+  const enqueue = createSerialQueue();
   return {
-    read: enqueue,
-    transact: (write) => enqueue((connection) => runInTransaction(connection, write)),
+    read: (select) => enqueue(async () => select(await getConnection())),
+    transact: (write) => enqueue(async () => runInTransaction(await getConnection(), write)),
   };
 }

@@ -2,6 +2,7 @@ import { createEntityChange } from "./newEntities";
 import { notesSchema, parseText, splitTitleOverflow } from "./textFields";
 import type { Change } from "../types/changes";
 import type { NoteBlock } from "../types/entities";
+import { toSingleLine } from "./toSingleLine";
 
 type Context = { now: Date; createId: () => string };
 
@@ -9,7 +10,7 @@ type Context = { now: Date; createId: () => string };
 export function createTasksFromLines(lines: NoteBlock[], listId: string, context: Context): Change[] {
   const { now, createId } = context;
   return lines.map(({ text, checked }) => {
-    const { title, notes } = splitTitleOverflow(text.replace(/\s+/g, " ").trim());
+    const { title, notes } = splitTitleOverflow(toSingleLine(text));
     const completion = checked ? ({ status: "done", completedAt: now.toISOString() } as const) : {};
     const fields = { listId, title, notes: parseText(notesSchema, notes), ...completion };
     return createEntityChange("task", createId(), fields, now);

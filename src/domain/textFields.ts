@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { MAX_LIST_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_PERSON_LENGTH, MAX_TITLE_LENGTH } from "./limits";
 import { UserFacingError } from "./UserFacingError";
+import { toSingleLine } from "./toSingleLine";
 
 export type TextSchema = z.ZodType<string, string>;
 
@@ -10,10 +11,7 @@ function describeLimit(maxLength: number): string {
 }
 
 function createLineSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .overwrite((text) => text.replace(/\s+/g, " ").trim())
-    .max(maxLength, describeLimit(maxLength));
+  return z.string().overwrite(toSingleLine).max(maxLength, describeLimit(maxLength));
 }
 
 export const titleSchema = createLineSchema(MAX_TITLE_LENGTH).min(1, "Add a title.");

@@ -1,6 +1,7 @@
 import type { z } from "zod";
 
 import type { Core, Topic } from "./core";
+import { createSerialQueue } from "../domain/createSerialQueue";
 
 export type StoredSettings<Settings> = {
   read: () => Promise<Settings>;
@@ -14,19 +15,17 @@ export function createStoredSettings<Settings extends object>(
   topic: Topic,
   schema: z.ZodType<Settings>,
 ): StoredSettings<Settings> {
-  let latestUpdate: Promise<unknown> = Promise.resolve();
+  const enqueue = createSerialQueue();
 
   async function read(): Promise<Settings> {
     return schema.parse(JSON.parse((await adapters.keyValueStore.getItem(topic)) ?? "{}"));
   }
 
   function update(values: Partial<Settings>): Promise<void> {
-    const result = latestUpdate.then(async () => {
+    return enqueue(async () => {
       await adapters.keyValueStore.setItem(topic, JSON.stringify({ ...(await read()), ...values }));
       invalidations.emit([topic]);
     });
-    latestUpdate = result.catch(() => undefined);
-    return result;
   }
 
   return { read, update };

@@ -7,7 +7,7 @@ import { type AppOptions, createApp } from "../../server/app";
 import { createLogger } from "../../server/logger";
 import { createStreamPushSender } from "../../server/pushSender";
 
-export const UNREACHABLE_RATE_LIMIT = 1_000_000;
+const UNREACHABLE_RATE_LIMIT = 1_000_000;
 
 /** Assign to these to make every following request wait, or fail with an HTTP status. */
 export type FaultSwitch = { delayMs: number; failureStatus: number | null };

@@ -1,4 +1,5 @@
 import { optionalTitleSchema } from "../textFields";
+import { toSingleLine } from "../toSingleLine";
 
 const MAX_BASE_NAME_BYTES = 200;
 const DEFAULT_BASE_NAME = "Attachment";
@@ -32,7 +33,7 @@ function truncateBaseName(baseName: string): string {
 
 /** Returns a name that is safe to show, and to give to an exported file. */
 export function normalizeFileName(name: string): string {
-  const line = name.replace(UNSAFE_CHARACTERS, " ").replace(/\s+/g, " ").trim().normalize("NFC");
+  const line = toSingleLine(name.replace(UNSAFE_CHARACTERS, " ")).normalize("NFC");
   const { baseName, extension } = splitFileName(line);
   return (truncateBaseName(baseName.replace(/^[. ]+/, "")).trim() || DEFAULT_BASE_NAME) + extension;
 }

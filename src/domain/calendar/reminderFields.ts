@@ -4,6 +4,7 @@ import { getLocalDate, getLocalTime, toLocalInstant } from "../calendarDates";
 import { MAX_LIST_NAME_LENGTH, MAX_NOTES_LENGTH } from "../limits";
 import { splitTitleOverflow } from "../textFields";
 import { toSingleLine } from "../toSingleLine";
+import { truncateText } from "../truncateText";
 
 const UNTITLED_TASK_TITLE = "Untitled reminder";
 const UNTITLED_LIST_NAME = "Reminders";
@@ -24,11 +25,6 @@ const REPEAT_FREQUENCIES: Partial<Record<string, RepeatFrequency>> = {
 export type ImportedTaskFields = Pick<Task, "title" | "notes" | "dueDate" | "dueTime" | "repeatRule">;
 
 export type ConvertedReminder = { fields: ImportedTaskFields; losesRepeat: boolean; losesText: boolean };
-
-/** Never cuts inside a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return text.length <= maxLength ? text : text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, "");
-}
 
 export function toListName(reminderListName: string): string {
   return truncateText(toSingleLine(reminderListName), MAX_LIST_NAME_LENGTH).trim() || UNTITLED_LIST_NAME;

@@ -7,6 +7,7 @@ import { createBlocksFromText } from "../notes/plainText";
 import { editTaskSchedule, EMPTY_TASK_SCHEDULE } from "../tasks/taskSchedule";
 import { parseText, personSchema, titleSchema } from "../textFields";
 import type { CaptureRow } from "./draft";
+import { joinWords } from "../joinWords";
 
 export function getRowSchedule(row: CaptureRow, today: CalendarDate): EventSchedule {
   const startDate = row.date ?? today;
@@ -64,11 +65,10 @@ const MAX_NAMED_DESTINATIONS = 3;
 
 /** "Saved “Buy milk” to Groceries", or "Saved 4 items to Groceries and Inbox". */
 export function describeSavedRows(rows: CaptureRow[], lists: Pick<List, "id" | "name">[]): string {
-  const getDestination = (row: CaptureRow): string | undefined =>
-    row.type === "note" ? "Notes" : lists.find(({ id }) => id === row.listId)?.name;
+  const getDestination = (row: CaptureRow): string =>
+    row.type === "note" ? "Notes" : (lists.find(({ id }) => id === row.listId)?.name ?? "Inbox");
   const names = [...new Set(rows.map(getDestination))];
   const subject = rows.length === 1 ? `“${rows[0]?.title}”` : `${rows.length} items`;
   if (names.length > MAX_NAMED_DESTINATIONS) return `Saved ${subject} to ${names.length} lists`;
-  const destinations = [names.slice(0, -1).join(", "), names.at(-1)].filter(Boolean).join(" and ");
-  return `Saved ${subject} to ${destinations}`;
+  return `Saved ${subject} to ${joinWords(names)}`;
 }

@@ -1,7 +1,7 @@
 import type { AppliedChange } from "../../types/changes";
 import { DISCARDED_AT } from "../changes";
 
-/** One thing that another member did. The wording is shown to the user. */
+/** One change by another member. The wording is shown to the user. */
 export type Activity = { authorName: string; entityId: string; verb: string; subject: string };
 
 const MAX_NAMED_SUBJECTS = 3;

@@ -5,7 +5,7 @@ import type { Entity } from "../../types/entities";
 
 /**
  * What a local write means for one shared list. "create" (also a restore) and "enter" (from another
- * list) send every field, "update" sends `fieldNames`, and "leave" sends only that the entity is gone.
+ * list) send every field, "update" sends `fieldNames`, and "leave" sends only a deletion.
  */
 export type OutgoingEdit = {
   kind: "create" | "enter" | "update" | "leave";

@@ -7,7 +7,7 @@ import type { EventSummary } from "../../types/summaries";
 import { useExternalEvents } from "../calendar/useExternalEvents";
 import { type PagedRows, usePagedRows } from "../usePagedRows";
 
-/** A work calendar's repeating meetings would otherwise bury the later months. */
+/** A work calendar's repeating meetings would otherwise outnumber the app's own events in later months. */
 const EXTERNAL_DAY_COUNT = 90;
 
 export type AgendaEvent = EventSummary | ExternalEvent;

@@ -21,7 +21,7 @@ export type ListDetail = ListContents & {
 };
 
 type ListDetailQuery = {
-  /** Null when the list is gone. */
+  /** Null when the list does not exist or is deleted. */
   data?: ListDetail | null;
   isError: boolean;
   refetch: () => void;

@@ -5,7 +5,7 @@ import {
   normalizeFileName,
   splitFileName,
 } from "../../domain/attachments/fileNames";
-import { createChange, DISCARDED_AT } from "../../domain/changes";
+import { createChange } from "../../domain/changes";
 import { createEntityChange, type NewEntityFields } from "../../domain/newEntities";
 import { parseText } from "../../domain/textFields";
 import type { AttachmentOwner } from "../../types/attachments";
@@ -21,7 +21,6 @@ async function createOwnerChanges(
   if (ownerType === "note") {
     const [note] = await selectEntitiesById(transaction, "note", [ownerId]);
     if (note === undefined) return [createEntityChange("note", ownerId, {}, now)];
-    if (note.deletedAt === DISCARDED_AT) return [createChange("note", ownerId, { deletedAt: null })];
   }
   await requireEntity(transaction, ownerType, ownerId);
   return [];

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from "../../types/adapters/device";
 import type { PendingAttachment } from "../../types/attachments";
 import { createEmitter } from "../createEmitter";
+import { createSerialQueue } from "../../domain/createSerialQueue";
 
 export type AttachOutcome = "attached" | "canceled";
 
@@ -31,7 +32,7 @@ export type PendingAttachments = {
 export function createPendingAttachments(): PendingAttachments {
   const { subscribe, emit } = createEmitter<void>();
   let entries: PendingAttachment[] = [];
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueueJob = createSerialQueue();
 
   function setEntries(nextEntries: PendingAttachment[]): void {
     entries = nextEntries;
@@ -68,10 +69,8 @@ export function createPendingAttachments(): PendingAttachments {
     cancel: removeEntry,
     enqueue: async (entry, work) => {
       setEntries([...entries, { ...entry, statusText: "Waiting…", progress: 0 }]);
-      const result = queueTail.then(() => work(createJob(entry.id)));
-      queueTail = result.catch(() => undefined);
       try {
-        await result;
+        await enqueueJob(() => work(createJob(entry.id)));
         return "attached";
       } catch (error) {
         if (error instanceof CanceledError) return "canceled";

@@ -1,6 +1,7 @@
 import type { Unsubscribe } from "../../types/adapters/device";
 import type { BackupActivity } from "../../types/backup";
 import { createEmitter } from "../createEmitter";
+import { createSerialQueue } from "../../domain/createSerialQueue";
 
 const YIELD_INTERVAL_MS = 50;
 
@@ -21,7 +22,7 @@ export type ActivityTracker = {
 export function createActivityTracker(): ActivityTracker {
   const { subscribe, emit } = createEmitter<void>();
   let activity: BackupActivity | null = null;
-  let queueTail: Promise<unknown> = Promise.resolve();
+  const enqueue = createSerialQueue();
   let lastYieldTime = 0;
 
   function setActivity(nextActivity: BackupActivity | null): void {
@@ -40,14 +41,11 @@ export function createActivityTracker(): ActivityTracker {
   return {
     getActivity: () => activity,
     subscribeToActivity: subscribe,
-    runActivity: (kind, work) => {
-      const result = queueTail.then(() => {
+    runActivity: (kind, work) =>
+      enqueue(() => {
         setActivity({ kind, percent: 0 });
         lastYieldTime = performance.now();
         return work(reportProgress).finally(() => setActivity(null));
-      });
-      queueTail = result.catch(() => undefined);
-      return result;
-    },
+      }),
   };
 }

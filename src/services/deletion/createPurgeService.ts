@@ -8,7 +8,7 @@ import type { Core, Service } from "../core";
 const BATCH_SIZE = 500;
 
 export type PurgeService = Service & {
-  /** Removes for good every entity that is past the retention period. */
+  /** Permanently removes every entity that is past the retention period. */
   purgeExpired: () => Promise<void>;
 };
 

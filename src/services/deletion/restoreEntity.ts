@@ -19,7 +19,11 @@ import { createReopenChanges } from "../commands/taskCompletion";
 import { createMoveChanges } from "../commands/taskEdits";
 import type { Command, CommandContext } from "../core";
 
-async function isGone(reader: SqlReader, entityType: EntityType, entityId: string | null): Promise<boolean> {
+async function isMissing(
+  reader: SqlReader,
+  entityType: EntityType,
+  entityId: string | null,
+): Promise<boolean> {
   return entityId !== null && (await selectEntity(reader, entityType, entityId)) === null;
 }
 
@@ -38,7 +42,8 @@ async function createDeletedAtChanges(
 }
 
 async function reattachTask({ transaction }: CommandContext, task: Task): Promise<Change[]> {
-  if (await isGone(transaction, "list", task.listId)) return createMoveChanges(transaction, task, INBOX_ID);
+  if (await isMissing(transaction, "list", task.listId))
+    return createMoveChanges(transaction, task, INBOX_ID);
   if (task.parentTaskId === null) return [];
   const parent = await selectEntity(transaction, "task", task.parentTaskId);
   if (parent === null) return [createChange("task", task.id, { parentTaskId: null })];
@@ -46,7 +51,7 @@ async function reattachTask({ transaction }: CommandContext, task: Task): Promis
 }
 
 async function reattachEvent({ transaction }: CommandContext, event: CalendarEvent): Promise<Change[]> {
-  return (await isGone(transaction, "list", event.listId))
+  return (await isMissing(transaction, "list", event.listId))
     ? [createChange("event", event.id, { listId: null })]
     : [];
 }
@@ -54,8 +59,8 @@ async function reattachEvent({ transaction }: CommandContext, event: CalendarEve
 async function reattachQuestion({ transaction }: CommandContext, question: Question): Promise<Change[]> {
   return [
     createChange("question", question.id, {
-      ...((await isGone(transaction, "list", question.listId)) && { listId: INBOX_ID }),
-      ...((await isGone(transaction, "task", question.taskId)) && { taskId: null }),
+      ...((await isMissing(transaction, "list", question.listId)) && { listId: INBOX_ID }),
+      ...((await isMissing(transaction, "task", question.taskId)) && { taskId: null }),
     }),
   ];
 }
@@ -63,7 +68,7 @@ async function reattachQuestion({ transaction }: CommandContext, question: Quest
 /** An attachment shows only on its owner. It brings a deleted owner back, or gets a new task in Inbox. */
 async function reattachAttachment(context: CommandContext, attachment: Attachment): Promise<Change[]> {
   const { id, ownerType, ownerId, fileName } = attachment;
-  if (!(await isGone(context.transaction, ownerType, ownerId))) return [];
+  if (!(await isMissing(context.transaction, ownerType, ownerId))) return [];
   const ownerChanges = await restoreEntity({ entityType: ownerType, entityId: ownerId })(context);
   if (ownerChanges.length > 0) return ownerChanges;
   const taskId = context.createId();
@@ -73,7 +78,7 @@ async function reattachAttachment(context: CommandContext, attachment: Attachmen
   ];
 }
 
-/** Returns the changes that keep a restored entity visible although its list or parent is gone. */
+/** Returns the changes that keep a restored entity visible although its list or parent is deleted. */
 async function createReattachChanges(
   context: CommandContext,
   { entityType, entityId }: EntityReference,

@@ -1,9 +1,7 @@
-import { createChange } from "../../domain/changes";
 import type { Unsubscribe } from "../../types/adapters/device";
 import type { NotificationResponse, NotificationTarget } from "../../types/adapters/notifications";
-import type { AppliedChange, Change } from "../../types/changes";
+import type { AppliedChange } from "../../types/changes";
 import { coalesceCalls } from "../coalesceCalls";
-import { writeChanges } from "../commands/entityCommands";
 import type { Commit, Core, Service } from "../core";
 import { reconcileReminders } from "./reconcileReminders";
 import { applyReminderAction } from "./reminderCommands";
@@ -20,14 +18,6 @@ export type ReminderService = Service & {
 function addsReminder(change: AppliedChange): boolean {
   if (change.entityType === "event") return Boolean(change.fields.schedule?.startTime);
   return change.entityType === "task" && Boolean(change.fields.dueDate);
-}
-
-/** A snooze stays on this device, so another member's move cannot have ended it. */
-function endSnoozeIfMoved(change: AppliedChange): Change[] {
-  if (change.entityType !== "task" || change.current.snoozedUntil === null) return [];
-  const { previous, current } = change;
-  const isMoved = previous?.dueDate !== current.dueDate || previous.dueTime !== current.dueTime;
-  return isMoved ? [createChange("task", change.entityId, { snoozedUntil: null })] : [];
 }
 
 export function createReminderService(core: Core): ReminderService {
@@ -48,8 +38,6 @@ export function createReminderService(core: Core): ReminderService {
   });
 
   async function handleCommit({ origin, changes }: Commit): Promise<void> {
-    const snoozeChanges = origin === "remote" ? changes.flatMap(endSnoozeIfMoved) : [];
-    if (snoozeChanges.length > 0) await core.executeCommand(writeChanges(snoozeChanges));
     if (origin === "local" && changes.some(addsReminder)) await requestPermissionOnce();
   }
 
