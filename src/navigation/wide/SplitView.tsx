@@ -1,8 +1,9 @@
 import { NativeStackView } from "@react-navigation/native-stack";
-import { type ComponentProps, type ReactElement, useContext, useEffect } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { type ComponentProps, type ReactElement, useContext, useEffect, useLayoutEffect } from "react";
+import { Keyboard, Platform, useWindowDimensions, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { HideableView } from "./HideableView";
 import { getRouteEntity, type StackRoute } from "./routeLayout";
 import { getSectionId, isSectionRoute } from "./sections";
 import { Sidebar, SIDEBAR_WIDTH } from "./Sidebar";
@@ -41,6 +42,11 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
     setSelection(isWide && visiblePaneRoute ? getRouteEntity(visiblePaneRoute) : null);
   }, [setSelection, isWide, visiblePaneRoute, mainRoute]);
 
+  useLayoutEffect(() => {
+    // An input in a hidden pane would keep the focus.
+    if (Platform.OS !== "web") return () => Keyboard.dismiss();
+  }, [visiblePaneRoute?.key]);
+
   function getPlacement(route: StackRoute): ScreenPlacement {
     if (!isWide) return "stack";
     const previousRoute = state.routes[state.routes.indexOf(route) - 1];
@@ -65,7 +71,7 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
   return (
     <View style={styles.container}>
       {isWide && <Sidebar activeSectionId={getSectionId(mainRoutes)} isCollapsed={isSidebarCollapsed} />}
-      <View role="main" style={[styles.fill, !isWide && isPaneOpen && styles.hidden]}>
+      <HideableView role="main" isHidden={!isWide && isPaneOpen} style={styles.fill}>
         <SafeAreaInsetsContext
           value={isWide ? { ...insets, left: 0, right: isPaneOpen ? 0 : insets.right } : insets}
         >
@@ -75,20 +81,21 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
             descriptors={mainDescriptors}
           />
         </SafeAreaInsetsContext>
-      </View>
-      <View
+      </HideableView>
+      <HideableView
         role="complementary"
         aria-label="Details"
-        style={[isWide ? [styles.pane, { width: paneWidth }] : styles.fill, !isPaneOpen && styles.hidden]}
+        isHidden={!isPaneOpen}
+        style={isWide ? [styles.pane, { width: paneWidth }] : styles.fill}
       >
         <SafeAreaInsetsContext value={isWide ? { ...insets, left: 0 } : insets}>
           {paneRoutes.map((route) => (
-            <View key={route.key} style={route === visiblePaneRoute ? styles.fill : styles.hidden}>
+            <HideableView key={route.key} isHidden={route !== visiblePaneRoute} style={styles.fill}>
               {renderScreen(route)}
-            </View>
+            </HideableView>
           ))}
         </SafeAreaInsetsContext>
-      </View>
+      </HideableView>
     </View>
   );
 }
@@ -97,5 +104,4 @@ const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1, flexDirection: "row", backgroundColor: colors.background },
   fill: { flex: 1 },
   pane: { borderLeftWidth: 1, borderColor: colors.border },
-  hidden: { display: "none" },
 }));
