@@ -1,10 +1,13 @@
 import type { LinkingOptions } from "@react-navigation/native";
+import { Linking } from "react-native";
 
 import type { RootParamList } from "../types/navigation";
 
 /** The path of each screen, in offhand:// links and in the browser's address bar. A link only opens a screen. */
 export const linking: LinkingOptions<RootParamList> = {
   prefixes: ["offhand://"],
+  // The default gives up after 150 ms, which loses the link of a widget or shortcut on a slow launch.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: "Tabs",
     screens: {
