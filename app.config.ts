@@ -22,6 +22,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    // In landscape an iPhone's keyboard leaves no room for a sheet. An iPad keeps every orientation.
+    infoPlist: { UISupportedInterfaceOrientations: ["UIInterfaceOrientationPortrait"] },
     config: { usesNonExemptEncryption: false },
   },
   android: {
