@@ -6,6 +6,7 @@ import { createSelectionStore, SelectionContext } from "../components/selection/
 import { useTheme } from "../theme";
 import { AppOverlays } from "./AppOverlays";
 import { DesktopChrome } from "./desktop/DesktopChrome";
+import { ErrorToastProvider } from "./ErrorToastProvider";
 import { linking } from "./linking";
 import { formatPageTitle } from "./pageTitles";
 import { RootStack } from "./RootStack";
@@ -29,10 +30,12 @@ export function RootNavigator(): ReactElement {
       onReady={handleReady}
     >
       <SelectionContext value={selectionStore}>
-        <DesktopChrome />
-        <RootStack />
-        {/* Some overlays navigate as they mount. */}
-        {isReady && <AppOverlays />}
+        <ErrorToastProvider>
+          <DesktopChrome />
+          <RootStack />
+          {/* Some overlays navigate as they mount. */}
+          {isReady && <AppOverlays />}
+        </ErrorToastProvider>
       </SelectionContext>
     </NavigationContainer>
   );

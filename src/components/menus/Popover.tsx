@@ -7,6 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
+import { KeyboardController } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getPopoverPosition } from "./popoverPosition";
@@ -30,7 +31,7 @@ export function Popover({ label, anchor, onClose, children }: Props): ReactEleme
     { width: windowSize.width, height: windowSize.height - insets.bottom },
   );
   return (
-    <ModalLayer label={label} onShow={() => undefined} onRequestClose={onClose}>
+    <ModalLayer label={label} onShow={() => void KeyboardController.dismiss()} onRequestClose={onClose}>
       <View style={StyleSheet.absoluteFill} onAccessibilityEscape={onClose}>
         <View
           style={[styles.popover, position]}

@@ -2,7 +2,7 @@ import { type NavigationAction, usePreventRemove } from "@react-navigation/nativ
 import { type ReactElement, useEffect, useState } from "react";
 
 import { ShareDraftForm } from "./ShareDraftForm";
-import { Screen } from "../../components/layout/Screen";
+import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
@@ -26,12 +26,14 @@ export function IncomingShareScreen({ navigation }: ScreenProps<"IncomingShare">
     return (
       <Screen>
         <ScreenHeader />
-        <EmptyMessage
-          illustration="list"
-          title="Nothing came through"
-          message="Share a web page, some text, photos or files from another app, and they open here as a new task."
-          action={{ label: "Go to today", onPress: () => navigation.popTo("Tabs", { screen: "Overview" }) }}
-        />
+        <ScreenScrollView>
+          <EmptyMessage
+            illustration="list"
+            title="Nothing came through"
+            message="Share a web page, some text, photos or files from another app, and they open here as a new task."
+            action={{ label: "Go to today", onPress: () => navigation.popTo("Tabs", { screen: "Overview" }) }}
+          />
+        </ScreenScrollView>
       </Screen>
     );
   }

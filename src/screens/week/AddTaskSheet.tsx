@@ -28,9 +28,9 @@ export function AddTaskSheet({ date, onClose }: Props): ReactElement | null {
     setIsSaving(true);
     const isSaved = await addTask(text, { dueDate });
     setIsSaving(false);
-    // A failure is reported in a toast, which the sheet would cover.
+    if (!isSaved) return;
+    setText("");
     onClose();
-    if (isSaved) setText("");
   }
 
   return (

@@ -13,6 +13,7 @@ import type { WeekLayout } from "../../domain/events/weekLayout";
 import { useDeleteItem } from "../../hooks/useDeleteItem";
 import type { PlannerEvent } from "../../hooks/week/useWeek";
 import { getTint, radii, sizes, spacing, TONES, useTheme } from "../../theme";
+import { createDeleteAction } from "../common/createDeleteAction";
 
 const BAR_HEIGHT = 30;
 const BAR_ROW_HEIGHT = BAR_HEIGHT + spacing.xs;
@@ -58,14 +59,7 @@ function EventFrame({ event, style, children }: FrameProps): ReactElement {
       label={label}
       menuTitle={event.title}
       entity={entity}
-      actions={[
-        {
-          label: "Delete",
-          icon: "trash-outline",
-          isDestructive: true,
-          onPress: () => deleteEvent(event.id, event.title),
-        },
-      ]}
+      actions={[createDeleteAction(() => deleteEvent(event.id, event.title))]}
       onPress={() => navigation.navigate("Event", { eventId: event.id })}
       style={[
         styles.frame,

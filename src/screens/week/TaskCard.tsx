@@ -20,6 +20,7 @@ import { useDateFormatter } from "../../components/useDateFormatter";
 import { useTaskActions } from "../../hooks/useTaskActions";
 import type { CalendarDate } from "../../types/entities";
 import type { TaskSummary } from "../../types/summaries";
+import { createDeleteAction } from "../common/createDeleteAction";
 
 type Props = { task: TaskSummary; variant: CardVariant; weekStart: CalendarDate };
 
@@ -43,7 +44,7 @@ export const TaskCard = memo(function TaskCard({ task, variant, weekStart }: Pro
       icon: isDone ? "arrow-undo-outline" : "checkmark",
       onPress: () => void toggleTask(task),
     },
-    { label: "Delete", icon: "trash-outline", isDestructive: true, onPress: () => void deleteTask(task) },
+    createDeleteAction(() => void deleteTask(task)),
   ];
 
   return (
