@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -16,6 +16,10 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
   const navigation = useNavigation();
+  const isOnTabs = useSyncExternalStore(
+    (onChange) => navigation.addListener("state", onChange),
+    () => navigation.getState()?.routes.at(-1)?.name === "Tabs",
+  );
 
   useEffect(() => {
     if (toast === null) return;
@@ -24,7 +28,7 @@ export function ToastHost(): ReactElement | null {
   }, [toast, dismiss]);
 
   if (toast === null) return null;
-  const hasTabBar = !isWide && navigation.getState()?.routes.at(-1)?.name === "Tabs";
+  const hasTabBar = isOnTabs && !isWide;
   const bottom = Math.max(keyboardHeight, insets.bottom + (hasTabBar ? TAB_BAR_CLEARANCE : 0)) + spacing.lg;
   return (
     <View style={[styles.host, { bottom }]}>

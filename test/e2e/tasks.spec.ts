@@ -93,3 +93,15 @@ test("scrolling a long list loads its later pages", async ({ page }) => {
     await expect(page.getByRole("checkbox", { name: "Bulb 70" })).toBeInViewport({ timeout: 500 });
   }).toPass();
 });
+
+test("a toast moves clear of the tab bar on going back", async ({ page }) => {
+  await openApp(page, { profile: "sample" });
+  await page.getByRole("button", { name: /^Groceries, / }).tap();
+  await page.getByRole("checkbox", { name: "Eggs" }).tap();
+
+  await page.getByRole("button", { name: "Back", exact: true }).tap();
+
+  const getTop = async (name: string) =>
+    (await page.getByRole("button", { name, exact: true }).boundingBox()).y;
+  await expect.poll(async () => (await getTop("Add")) - (await getTop("Undo"))).toBeGreaterThan(44);
+});
