@@ -1,5 +1,5 @@
-import type { SqlConnection, SqlReader, SqlTransaction } from "../types/sql";
 import { createSerialQueue } from "../domain/createSerialQueue";
+import type { SqlConnection, SqlReader, SqlTransaction } from "../types/sql";
 
 export type Database = {
   /** Runs `select` with no write in between its statements. */

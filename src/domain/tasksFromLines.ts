@@ -1,8 +1,8 @@
 import { createEntityChange } from "./newEntities";
 import { notesSchema, parseText, splitTitleOverflow } from "./textFields";
+import { toSingleLine } from "./toSingleLine";
 import type { Change } from "../types/changes";
 import type { NoteBlock } from "../types/entities";
-import { toSingleLine } from "./toSingleLine";
 
 type Context = { now: Date; createId: () => string };
 

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { MAX_LIST_NAME_LENGTH, MAX_NOTES_LENGTH, MAX_PERSON_LENGTH, MAX_TITLE_LENGTH } from "./limits";
-import { UserFacingError } from "./UserFacingError";
 import { toSingleLine } from "./toSingleLine";
+import { UserFacingError } from "./UserFacingError";
 
 export type TextSchema = z.ZodType<string, string>;
 

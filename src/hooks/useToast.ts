@@ -3,7 +3,7 @@ import { useDispatch } from "react-redux";
 
 import { useRunCommand } from "./useRunCommand";
 import { useStoreSelector } from "./useRuntime";
-import { writeChanges } from "../services/commands/entityCommands";
+import { undoCommand } from "../services/commands/undoCommand";
 import { hideToast, showToast, type Toast } from "../store/feedbackSlice";
 
 type ToastState = {
@@ -25,7 +25,7 @@ export function useToast(): ToastState {
   async function undo(): Promise<void> {
     const undoChanges = toast?.undoChanges ?? [];
     dismiss();
-    const isUndone = await runCommand(writeChanges(undoChanges));
+    const isUndone = await runCommand(undoCommand(undoChanges));
     if (!isUndone) dispatch(showToast({ message: "That couldn’t be undone.", isError: true, undoChanges }));
   }
 

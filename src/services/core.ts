@@ -20,7 +20,7 @@ export type MergeCommand = (context: CommandContext) => Promise<VersionedChange[
 export type Commit = { origin: ChangeOrigin; changes: AppliedChange[] };
 
 /** What a query can depend on: a type of entity, or the state of a service. */
-export type Topic = EntityType | "preferences" | "reminders" | "sharing" | "calendar" | "backup" | "system";
+export type Topic = EntityType | "preferences" | "reminders" | "sharing" | "calendar" | "backup";
 
 /** What every service is built on. */
 export type Core = {

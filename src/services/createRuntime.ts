@@ -1,5 +1,5 @@
 import { createDatabase } from "../database/createDatabase";
-import { migrate } from "../database/migrations/migrate";
+import { applyMigrations } from "../database/migrations/applyMigrations";
 import type { Adapters } from "../types/adapters";
 import type { Unsubscribe } from "../types/adapters/device";
 import type { SqlConnection } from "../types/sql";
@@ -46,7 +46,7 @@ function createConnector(adapters: Adapters): () => Promise<SqlConnection> {
       if (result.status === "inUse") throw new DatabaseInUseError("Another tab holds the database.");
       connection = result.connection;
     }
-    if (!isMigrated) await migrate(connection);
+    if (!isMigrated) await applyMigrations(connection);
     isMigrated = true;
     return connection;
   };
@@ -54,12 +54,13 @@ function createConnector(adapters: Adapters): () => Promise<SqlConnection> {
 
 function createServices(core: Core): Services {
   const attachments = createAttachmentService(core);
+  const system = createSystemService(core);
   return {
     reminders: createReminderService(core),
-    purge: createPurgeService(core),
+    purge: createPurgeService(core, system),
     attachments,
     sharing: createSharingService(core),
-    system: createSystemService(core),
+    system,
     calendar: createCalendarService(core),
     backup: createBackupService(core, attachments),
   };

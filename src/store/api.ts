@@ -6,15 +6,7 @@ import type { Runtime } from "../services/createRuntime";
 import type { PageRange, SqlReader } from "../types/sql";
 
 const PAGE_SIZE = 50;
-const TOPICS: Topic[] = [
-  ...ENTITY_TYPES,
-  "preferences",
-  "reminders",
-  "sharing",
-  "calendar",
-  "backup",
-  "system",
-];
+const TOPICS: Topic[] = [...ENTITY_TYPES, "preferences", "reminders", "sharing", "calendar", "backup"];
 
 /** What a TaskSummary is computed from. */
 export const TASK_SUMMARY_TOPICS: Topic[] = ["task", "list", "question", "attachment"];

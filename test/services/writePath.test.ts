@@ -1,7 +1,8 @@
-import { migrate } from "../../src/database/migrations/migrate";
+import { applyMigrations } from "../../src/database/migrations/applyMigrations";
 import { createChange } from "../../src/domain/changes";
 import { createEntityChange } from "../../src/domain/newEntities";
 import { updateEntity, writeChanges } from "../../src/services/commands/entityCommands";
+import { undoCommand } from "../../src/services/commands/undoCommand";
 import { createTestAdapters, openTestConnection } from "../support/createTestAdapters";
 import { createTestDevice } from "../support/createTestDevice";
 
@@ -40,7 +41,7 @@ describe("the write path", () => {
     );
     await device.runtime.executeCommand(updateEntity("task", taskId, { title: "Call Priya" }));
 
-    await device.runtime.executeCommand(writeChanges(undoChanges));
+    await device.runtime.executeCommand(undoCommand(undoChanges));
 
     expect(await device.get("task", taskId)).toMatchObject({ title: "Call Priya", priority: "none" });
   });
@@ -112,18 +113,20 @@ describe("migrations", () => {
 
   test("only pending migrations run", async () => {
     const connection = openTestConnection();
-    await migrate(connection, [FIRST_MIGRATION]);
+    await applyMigrations(connection, [FIRST_MIGRATION]);
 
-    await migrate(connection, [FIRST_MIGRATION, "ALTER TABLE items ADD COLUMN size DEFAULT 1"]);
+    await applyMigrations(connection, [FIRST_MIGRATION, "ALTER TABLE items ADD COLUMN size DEFAULT 1"]);
 
     expect(await connection.selectRows("SELECT * FROM items")).toEqual([{ name: "kept", size: 1 }]);
   });
 
   test("a failed migration leaves the data as it was", async () => {
     const connection = openTestConnection();
-    await migrate(connection, [FIRST_MIGRATION]);
+    await applyMigrations(connection, [FIRST_MIGRATION]);
 
-    await expect(migrate(connection, [FIRST_MIGRATION, "DELETE FROM items; NOT SQL"])).rejects.toThrow();
+    await expect(
+      applyMigrations(connection, [FIRST_MIGRATION, "DELETE FROM items; NOT SQL"]),
+    ).rejects.toThrow();
 
     expect(await connection.selectRows("SELECT * FROM items")).toEqual([{ name: "kept" }]);
   });
@@ -132,6 +135,6 @@ describe("migrations", () => {
     const connection = openTestConnection();
     await connection.runScript("PRAGMA user_version = 999");
 
-    await expect(migrate(connection)).rejects.toThrow("newer version");
+    await expect(applyMigrations(connection)).rejects.toThrow("newer version");
   });
 });

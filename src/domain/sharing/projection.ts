@@ -14,12 +14,16 @@ const FIELDS_THAT_END_A_SNOOZE = ["dueDate", "dueTime", "status"];
 
 /**
  * Returns the local id of `parent`, or null if `child` must stand alone to stay visible: concurrent
- * edits can leave a live child under a deleted task, or a subtask under a subtask.
+ * edits can leave a live child under a deleted task, an open subtask under a completed task, or a subtask
+ * under a subtask.
  */
 export function resolveParentId(child: Replica, parent: Replica): string | null {
   const isHiddenByParent = child.fields.deletedAt === null && !isLiveReplica(parent);
-  const isNestedTooDeep = child.entityType === "task" && parent.fields.parentTaskId !== null;
-  return isHiddenByParent || isNestedTooDeep ? null : parent.localId;
+  const isSubtask = child.entityType === "task";
+  const isOpenUnderCompleted =
+    child.fields.deletedAt === null && child.fields.status === "open" && parent.fields.status === "done";
+  const isNestedTooDeep = parent.fields.parentTaskId !== null;
+  return isHiddenByParent || (isSubtask && (isOpenUnderCompleted || isNestedTooDeep)) ? null : parent.localId;
 }
 
 function getDifferingFields(replica: Replica, row: VersionedFields): SharedFields {

@@ -2,7 +2,7 @@ import type { CalendarDate, CalendarEvent, Task } from "../../types/entities";
 import { addDays } from "../calendarDates";
 
 /** Widgets and the assistant get this many days at once, so that they roll over while the app is closed. */
-export const AGENDA_DAY_COUNT = 14;
+const AGENDA_DAY_COUNT = 14;
 
 /** Past this many open tasks the agenda stops counting, so that its cost has a bound. */
 export const MAX_COUNTED_TASK_COUNT = 99;

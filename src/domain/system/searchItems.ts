@@ -1,17 +1,14 @@
 import { createItemLink } from "./links";
 import type { SystemSearchItem } from "../../types/adapters/system";
 import type { List, Note, Task } from "../../types/entities";
+import { toSingleLine } from "../toSingleLine";
+import { truncateText } from "../truncateText";
 
 const MAX_DESCRIPTION_LENGTH = 160;
 const MAX_TEXT_LENGTH = 5_000;
 
-/** Cuts `text` to `maxLength` UTF-16 code units without splitting a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(/[\uD800-\uDBFF]$/, "");
-}
-
 function createItem(link: string, title: string, kindLabel: string, body: string): SystemSearchItem {
-  const text = truncateText(body, MAX_TEXT_LENGTH).replace(/\s+/g, " ").trim();
+  const text = toSingleLine(truncateText(body, MAX_TEXT_LENGTH));
   return { link, title, description: truncateText(text, MAX_DESCRIPTION_LENGTH) || kindLabel, text };
 }
 

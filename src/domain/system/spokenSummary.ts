@@ -2,19 +2,15 @@ import type { AgendaDay } from "./agenda";
 import type { WallClockTime } from "../../types/entities";
 import type { DateFormatter } from "../dateFormatter";
 import { formatCount } from "../formatCount";
+import { joinWords } from "../joinWords";
 
 const MAX_SPOKEN_TITLE_COUNT = 5;
 
-/** Returns "A", "A and B" or "A, B and C". */
-function joinWithAnd(phrases: string[]): string {
-  return [phrases.slice(0, -1).join(", "), ...phrases.slice(-1)].filter(Boolean).join(" and ");
-}
-
 function listPhrases(phrases: string[], isCountCapped = false): string {
   const remainingCount = phrases.length - MAX_SPOKEN_TITLE_COUNT;
-  if (remainingCount <= 0) return joinWithAnd(phrases);
+  if (remainingCount <= 0) return joinWords(phrases);
   const remainder = isCountCapped ? "many more" : `${remainingCount} more`;
-  return joinWithAnd([...phrases.slice(0, MAX_SPOKEN_TITLE_COUNT), remainder]);
+  return joinWords([...phrases.slice(0, MAX_SPOKEN_TITLE_COUNT), remainder]);
 }
 
 /** Returns the assistant's answer to "What's on today?" on `day`. */

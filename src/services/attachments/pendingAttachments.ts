@@ -1,7 +1,7 @@
+import { createSerialQueue } from "../../domain/createSerialQueue";
 import type { Unsubscribe } from "../../types/adapters/device";
 import type { PendingAttachment } from "../../types/attachments";
 import { createEmitter } from "../createEmitter";
-import { createSerialQueue } from "../../domain/createSerialQueue";
 
 export type AttachOutcome = "attached" | "canceled";
 

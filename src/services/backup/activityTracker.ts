@@ -1,7 +1,7 @@
+import { createSerialQueue } from "../../domain/createSerialQueue";
 import type { Unsubscribe } from "../../types/adapters/device";
 import type { BackupActivity } from "../../types/backup";
 import { createEmitter } from "../createEmitter";
-import { createSerialQueue } from "../../domain/createSerialQueue";
 
 const YIELD_INTERVAL_MS = 50;
 

@@ -19,7 +19,7 @@ export async function requireEntity<Type extends EntityType>(
   return entity;
 }
 
-/** Writes `changes` as they are. Undo passes the changes that an earlier command returned. */
+/** Writes `changes` as they are. */
 export function writeChanges(changes: Change[]): Command {
   return async () => changes;
 }

@@ -3,6 +3,7 @@ import { purgeEntities, purgeHandledActions } from "../../database/purge";
 import { getRetentionCutoff } from "../../domain/retention";
 import type { EntityType, Instant } from "../../types/entities";
 import type { Core, Service } from "../core";
+import type { SystemService } from "../system/createSystemService";
 
 /** Each batch is a transaction of its own, so that a large purge does not hold up the screens' queries. */
 const BATCH_SIZE = 500;
@@ -12,7 +13,10 @@ export type PurgeService = Service & {
   purgeExpired: () => Promise<void>;
 };
 
-export function createPurgeService({ adapters, database, invalidations }: Core): PurgeService {
+export function createPurgeService(
+  { adapters, database, invalidations }: Core,
+  { updateSearch }: Pick<SystemService, "updateSearch">,
+): PurgeService {
   /** Returns whether it removed any entity. */
   async function purgeType(entityType: EntityType, cutoff: Instant): Promise<boolean> {
     for (let totalCount = 0; ;) {
@@ -35,5 +39,6 @@ export function createPurgeService({ adapters, database, invalidations }: Core):
     if (purgedTypes.length > 0) invalidations.emit(purgedTypes);
   }
 
-  return { purgeExpired, onForeground: purgeExpired };
+  // The purge removes the revisions from which the system's search learns of deletions.
+  return { purgeExpired, onForeground: () => updateSearch().finally(purgeExpired) };
 }

@@ -1,5 +1,6 @@
 import { createAllDaySchedule } from "../../../src/domain/events/eventSchedule";
-import { deleteEntity, updateEntity, writeChanges } from "../../../src/services/commands/entityCommands";
+import { deleteEntity, updateEntity } from "../../../src/services/commands/entityCommands";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import {
   BIRTHDAY,
   createAllDayTiming,
@@ -60,7 +61,7 @@ describe("from the app to the calendar", () => {
     const undoChanges = await device.runtime.executeCommand(deleteEntity("event", eventId));
     await device.runtime.reconcile();
 
-    await device.runtime.executeCommand(writeChanges(undoChanges));
+    await device.runtime.executeCommand(undoCommand(undoChanges));
     await device.runtime.reconcile();
 
     expect(getEntries(device)).toMatchObject([{ title: "Dad away" }]);

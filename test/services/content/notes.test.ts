@@ -1,5 +1,6 @@
 import { createBlocksFromText } from "../../../src/domain/notes/plainText";
-import { deleteEntity, writeChanges } from "../../../src/services/commands/entityCommands";
+import { deleteEntity } from "../../../src/services/commands/entityCommands";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import { convertNote, saveNote } from "../../../src/services/notes/noteCommands";
 import { createTestDevice } from "../../support/createTestDevice";
 
@@ -46,10 +47,19 @@ test("with no bullet or checklist line, Convert says so", async () => {
 test("Undo removes the list and its tasks", async () => {
   const { device, undoChanges } = await convertText("- Tent");
 
-  await device.runtime.executeCommand(writeChanges(undoChanges));
+  await device.runtime.executeCommand(undoCommand(undoChanges));
 
   expect(await device.getAll("task")).toEqual([]);
   expect(await device.getAll("list")).toMatchObject([{ name: "Inbox" }]);
+});
+
+test("a task that was added to the list before Undo goes to Recently deleted", async () => {
+  const { device, undoChanges } = await convertText("- Tent");
+  const taskId = await device.add("task", { title: "Stove", listId: LIST.id });
+
+  await device.runtime.executeCommand(undoCommand(undoChanges));
+
+  expect((await device.get("task", taskId)).deletedAt).toBe(device.adapters.clock.getNow().toISOString());
 });
 
 test("a title and a body that are saved separately make one note", async () => {

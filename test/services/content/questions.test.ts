@@ -1,5 +1,5 @@
 import { selectOpenQuestions } from "../../../src/database/queries/questions";
-import { writeChanges } from "../../../src/services/commands/entityCommands";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import {
   addTaskQuestion,
   answerQuestion,
@@ -70,7 +70,7 @@ test("saving an answer twice makes its tasks once", async () => {
 test("Undo reopens the question and removes its tasks", async () => {
   const undoChanges = await device.runtime.executeCommand(answerQuestion(questionId, "Ask", WITH_TASKS));
 
-  await device.runtime.executeCommand(writeChanges(undoChanges));
+  await device.runtime.executeCommand(undoCommand(undoChanges));
 
   expect(await device.get("question", questionId)).toMatchObject({ status: "open" });
   expect(await device.getAll("task")).toEqual([]);

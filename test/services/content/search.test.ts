@@ -5,6 +5,7 @@ import { createBlocksFromText } from "../../../src/domain/notes/plainText";
 import { FIRST_PAGE_LIMITS } from "../../../src/domain/search/searchPages";
 import { deleteEntity, updateEntity, writeChanges } from "../../../src/services/commands/entityCommands";
 import { completeTask } from "../../../src/services/commands/taskCompletion";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import { answerQuestion } from "../../../src/services/questions/questionCommands";
 import { createTestDevice, type TestDevice } from "../../support/createTestDevice";
 
@@ -154,7 +155,9 @@ describe("coverage", () => {
   });
 
   test("answering moves a question to the answers", async () => {
-    await device.runtime.executeCommand(answerQuestion(await device.add("question", { text: "Pets?" }), "No"));
+    await device.runtime.executeCommand(
+      answerQuestion(await device.add("question", { text: "Pets?" }), "No"),
+    );
 
     expect(await searchGroups("pets")).toMatchObject([{ name: "answer" }]);
   });
@@ -179,7 +182,10 @@ describe("coverage", () => {
 
 describe("attachments", () => {
   test("a match in an attachment returns its owner, with the snippet", async () => {
-    await addScan(await device.add("task", { title: "Pay the deposit" }), "Page 1\nDue when the lease begins");
+    await addScan(
+      await device.add("task", { title: "Pay the deposit" }),
+      "Page 1\nDue when the lease begins",
+    );
 
     expect(await searchResults("lease")).toMatchObject([
       {
@@ -224,7 +230,7 @@ describe("attachments", () => {
     await addScan(taskId, "lease");
     const undoChanges = await device.runtime.executeCommand(deleteEntity("task", taskId));
 
-    await device.runtime.executeCommand(writeChanges(undoChanges));
+    await device.runtime.executeCommand(undoCommand(undoChanges));
 
     expect(await searchTitles("lease")).toEqual(["Pay the deposit"]);
   });

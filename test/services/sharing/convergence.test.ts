@@ -1,14 +1,10 @@
 import fc from "fast-check";
 
 import { INBOX_ID } from "../../../src/domain/newEntities";
-import {
-  createEntity,
-  deleteEntity,
-  updateEntity,
-  writeChanges,
-} from "../../../src/services/commands/entityCommands";
+import { createEntity, deleteEntity, updateEntity } from "../../../src/services/commands/entityCommands";
 import { completeTask } from "../../../src/services/commands/taskCompletion";
 import { moveTask } from "../../../src/services/commands/taskEdits";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import { createSharingDevice, startSharingServer } from "../../sharing/sharingDevices";
 
 const SEED = 20270113;
@@ -38,7 +34,7 @@ const STRUCTURAL_EDITS = {
   delete: ({ task }) => task && deleteEntity("task", task.id),
   moveOut: ({ task }) => task && moveTask(task.id, INBOX_ID),
   moveIn: ({ privateTask, listId }) => privateTask && moveTask(privateTask.id, listId),
-  undo: ({ undoChanges }) => writeChanges(undoChanges),
+  undo: ({ undoChanges }) => undoCommand(undoChanges),
 };
 
 function createScenarios(edits) {

@@ -1,6 +1,7 @@
 import { getSuccessorId } from "../../../src/domain/tasks/completion";
-import { updateEntity, writeChanges } from "../../../src/services/commands/entityCommands";
+import { updateEntity } from "../../../src/services/commands/entityCommands";
 import { completeTask, reopenTask } from "../../../src/services/commands/taskCompletion";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import { createHousehold, createSharingDevice } from "../../sharing/sharingDevices";
 import { TODAY } from "../../support/createTestAdapters";
 
@@ -54,7 +55,7 @@ describe("a repeating task that an offline member completes a day after another"
   test("has a successor although the earlier completion was undone", async () => {
     const undoChanges = await alex.run(completeTask(choreId));
     await alex.sync();
-    await alex.run(writeChanges(undoChanges));
+    await alex.run(undoCommand(undoChanges));
 
     await completeLate();
 

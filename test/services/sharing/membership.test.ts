@@ -1,6 +1,7 @@
 import { INBOX_ID } from "../../../src/domain/newEntities";
 import { parseInvite } from "../../../src/domain/sharing/invite";
 import { deleteEntity, updateEntity, writeChanges } from "../../../src/services/commands/entityCommands";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import { createHousehold, createSharingDevice, startSharingServer } from "../../sharing/sharingDevices";
 
 const MINUTES_PER_DAY = 24 * 60;
@@ -149,7 +150,7 @@ describe("deleting a shared list", () => {
     jo.adapters.clock.advanceMinutes(1);
     const undoChanges = await jo.run(deleteEntity("list", jo.listId));
     await syncAll();
-    await jo.run(writeChanges(undoChanges));
+    await jo.run(undoCommand(undoChanges));
     await syncAll();
     expect(await jo.getTitles(jo.listId)).toEqual(["Eggs"]);
     expect(await alex.getTitles(alex.listId)).toEqual(["Eggs"]);

@@ -136,6 +136,15 @@ describe("conflicts", () => {
     expect(await getOnBoth("task", subtaskId)).toMatchObject([expected, expected]);
   });
 
+  test("a subtask added while its task was completed becomes a task of its own", async () => {
+    goOffline();
+    await alex.run(completeTask(milkId));
+    const subtaskId = await jo.add("task", { title: "Oat", listId: jo.listId, parentTaskId: milkId });
+    await syncAll();
+    const expected = { parentTaskId: null, status: "open" };
+    expect(await getOnBoth("task", subtaskId)).toMatchObject([expected, expected]);
+  });
+
   test("another member's new date ends a snooze", async () => {
     await jo.run(updateEntity("task", milkId, { snoozedUntil: "2027-01-13T20:00:00.000Z" }));
     await alex.run(updateEntity("task", milkId, { dueDate: "2027-01-20" }));
@@ -155,6 +164,16 @@ test.each([
   await alex.run(createCommand(milkId));
   await syncAll();
   expect(getScheduled()).toEqual([]);
+});
+
+test("a reminder follows another member's new due date", async () => {
+  await alex.run(updateEntity("task", milkId, { dueDate: "2027-01-20" }));
+  await syncAll();
+  await alex.run(updateEntity("task", milkId, { dueDate: "2027-01-22" }));
+  await syncAll();
+  expect(jo.adapters.notifications.getState().scheduled).toMatchObject([
+    { fireAt: new Date("2027-01-22T09:00") },
+  ]);
 });
 
 describe("a repeating task", () => {

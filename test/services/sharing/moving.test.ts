@@ -1,7 +1,8 @@
 import { DISCARDED_AT } from "../../../src/domain/changes";
 import { INBOX_ID } from "../../../src/domain/newEntities";
-import { deleteEntity, updateEntity, writeChanges } from "../../../src/services/commands/entityCommands";
+import { deleteEntity, updateEntity } from "../../../src/services/commands/entityCommands";
 import { moveTask } from "../../../src/services/commands/taskEdits";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import { createHousehold } from "../../sharing/sharingDevices";
 
 let alex, jo, milkId, syncAll;
@@ -75,7 +76,7 @@ describe("a task moved out of a shared list", () => {
   test("stays private when another member revives it, who gets a separate task", async () => {
     jo.link.isOffline = true;
     jo.adapters.clock.advanceMinutes(1);
-    await jo.run(writeChanges(await jo.run(deleteEntity("task", milkId))));
+    await jo.run(undoCommand(await jo.run(deleteEntity("task", milkId))));
     await alex.run(moveTask(milkId, INBOX_ID));
     await alex.run(updateEntity("task", milkId, { title: "Secret" }));
     await syncAll();

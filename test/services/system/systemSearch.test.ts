@@ -1,6 +1,7 @@
 import { createEntityChange } from "../../../src/domain/newEntities";
 import { deleteEntity, updateEntity, writeChanges } from "../../../src/services/commands/entityCommands";
 import { completeTask } from "../../../src/services/commands/taskCompletion";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import { createTestDevice } from "../../support/createTestDevice";
 
 const createParagraph = (text) => ({ type: "paragraph", text, boldRanges: [], checked: false });
@@ -69,7 +70,7 @@ test("undoing a deletion brings the item back", async () => {
   const undoChanges = await device.runtime.executeCommand(deleteEntity("task", taskId));
   await device.runtime.reconcile();
 
-  await device.runtime.executeCommand(writeChanges(undoChanges));
+  await device.runtime.executeCommand(undoCommand(undoChanges));
 
   expect(await findItems(device)).toHaveLength(1);
 });
@@ -108,6 +109,18 @@ test("an update that failed is sent again", async () => {
   await device.runtime.reconcile();
 
   expect(await findItems(device)).toHaveLength(1);
+});
+
+test("a deletion that was not indexed before a crash is indexed before the purge", async () => {
+  const { device, taskId } = await createDeviceWithIndexedTask();
+  device.runtime.stop();
+  await device.runtime.executeCommand(deleteEntity("task", taskId));
+  device.adapters.clock.advanceMinutes(31 * 24 * 60);
+
+  const restarted = await createTestDevice(device.adapters);
+  await restarted.runtime.purge.onForeground();
+
+  expect(await findItems(restarted)).toEqual([]);
 });
 
 test("a failing widget does not hold up the index", async () => {

@@ -6,9 +6,10 @@ import {
 import { selectLists } from "../../../src/database/queries/lists";
 import { createAllDaySchedule } from "../../../src/domain/events/eventSchedule";
 import { INBOX_ID } from "../../../src/domain/newEntities";
-import { deleteEntity, writeChanges } from "../../../src/services/commands/entityCommands";
+import { deleteEntity } from "../../../src/services/commands/entityCommands";
 import { createList, editList, reorderLists } from "../../../src/services/commands/listCommands";
 import { completeTask } from "../../../src/services/commands/taskCompletion";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import { TODAY } from "../../support/createTestAdapters";
 import { createTestDevice, type TestDevice } from "../../support/createTestDevice";
 
@@ -73,7 +74,7 @@ test("Undo after deleting a list restores all of it", async () => {
   const undoChanges = await execute(deleteEntity("list", listId));
   expect(await countEntities()).toEqual([1, 0, 0, 0]);
 
-  await execute(writeChanges(undoChanges));
+  await execute(undoCommand(undoChanges));
 
   expect(await countEntities()).toEqual([2, 2, 1, 1]);
 });

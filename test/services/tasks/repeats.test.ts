@@ -2,9 +2,10 @@ import { copyEntities } from "./copyEntities";
 import { selectDeletedItems } from "../../../src/database/queries/deletedItems";
 import { getRetentionCutoff } from "../../../src/domain/retention";
 import { getSuccessorId } from "../../../src/domain/tasks/completion";
-import { updateEntity, writeChanges } from "../../../src/services/commands/entityCommands";
+import { updateEntity } from "../../../src/services/commands/entityCommands";
 import { completeTask, reopenTask } from "../../../src/services/commands/taskCompletion";
 import { addSubtask, rescheduleTask } from "../../../src/services/commands/taskEdits";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import { createTestDevice, type TestDevice } from "../../support/createTestDevice";
 
 let device: TestDevice;
@@ -99,7 +100,7 @@ test("Undo removes the next instance", async () => {
   const taskId = await addRepeatingTask("daily", "2027-01-15");
   const undoChanges = await device.runtime.executeCommand(completeTask(taskId));
 
-  await device.runtime.executeCommand(writeChanges(undoChanges));
+  await device.runtime.executeCommand(undoCommand(undoChanges));
 
   expect(await device.getAll("task")).toMatchObject([{ id: taskId, status: "open" }]);
 });
@@ -107,7 +108,7 @@ test("Undo removes the next instance", async () => {
 test("complete, undo, complete leaves one successor", async () => {
   const taskId = await addRepeatingTask("daily", "2027-01-15");
   const undoChanges = await device.runtime.executeCommand(completeTask(taskId));
-  await device.runtime.executeCommand(writeChanges(undoChanges));
+  await device.runtime.executeCommand(undoCommand(undoChanges));
 
   await device.runtime.executeCommand(completeTask(taskId));
 

@@ -1,8 +1,9 @@
 import { selectDaySummary } from "../../../src/database/queries/overview";
 import { INBOX_ID } from "../../../src/domain/newEntities";
-import { deleteEntity, writeChanges } from "../../../src/services/commands/entityCommands";
+import { deleteEntity } from "../../../src/services/commands/entityCommands";
 import { completeTask, reopenTask } from "../../../src/services/commands/taskCompletion";
 import { addSubtask, moveTask, rescheduleTask } from "../../../src/services/commands/taskEdits";
+import { undoCommand } from "../../../src/services/commands/undoCommand";
 import { TODAY } from "../../support/createTestAdapters";
 import { createTestDevice, type TestDevice } from "../../support/createTestDevice";
 
@@ -33,7 +34,7 @@ describe("completing", () => {
   });
 
   test("Undo restores each subtask's earlier status", async () => {
-    await execute(writeChanges(await execute(completeTask(taskId))));
+    await execute(undoCommand(await execute(completeTask(taskId))));
 
     expect(await device.getAll("task")).toMatchObject([
       { status: "open" },

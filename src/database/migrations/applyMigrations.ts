@@ -7,7 +7,10 @@ import { INITIAL_SCHEMA } from "./initial";
 const MIGRATIONS = [INITIAL_SCHEMA];
 
 /** Runs the pending migrations in one transaction, so that a failure leaves the database as it was. */
-export async function migrate(connection: SqlConnection, migrations: string[] = MIGRATIONS): Promise<void> {
+export async function applyMigrations(
+  connection: SqlConnection,
+  migrations: string[] = MIGRATIONS,
+): Promise<void> {
   const [row] = await connection.selectRows<{ user_version: number }>("PRAGMA user_version");
   const version = row?.user_version ?? 0;
   if (version > migrations.length) {
