@@ -189,6 +189,26 @@ describe("actions", () => {
     headlessRuntime.stop();
   });
 
+  test("moving a task to a later day dismisses its shown reminder", async () => {
+    const device = await createPermittedDevice();
+    const { taskId } = await fireReminder(device, "open");
+
+    await device.runtime.executeCommand(rescheduleTask(taskId, { dueDate: TOMORROW }));
+    await device.runtime.reconcile();
+
+    expect(device.adapters.notifications.getState().presented).toEqual([]);
+  });
+
+  test("renaming a task leaves its shown reminder", async () => {
+    const device = await createPermittedDevice();
+    const { taskId } = await fireReminder(device, "open");
+
+    await device.runtime.executeCommand(updateEntity("task", taskId, { title: "Call the vet" }));
+    await device.runtime.reconcile();
+
+    expect(device.adapters.notifications.getState().presented).toHaveLength(1);
+  });
+
   test("completing a task in the app dismisses its shown reminder", async () => {
     const device = await createPermittedDevice();
     const { taskId } = await fireReminder(device, "open");

@@ -1,7 +1,7 @@
 import { v5 as createNameBasedId } from "uuid";
 
 import type { ScheduledNotification } from "../../types/adapters/notifications";
-import type { CalendarEvent, WallClockTime } from "../../types/entities";
+import type { CalendarDate, CalendarEvent, Task, WallClockTime } from "../../types/entities";
 import type { TaskSummary } from "../../types/summaries";
 import { toLocalInstant } from "../calendarDates";
 import type { DateFormatter } from "../dateFormatter";
@@ -22,6 +22,15 @@ export function getFireTime(reminderId: string): number {
   return Number.parseInt(reminderId, 10);
 }
 
+function getDueInstant(dueDate: CalendarDate, dueTime: WallClockTime | null): Date {
+  return toLocalInstant(dueDate, dueTime ?? DEFAULT_REMINDER_TIME);
+}
+
+/** Whether a reminder that is shown for `task` still applies. */
+export function isTaskDue({ status, dueDate, dueTime }: Task, now: Date): boolean {
+  return status === "open" && dueDate !== null && getDueInstant(dueDate, dueTime) <= now;
+}
+
 function planTaskReminder(task: TaskSummary, now: Date, formatter: DateFormatter): ScheduledNotification[] {
   if (task.dueDate === null) return [];
   const snoozedUntil =
@@ -32,7 +41,7 @@ function planTaskReminder(task: TaskSummary, now: Date, formatter: DateFormatter
       title: task.title,
       body: `${snoozedUntil ? "Snoozed" : dueText} · ${task.listName}`,
       target: { entityType: "task", entityId: task.id },
-      fireAt: snoozedUntil ?? toLocalInstant(task.dueDate, task.dueTime ?? DEFAULT_REMINDER_TIME),
+      fireAt: snoozedUntil ?? getDueInstant(task.dueDate, task.dueTime),
       followsTimeZone: snoozedUntil === null,
     }),
   ];

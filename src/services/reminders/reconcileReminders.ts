@@ -2,7 +2,7 @@ import { selectEntity } from "../../database/entities";
 import { selectReminderSources } from "../../database/queries/reminders";
 import { getLocalDate } from "../../domain/calendarDates";
 import { createDateFormatter } from "../../domain/dateFormatter";
-import { getFireTime, planReminders } from "../../domain/reminders/planReminders";
+import { getFireTime, isTaskDue, planReminders } from "../../domain/reminders/planReminders";
 import type { Core } from "../core";
 
 async function updateSchedule({ adapters, database }: Core): Promise<void> {
@@ -22,11 +22,14 @@ async function updateSchedule({ adapters, database }: Core): Promise<void> {
   }
 }
 
-async function dismissFinishedTasks({ adapters: { notifications }, database }: Core): Promise<void> {
+async function dismissOutdatedReminders({
+  adapters: { notifications, clock },
+  database,
+}: Core): Promise<void> {
   for (const { id, target } of await notifications.listPresented()) {
     if (target.entityType !== "task") continue;
     const task = await database.read((reader) => selectEntity(reader, "task", target.entityId));
-    if (task?.status !== "open") await notifications.dismiss(id);
+    if (task === null || !isTaskDue(task, clock.getNow())) await notifications.dismiss(id);
   }
 }
 
@@ -34,5 +37,5 @@ async function dismissFinishedTasks({ adapters: { notifications }, database }: C
 export async function reconcileReminders(core: Core): Promise<void> {
   if ((await core.adapters.notifications.getPermission()) !== "granted") return;
   await updateSchedule(core);
-  await dismissFinishedTasks(core);
+  await dismissOutdatedReminders(core);
 }
