@@ -3,7 +3,7 @@ import { createSimulatedSpeech } from "../../dev/standIns/simulatedSpeech";
 import { runDictation } from "../../src/services/capture/runDictation";
 
 /** Dictates with the recognizer in `speechState`, and calls `act` after each transcript. */
-async function dictate(speechState, act, { isHold = true } = {}) {
+async function simulateDictation(speechState, act, { isHold = true } = {}) {
   const adapters = {
     speech: createSimulatedSpeech({ wordIntervalMs: 1 }),
     lifecycle: createSimulatedLifecycle(),
@@ -26,7 +26,7 @@ async function dictate(speechState, act, { isHold = true } = {}) {
 }
 
 test("speech after a pause adds each phrase once", async () => {
-  const result = await dictate(
+  const result = await simulateDictation(
     { script: "buy milk\ncall the dentist" },
     ({ text, stop }) => text.endsWith("dentist") && stop(),
   );
@@ -35,34 +35,36 @@ test("speech after a pause adds each phrase once", async () => {
 });
 
 test("without on-device recognition the microphone is never started", async () => {
-  expect(await dictate({ isAvailable: false }, jest.fn())).toMatchObject({
+  expect(await simulateDictation({ isAvailable: false }, jest.fn())).toMatchObject({
     outcome: "unavailable",
     wasStarted: false,
   });
 });
 
 test("a denied permission is reported", async () => {
-  expect(await dictate({ permission: "denied" }, jest.fn())).toMatchObject({
+  expect(await simulateDictation({ permission: "denied" }, jest.fn())).toMatchObject({
     outcome: "denied",
     wasStarted: false,
   });
 });
 
 test("a hold that the permission prompt interrupts records nothing", async () => {
-  expect(await dictate({ permission: "undetermined" }, jest.fn())).toMatchObject({
+  expect(await simulateDictation({ permission: "undetermined" }, jest.fn())).toMatchObject({
     outcome: "permitted",
     wasStarted: false,
   });
 });
 
 test("a tap records right after the permission prompt", async () => {
-  const result = await dictate({ permission: "undetermined" }, ({ stop }) => stop(), { isHold: false });
+  const result = await simulateDictation({ permission: "undetermined" }, ({ stop }) => stop(), {
+    isHold: false,
+  });
 
   expect(result.outcome).toBe("heard");
 });
 
 test("leaving the app ends the recording and keeps the words", async () => {
-  const result = await dictate({ script: "buy milk" }, ({ lifecycle }) =>
+  const result = await simulateDictation({ script: "buy milk" }, ({ lifecycle }) =>
     lifecycle.setVisibility("background"),
   );
 
