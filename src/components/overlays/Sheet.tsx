@@ -60,7 +60,7 @@ export function Sheet({ title, header, footer, initialFocusRef, onClose, childre
   );
 }
 
-export function SheetTitle({ title, onClose }: Pick<Props, "title" | "onClose">): ReactElement {
+function SheetTitle({ title, onClose }: Pick<Props, "title" | "onClose">): ReactElement {
   return (
     <View style={styles.titleRow}>
       <Text role="heading" variant="title" numberOfLines={2} style={styles.title}>

@@ -26,7 +26,7 @@ export function MonthGrid({ value, minimumDate = "", onChange, onClose }: DatePi
     addDays(firstDay, index),
   );
 
-  function moveMonth(monthCount: number): void {
+  function showAdjacentMonth(monthCount: number): void {
     setFirstDay(toCalendarDate(toMoment(firstDay).add(monthCount, "months")));
   }
 
@@ -40,9 +40,14 @@ export function MonthGrid({ value, minimumDate = "", onChange, onClose }: DatePi
           variant="plain"
           label="Previous month"
           icon="chevron-back"
-          onPress={() => moveMonth(-1)}
+          onPress={() => showAdjacentMonth(-1)}
         />
-        <IconButton variant="plain" label="Next month" icon="chevron-forward" onPress={() => moveMonth(1)} />
+        <IconButton
+          variant="plain"
+          label="Next month"
+          icon="chevron-forward"
+          onPress={() => showAdjacentMonth(1)}
+        />
       </View>
       <View aria-hidden style={styles.grid}>
         {weekdays.map((day) => (

@@ -51,7 +51,7 @@ export function ListRow({ list, actions }: Props): ReactElement {
   );
 }
 
-export function ProjectCard({ list, actions }: Props): ReactElement {
+export function ProjectProgressCard({ list, actions }: Props): ReactElement {
   const navigation = useNavigation();
   const percent = getProgressPercent(list);
   return (

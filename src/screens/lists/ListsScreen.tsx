@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { ListRow, ProjectCard } from "./ListItems";
+import { ListRow, ProjectProgressCard } from "./ListItems";
 import { ListsPage, type PageContent } from "./ListsPage";
 import { Button } from "../../components/base/Button";
 import type { CardSection } from "../../components/layout/CardList";
@@ -68,7 +68,7 @@ function createSections({ lists, getActions, openNewListSheet }: PageContent): (
       header: (
         <>
           {index === 0 && <ProjectsHeading />}
-          <ProjectCard list={project} actions={getActions(project)} />
+          <ProjectProgressCard list={project} actions={getActions(project)} />
         </>
       ),
     })),

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { ProjectCard } from "./ListItems";
+import { ProjectProgressCard } from "./ListItems";
 import { ListsPage, type PageContent } from "./ListsPage";
 import type { CardSection } from "../../components/layout/CardList";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
@@ -10,7 +10,7 @@ function createSections({ lists, getActions, openNewListSheet }: PageContent): C
   if (projects.length > 0) {
     return projects.map((project) => ({
       key: project.id,
-      header: <ProjectCard list={project} actions={getActions(project)} />,
+      header: <ProjectProgressCard list={project} actions={getActions(project)} />,
     }));
   }
   const message = (

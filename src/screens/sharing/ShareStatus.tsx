@@ -6,7 +6,7 @@ import { Avatar } from "../../components/base/Avatar";
 import { Icon } from "../../components/base/Icon";
 import { Text } from "../../components/base/Text";
 import { Touchable } from "../../components/base/Touchable";
-import { joinWords } from "../../domain/sharing/activity";
+import { joinWords } from "../../domain/joinWords";
 import { describeSyncStatus } from "../../domain/sharing/shareSummary";
 import { useShareSummary } from "../../hooks/sharing/useSharing";
 import { sizes, spacing } from "../../theme";

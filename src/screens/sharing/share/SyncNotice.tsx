@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Banner } from "../../../components/base/Banner";
 import { EmptyMessage } from "../../../components/states/EmptyMessage";
 import { formatCount } from "../../../domain/formatCount";
-import { joinWords } from "../../../domain/sharing/activity";
+import { joinWords } from "../../../domain/joinWords";
 import type { ShareSummary } from "../../../domain/sharing/shareSummary";
 import { useRunShareAction } from "../../../hooks/sharing/useRunShareAction";
 
