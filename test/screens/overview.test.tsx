@@ -40,7 +40,7 @@ test("a favorite list shows its open count", async () => {
   expect(await screen.findByRole("button", { name: "Groceries, 1 open" })).toBeOnTheScreen();
 });
 
-test("a ticked task stays visible", async () => {
+test("a completed task stays visible", async () => {
   const device = await createTestDevice();
   await device.add("task", { title: "Call the dentist", dueDate: TODAY });
   const user = await renderApp(device);
@@ -52,7 +52,7 @@ test("a ticked task stays visible", async () => {
   );
 });
 
-test("Undo reopens a ticked task", async () => {
+test("Undo reopens a completed task", async () => {
   const device = await createTestDevice();
   const taskId = await device.add("task", { title: "Call the dentist", dueDate: TODAY });
   const user = await renderApp(device);
@@ -73,4 +73,33 @@ test("the day rolls over on foreground", async () => {
   act(() => device.adapters.lifecycle.setVisibility("foreground"));
 
   expect(await screen.findByText("Buy milk")).toBeOnTheScreen();
+});
+
+describe("as time passes", () => {
+  beforeEach(() => jest.useFakeTimers({ advanceTimers: true, doNotFake: ["nextTick", "setImmediate"] }));
+  afterEach(() => jest.useRealTimers());
+
+  test("the day rolls over at midnight", async () => {
+    const device = await createTestDevice();
+    await device.add("task", { title: "Buy milk", dueDate: "2027-01-14" });
+    await renderApp(device);
+    await screen.findByText("Nothing due today");
+
+    device.adapters.clock.advanceMinutes(14 * 60);
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(await screen.findByText("Buy milk")).toBeOnTheScreen();
+  });
+
+  test("Undo is no longer offered after five seconds", async () => {
+    const device = await createTestDevice();
+    await device.add("task", { title: "Call the dentist", dueDate: TODAY });
+    const user = await renderApp(device);
+    await user.press(await screen.findByRole("checkbox", { name: "Call the dentist" }));
+    await screen.findByRole("button", { name: "Undo" });
+
+    await act(() => jest.advanceTimersByTimeAsync(5_000));
+
+    expect(screen.queryByRole("button", { name: "Undo" })).toBeNull();
+  });
 });
