@@ -1,5 +1,6 @@
 import { markCorrections } from "./corrections";
 import { includePrepositions } from "./prepositions";
+import { isSurname } from "./properNames";
 import { canCombine } from "./readings";
 import { DATE_RULES } from "./rules/dateRules";
 import { REPEAT_RULES } from "./rules/repeatRules";
@@ -37,6 +38,7 @@ function matchReading(
   lastPart: SchedulePart | undefined,
   reference: Reference,
 ): Match<Reading> | null {
+  if (isSurname(token)) return null;
   const match = READING.match(token, reference);
   if (lastPart?.next !== token) return match;
   const weakMatch = TIME_AFTER_DATE.match(token, reference);

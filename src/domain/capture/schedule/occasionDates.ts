@@ -1,5 +1,11 @@
 /** Decides when a date that describes an occasion is also the date of the item that records that occasion. */
-import { findWordBefore, isSentenceBoundary, type SchedulePhrase, type Token } from "../tokens/token";
+import {
+  findWordBefore,
+  isSentenceBoundary,
+  type SchedulePhrase,
+  type Token,
+  TOKEN_CLASS,
+} from "../tokens/token";
 import { isContentWord } from "../tokens/wordClasses";
 import { ALERT_NOUNS } from "../vocabulary/calendarWords";
 import { defineWords } from "../vocabulary/defineWords";
@@ -9,9 +15,10 @@ import { SCHEDULING_VERBS } from "../vocabulary/verbs";
 
 /** Like a scheduling verb, these come directly before an occasion that is being put in the calendar. */
 const SCHEDULING_WORDS = defineWords("me calendar have got up");
+const ENTRY_NOUNS = defineWords("event entry");
 const SCHEDULED_NOUNS = defineWords("call event entry");
 /** These ask the app for an alert: "I need a 5pm reminder". */
-const REQUESTING_VERBS = defineWords("need want like");
+const REQUESTING_VERBS = defineWords("need want like make");
 const REMINDER_WORDS = defineWords(
   "remind reminded reminder alert alerted alarm notify notified notification forget miss know",
 );
@@ -20,7 +27,7 @@ const MAX_LOOKBACK_WORD_COUNT = 6;
 const TOPIC_PREPOSITIONS = defineWords("about of for");
 
 /** Returns the last word of the noun phrase that starts at `first`. */
-function findHeadNoun(first: Token): Token {
+export function findHeadNoun(first: Token): Token {
   let head = first;
   for (let count = 1; count < MAX_NOUN_PHRASE_LENGTH && isContentWord(head.next); count += 1)
     head = head.next;
@@ -37,8 +44,27 @@ function isInReminderTopic(token: Token): boolean {
   return opening !== null && opening.word !== "to";
 }
 
+/** True for "the second interview", whose ordinal counts the occasion. */
+function isCountingOrdinal({ next, parts }: SchedulePhrase): boolean {
+  return next.previous.key === TOKEN_CLASS.ordinal && parts.every(({ reading }) => reading.isAmbiguous);
+}
+
+/** True when the wording asks for an entry, whatever its noun: "an event for Friday bowling", "remind me of the 3pm bus". */
+function isRequestedEntry({ first, parts }: SchedulePhrase): boolean {
+  if (first.word === "for") return ENTRY_NOUNS.has(first.previous.word);
+  const link = first.previous.previous;
+  return (
+    (link.word === "about" || link.word === "of") &&
+    parts.some(({ reading }) => reading.clock?.isExact && !reading.isAmbiguous) &&
+    isInReminderTopic(link)
+  );
+}
+
 /** True for "schedule a 4pm meeting" and "remind me about my Monday class", whose attribute dates the item. */
-export function datesOwnOccasion({ first, next }: SchedulePhrase): boolean {
+export function datesOwnOccasion(phrase: SchedulePhrase): boolean {
+  if (isCountingOrdinal(phrase)) return false;
+  if (isRequestedEntry(phrase)) return true;
+  const { first, next } = phrase;
   const head = findHeadNoun(next);
   if (ALERT_NOUNS.has(head.word) && REQUESTING_VERBS.has(first.previous.previous.word)) return true;
   if (!OCCASIONS.has(head.word) && !SCHEDULED_NOUNS.has(head.word) && !ALERT_NOUNS.has(head.word))

@@ -1,6 +1,7 @@
 import type { Reading } from "./types";
 import { type Token, TOKEN_CLASS } from "../tokens/token";
 import { defineWords } from "../vocabulary/defineWords";
+import { NOUN_MARKERS } from "../vocabulary/functionWords";
 import { MOTION_VERBS } from "../vocabulary/verbs";
 
 /** The "to" after one of these belongs to a request: "need to". */
@@ -25,6 +26,8 @@ function getPrepositions({ repeat, clock, dayPart, date }: Reading): ReadonlySet
 function isPreposition(token: Token, prepositions: ReadonlySet<string>): boolean {
   const { word, previous, next } = token;
   if (token.phrase || !prepositions.has(word)) return false;
+  // The "till" of "count the till" is a noun.
+  if (word === "till") return !NOUN_MARKERS.has(previous.word);
   if (word === "on") return !UNPREPOSITIONED_WORDS.has(next.word) && !prepositions.has(next.word);
   if (word === "by") return !MOTION_VERBS.has(previous.word) || next.key === TOKEN_CLASS.number;
   if (word === "to")

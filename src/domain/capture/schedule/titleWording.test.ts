@@ -64,6 +64,7 @@ test.each([
   "Make an entry for Friday called school play",
   "Note that the party is on Friday",
   "Keep Friday free",
+  "Create an event for Friday night bowling",
 ])("%s is dated by the occasion that it records", (text) => {
   expect(parseItem(text).date).toBe("2027-01-15");
 });
@@ -71,6 +72,8 @@ test.each([
 test.each([
   ["Remind me about tonight's game", "20:00"],
   ["I need a 5pm reminder to feed the cat", "17:00"],
+  ["Make a 5pm reminder to feed the cat", "17:00"],
+  ["Remind me about the 3pm delivery", "15:00"],
   ["Set a meeting with Ana for three", "15:00"],
   ["Set a timer for twenty minutes", "10:20"],
 ])("%s is at %s", (text, time) => {
@@ -79,4 +82,56 @@ test.each([
 
 test.each(["Renew Passport Next Week", "Renew Passport In 5 Days"])("capitals hide no date in %s", (text) => {
   expect(parseItem(text)).toMatchObject({ title: "Renew Passport", date: "2027-01-18" });
+});
+
+test.each([
+  "Saturday job application",
+  "Sunday lunch ideas",
+  "Monday meeting agenda",
+  "Visit Thursday Island",
+])("a weekday modifies the noun after it in %s", (text) => {
+  expect(parseItem(text)).toMatchObject({ title: text, date: null });
+});
+
+test.each([
+  "Friday dentist",
+  "Friday call Sam",
+  "Friday job interview",
+  "Friday print agenda",
+  "Friday tax return",
+])("a weekday that opens an item dates it in %s", (text) => {
+  expect(parseItem(text).date).toBe("2027-01-15");
+});
+
+test.each(["Switch to monthly", "Change the plan to yearly", "Compare monthly vs yearly"])(
+  "a frequency is an option in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Count from 1 to 10", "Cut the list from 12 to 8", "Upgrade from 10 to 11"])(
+  "a range holds amounts in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Set a reminder for the second interview", "Add an entry for the third lesson"])(
+  "an ordinal counts the occasion in %s",
+  (text) => {
+    expect(parseItem(text).date).toBeNull();
+  },
+);
+
+test.each([
+  ["Count the till by 5", "17:00"],
+  ["Count by 5", null],
+  ["Raise the price by 5", null],
+])("the verb decides whether 'by' is a deadline in %s", (text, time) => {
+  expect(parseItem(text).time).toBe(time);
+});
+
+test.each(["at 5", "Friday"])("the noun 'till' stays in the title before '%s'", (phrase) => {
+  expect(parseItem(`Count the till ${phrase}`).title).toBe("Count the till");
 });

@@ -1,44 +1,31 @@
-import { datesOwnOccasion, isDateOfEntry } from "./occasionDates";
+import { datesOwnOccasion, findHeadNoun, isDateOfEntry } from "./occasionDates";
+import { isInProperName } from "./properNames";
+import { isRatio } from "./ratios";
 import { mergeReadings } from "./readings";
 import type { SchedulePart } from "./types";
+import { isSentenceBoundary, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
+import { isContentWord, isDescribedNoun, isSpelledNumber, isVerb, startsObject } from "../tokens/wordClasses";
 import {
-  findWordBefore,
-  isSentenceBoundary,
-  listTokens,
-  type SchedulePhrase,
-  type Token,
-  TOKEN_CLASS,
-} from "../tokens/token";
-import {
-  isCapitalized,
-  isContentWord,
-  isDescribedNoun,
-  isSpelledNumber,
-  isVerb,
-  startsObject,
-} from "../tokens/wordClasses";
-import {
+  ADVERBIAL_STARTS,
   AMBIGUOUS_WEEKDAYS,
   DATE_QUALIFIERS,
   DAY_COMPOUND_HEADS,
+  PLANNING_NOUNS,
   RECORD_NOUNS,
   WEEKDAY_EPITHETS,
 } from "../vocabulary/calendarWords";
 import { defineWords } from "../vocabulary/defineWords";
-import { FUNCTION_WORDS, NOUN_MARKERS, PREPOSITIONS } from "../vocabulary/functionWords";
+import { NOUN_MARKERS, PREPOSITIONS } from "../vocabulary/functionWords";
 import { OCCASIONS } from "../vocabulary/occasions";
-import { HONORIFICS } from "../vocabulary/people";
-import { FREQUENT_VERBS, MEDIA_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../vocabulary/verbs";
+import { FREQUENT_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../vocabulary/verbs";
 
-/** A phrase that starts with one of these never describes a noun. */
-const ADVERBIAL_STARTS = defineWords("today tomorrow tmrw tmr tonight this next in every each");
 /** These may belong to the noun after the phrase: "beef for Sunday lunch". */
 const OBJECT_PREPOSITIONS = defineWords("for to from");
-const MAX_NAME_WORD_COUNT = 6;
 /** "In the sun", "we sat". */
 const WORDS_BEFORE_NON_WEEKDAY = defineWords("in some full i we he she they");
 /** Before "about", these leave the date a date: "remind me about tomorrow", "what about Friday". */
 const PROPOSAL_WORDS = defineWords("me what how");
+const ALTERNATIVE_LINKS = defineWords("vs versus");
 const POSSESSIVE_DAY = /(?:day|tomorrow|night|morning|afternoon|evening)'s$|^to(?:day|morrow)s$/;
 
 export function describesNoun({ reading, next }: SchedulePart): boolean {
@@ -67,6 +54,13 @@ function describesVerbLikeNoun({ first, next, parts }: SchedulePhrase): boolean 
   return isAdjective && isSentenceBoundary(before) && !FREQUENT_VERBS.has(next.word);
 }
 
+/** True when the noun phrase at `first` takes a day as a modifier: "Sunday roast", "Sunday lunch ideas". */
+function takesDayModifier(first: Token): boolean {
+  return (
+    DAY_COMPOUND_HEADS.has(first.word) || (PLANNING_NOUNS.has(findHeadNoun(first).word) && !isVerb(first))
+  );
+}
+
 /** True when the phrase sits inside a noun phrase: "the 3pm train", "Sunday roast", "Monday's notes". */
 export function isAttribute(phrase: SchedulePhrase): boolean {
   const { first, next, parts } = phrase;
@@ -83,49 +77,19 @@ export function isAttribute(phrase: SchedulePhrase): boolean {
   const { clock, endDate } = mergeReadings(parts);
   const start = hasObjectPreposition ? first.next : first;
   if (endDate || ADVERBIAL_STARTS.has(start.word) || !isDescribedNoun(next)) return false;
-  if (DAY_COMPOUND_HEADS.has(next.word) && !clock) return true;
+  if (!clock && takesDayModifier(next)) return true;
   return (
     first.word !== "from" && (hasObjectPreposition || PREPOSITIONS.has(before.word) || awaitsObject(before))
   );
 }
 
-/** True for a date or time word that has a capital only in a name, unlike "Friday", "March" and "PM". */
-function isCapitalizedCommonWord(token: Token): boolean {
-  const isProperNoun = token.key !== token.word && !isSpelledNumber(token);
-  return (
-    isCapitalized(token) &&
-    !isProperNoun &&
-    !FUNCTION_WORDS.has(token.word) &&
-    !ADVERBIAL_STARTS.has(token.word)
-  );
-}
-
-/** True when the phrase is part of the name of a work: "watch High Noon", "read Romans 8:28". */
-function isInNameOfWork(phrase: SchedulePhrase): boolean {
-  const { first, parts } = phrase;
-  // In "Renew Passport Next Week" and "… In 2 Weeks", capitals are only the writer's habit.
-  const isAdverbial = first.word === "in" ? isCapitalized(first) : ADVERBIAL_STARTS.has(first.word);
-  if (isAdverbial || first.word === "at" || first.word === "by") return false;
-  const isVerse = first.key === TOKEN_CLASS.clock && parts.every(({ reading }) => reading.isAmbiguous);
-  if (!isVerse && !listTokens(phrase).some(isCapitalizedCommonWord)) return false;
-  const verb = findWordBefore(
-    first,
-    MAX_NAME_WORD_COUNT,
-    (token) => MEDIA_VERBS.has(token.word) || !(isCapitalized(token) || FUNCTION_WORDS.has(token.word)),
-  );
-  return verb !== null && MEDIA_VERBS.has(verb.word);
-}
-
-/** True for the sun, the SAT and Dr. Sun. */
+/** True for the sun and the SAT. */
 function isOrdinaryWord({ first, next }: SchedulePhrase): boolean {
   const last = next.previous;
   if (!AMBIGUOUS_WEEKDAYS.has(last.word) || (first !== last && first.word !== "for")) return false;
   const before = first.previous;
   const isInitialism = last.text === "SAT" && [before, next].some(({ text }) => text !== text.toUpperCase());
-  const isSurname = HONORIFICS.has(before.word) && isCapitalized(last);
-  return (
-    isInitialism || isSurname || NOUN_MARKERS.has(before.word) || WORDS_BEFORE_NON_WEEKDAY.has(before.word)
-  );
+  return isInitialism || NOUN_MARKERS.has(before.word) || WORDS_BEFORE_NON_WEEKDAY.has(before.word);
 }
 
 /** True for "Black Friday" and "second Saturday". */
@@ -149,9 +113,19 @@ function isMention({ first, parts }: SchedulePhrase): boolean {
   );
 }
 
+/** True for a lone frequency that names an option: "switch to monthly", "monthly vs yearly". */
+function isFrequencyOption({ first, next, parts }: SchedulePhrase): boolean {
+  if (first.next !== next || !parts[0]?.reading.repeat) return false;
+  const before = first.previous.word;
+  return (
+    (before === "to" && !isVerb(next)) || ALTERNATIVE_LINKS.has(before) || ALTERNATIVE_LINKS.has(next.word)
+  );
+}
+
 /** True when `phrase` may be words of the title. A wrong date is worse than no date, so those stay there. */
 export function isTitleWording(phrase: SchedulePhrase): boolean {
   if (phrase.parts.some(({ reading }) => reading.isUnsupported)) return true;
-  if (isOrdinaryWord(phrase) || isInNameOfWork(phrase)) return true;
+  if (isOrdinaryWord(phrase) || isInProperName(phrase) || isRatio(phrase) || isFrequencyOption(phrase))
+    return true;
   return phrase.isAttribute ? !datesOwnOccasion(phrase) : isMention(phrase);
 }

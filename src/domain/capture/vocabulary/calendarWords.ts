@@ -85,7 +85,16 @@ export const MORNING_WORDS = defineWords("breakfast brunch wake morning sunrise"
 export const DAY_COMPOUND_HEADS = defineWords(`
   roast school best paper papers newspaper times league market crossword service mass shift shifts rota roster schedule
   report reports newsletter deals sale special specials menu edition hours slot slots club crew group timetable lights
-  live fever football outfit clothes shoes suit dress plans bulletin sermon readings delivery route numbers figures`);
+  live fever football outfit clothes shoes suit dress plans bulletin sermon readings delivery route numbers figures job jobs
+  prayers driver drivers island harbor harbour`);
+
+/** A noun phrase that ends in one of these is about a day, and is not due on it: "Sunday lunch ideas". */
+export const PLANNING_NOUNS = defineWords(
+  "ideas agenda questions list checklist playlist template timetable rota menu recipe recipes options",
+);
+
+/** A phrase that starts with one of these never describes a noun. */
+export const ADVERBIAL_STARTS = defineWords("today tomorrow tmrw tmr tonight this next in every each");
 
 /** Before a weekday, these make it a name: "Black Friday". */
 export const WEEKDAY_EPITHETS = defineWords(

@@ -42,3 +42,6 @@ export const IMPERSONAL_NOUNS = defineWords(`
   sprinklers car van truck boiler game match meeting class everyone nobody`);
 
 export const HONORIFICS = defineWords("dr mr mrs ms miss mx prof professor");
+
+/** The HONORIFICS that are also a noun or a verb: "ring dr friday", "don't miss Friday". */
+export const AMBIGUOUS_HONORIFICS = defineWords("dr miss prof professor");

@@ -23,7 +23,8 @@ export const NUMBER_LABELS = defineWords(`
   levels grade grades year years round room rooms rm bed beds bay ward floor floors gate platform terminal aisle row rows
   seat seats table tables desk lot plot site suite apt apartment flat building block door doors lane line lines route
   bus highway zone field pitch court size sizes age ages aged turns turning turn score scored rated rating ratio scale
-  model ticket item items slide slides figure fig task sprint option form track channel batch pod hole x bp pressure sub`);
+  model ticket item items slide slides figure fig task sprint option form track channel batch pod hole x bp pressure sub
+  under genesis exodus psalms proverbs isaiah romans corinthians galatians ephesians philippians hebrews revelation`);
 
 export const STREET_SUFFIXES = defineWords(`
   street st road rd avenue ave lane ln drive boulevard blvd court ct crescent terrace close way place square gardens plaza`);

@@ -142,10 +142,22 @@ export const FREQUENT_VERBS = defineWords(`
 
 /** After these, "from", "to" and "by" introduce amounts: "raise the dose from 5 to 10". */
 export const AMOUNT_VERBS = defineWords(
-  "count increase decrease reduce raise lower divide multiply scale resize shrink extend shorten widen",
+  "increase decrease reduce raise lower divide multiply scale resize shrink extend shorten widen",
 );
+
+/** After these, "from" introduces amounts and "by" a deadline: "count from 1 to 10", "count the till by 5". */
+export const RANGE_VERBS = defineWords("count cut trim rank rate rename renumber upgrade downgrade");
+
+/** After these, "8/10" is a score. */
+export const SCORING_VERBS = defineWords("rate rated score scored grade graded mark marked gave");
+
+/** After these, "1/3" and "1:10" are ratios. */
+export const MIXING_VERBS = defineWords("dilute mix blend thin split divide scale");
+
+/** The MEDIA_VERBS that need an object, so a date of several words directly after one is the name of a work. */
+export const VIEWING_VERBS = defineWords("watch rewatch reread");
 
 /** Their object is often the name of a book, a film, a song or a periodical. */
 export const MEDIA_VERBS = defineWords(
-  "read reread watch rewatch stream rent borrow download listen play learn memorize memorise subscribe renew cancel",
+  "read reread watch rewatch stream rent borrow download listen play learn memorize memorise recite subscribe renew cancel",
 );

@@ -11,7 +11,7 @@ import {
   STREET_SUFFIXES,
   UNITS,
 } from "../../vocabulary/quantityWords";
-import { AMOUNT_VERBS } from "../../vocabulary/verbs";
+import { AMOUNT_VERBS, RANGE_VERBS } from "../../vocabulary/verbs";
 import { NOON_HOUR } from "../calendar";
 import type { SpokenClock } from "./clockRules";
 
@@ -52,7 +52,7 @@ export function hasTimePreposition(first: Token): boolean {
   return TIME_PREPOSITIONS.has(word) && !SETTING_WORDS.has(previous.word);
 }
 
-/** True when `preposition` introduces an amount: "8 by 10", "divide by 4", "raise the dose from 5 to 10". */
+/** True when `preposition` introduces an amount: "8 by 10", "count by 5", "raise the dose from 5 to 10". */
 function introducesAmount(preposition: Token): boolean {
   const { word, previous } = preposition;
   if (word !== "by" && word !== "from") return false;
@@ -61,10 +61,13 @@ function introducesAmount(preposition: Token): boolean {
     previous.key === TOKEN_CLASS.number &&
     previous.previous.key !== TOKEN_CLASS.month &&
     !NUMBER_LABELS.has(previous.previous.word);
-  return (
-    isDimension ||
-    findWordBefore(preposition, MAX_LOOKBACK_WORD_COUNT, (token) => AMOUNT_VERBS.has(token.word)) !== null
+  if (isDimension || previous.word === "count") return true;
+  const verb = findWordBefore(
+    preposition,
+    MAX_LOOKBACK_WORD_COUNT,
+    (token) => AMOUNT_VERBS.has(token.word) || (word === "from" && RANGE_VERBS.has(token.word)),
   );
+  return verb !== null;
 }
 
 /** True for the "at 15" of "tomorrow at 15", which the day before it makes an hour. */

@@ -49,3 +49,10 @@ describe("a range of days, on Wednesday 2027-01-13", () => {
     });
   });
 });
+
+test.each(["April 3-7 2028", "from April 3rd to 7th, 2028"])(
+  "the year of %s applies to both ends",
+  (phrase) => {
+    expect(parseItem(`Ana away ${phrase}`)).toMatchObject({ date: "2028-04-03", endDate: "2028-04-07" });
+  },
+);

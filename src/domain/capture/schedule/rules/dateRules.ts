@@ -15,7 +15,7 @@ import {
 } from "../calendar";
 import { opensRange } from "./clockContext";
 import { DAY } from "./dayRules";
-import { DATE_OFFSET, DAY_NUMBER, MONTH, NEXT, RANGE_WORDS, WEEK, WEEKDAY } from "./terminals";
+import { DATE_OFFSET, DAY_NUMBER, MONTH, NEXT, RANGE_WORDS, WEEK, WEEKDAY, YEAR } from "./terminals";
 import type { CalendarDate } from "../../../../types/entities";
 import {
   defineChoice,
@@ -27,6 +27,7 @@ import {
 import { type Token, TOKEN_CLASS } from "../../tokens/token";
 import { isSpelledNumber, isVerb } from "../../tokens/wordClasses";
 import { AMBIGUOUS_WEEKDAYS, WEEKDAYS } from "../../vocabulary/calendarWords";
+import { NOUN_MARKERS } from "../../vocabulary/functionWords";
 import { NUMBER_LABELS, UNITS } from "../../vocabulary/quantityWords";
 import type { DayQuery, Reading } from "../types";
 
@@ -206,6 +207,11 @@ export const DATE_RULES: Matcher<Reading>[] = [
     readRange,
   ),
   defineRule(
+    "range before its year",
+    ["from?", MONTH, "the?", DAY_NUMBER, `${RANGE_WORDS} the?`, DAY_NUMBER, YEAR],
+    (month, day, endDay, year, scope) => readRange({ year, month, day }, { day: endDay }, scope),
+  ),
+  defineRule(
     "range after its month",
     ["in?", MONTH, ",? from|between the?", DAY_NUMBER, `and|${RANGE_WORDS} the?`, DAY_NUMBER],
     (month, day, endDay, scope) => readRange({ month, day }, { month, day: endDay }, scope),
@@ -230,7 +236,9 @@ export const DATE_RULES: Matcher<Reading>[] = [
         : null,
   ),
 
-  defineRule("until a day", [`up? ${UNTIL}`, RANGE_END], (day, { next, reference: { today } }) => {
+  defineRule("until a day", [`up? ${UNTIL}`, RANGE_END], (day, { first, next, reference: { today } }) => {
+    // The "till" of "count the till Friday" is a noun.
+    if (NOUN_MARKERS.has(first.previous.word)) return null;
     const isPlainNumber = !day.month && next.previous.key === TOKEN_CLASS.number;
     const endDate = isPlainNumber ? null : findUpcomingDay(day, today);
     if (!endDate || endDate < today) return null;

@@ -45,6 +45,7 @@ describe("a time, at 10:00 on Wednesday 2027-01-13", () => {
     ["this afternoon", TODAY, "14:00"],
     ["Friday evening", "2027-01-15", "18:00"],
     ["tonight", TODAY, "20:00"],
+    ["11 at night", TODAY, "23:00"],
     ["tonight at 1", TOMORROW, "01:00"],
     ["in 20 minutes", TODAY, "10:20"],
     ["in an hour and a half", TODAY, "11:30"],

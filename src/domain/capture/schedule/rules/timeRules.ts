@@ -68,6 +68,7 @@ function readUnmarkedClock(clock: SpokenClock, scope: RuleScope): Reading | null
     return /^\d/.test(first.word) ? null : { clock, isAmbiguous: true };
   }
   if (clock.hour < MIN_UNMARKED_HOUR || first.previous.word === "for") return null;
+  if (next.word === "at" && ANY_DAY_PART.match(next, reference)) return { clock };
   return (TODAY_PART.match(next, reference) ?? (next.word === "tomorrow" && clock.minute === 0))
     ? { clock }
     : null;

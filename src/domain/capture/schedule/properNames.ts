@@ -1,0 +1,102 @@
+/** Decides whether a date or time phrase is part of the name of a person, a business or a work. */
+import {
+  findWordBefore,
+  isFreeWord,
+  listTokens,
+  type SchedulePhrase,
+  type Token,
+  TOKEN_CLASS,
+} from "../tokens/token";
+import { isCapitalized, isKnownPerson, isSpelledNumber, isVerb, matchTerm } from "../tokens/wordClasses";
+import { ADVERBIAL_STARTS } from "../vocabulary/calendarWords";
+import { FUNCTION_WORDS, NOUN_MARKERS } from "../vocabulary/functionWords";
+import { DATE_LIKE_NAMES } from "../vocabulary/names";
+import { AMBIGUOUS_HONORIFICS, HONORIFICS } from "../vocabulary/people";
+import { MEDIA_VERBS, SHOPPING_VERBS, VIEWING_VERBS } from "../vocabulary/verbs";
+
+const MAX_NAME_WORD_COUNT = 6;
+const CONVENIENCE_STORE = /^(?:at|from)7-(?:11|eleven)$/;
+
+/** True for "Mr Friday" and "Call Dr Sun", and false for "see the Dr Friday". */
+export function isSurname(token: Token): boolean {
+  const honorific = token.previous;
+  if (token.key !== TOKEN_CLASS.weekday || !HONORIFICS.has(honorific.word)) return false;
+  const before = honorific.previous;
+  if (NOUN_MARKERS.has(before.word)) return false;
+  if (!AMBIGUOUS_HONORIFICS.has(honorific.word)) return true;
+  return isFreeWord(before) && isCapitalized(honorific) && isCapitalized(token);
+}
+
+/** True when one of DATE_LIKE_NAMES starts before the phrase and ends with it: "USA Today", but not "fly to the USA today". */
+function endsKnownName({ first, next }: SchedulePhrase): boolean {
+  if (!isCapitalized(first)) return false;
+  const start = findWordBefore(
+    first,
+    MAX_NAME_WORD_COUNT,
+    (token) => DATE_LIKE_NAMES.compoundStarts.has(token.word) && matchTerm(token, DATE_LIKE_NAMES) === next,
+  );
+  return start !== null && start.text !== start.word;
+}
+
+/** True for "at Five Below" and "get milk from 7-11", and false for "babysit from 7-11". */
+function isNumberInBusinessName(phrase: SchedulePhrase): boolean {
+  const { first, next } = phrase;
+  if (first.text !== "at" && first.text !== "from") return false;
+  const number = first.next;
+  if (number.next === next) {
+    const continuesName = isFreeWord(next) && isCapitalized(next) && !isKnownPerson(next) && !isVerb(next);
+    return continuesName && isSpelledNumber(number) && isCapitalized(number);
+  }
+  if (number.word !== "7") return false;
+  const words = listTokens(phrase).map(({ word }) => word);
+  return (
+    CONVENIENCE_STORE.test(words.join("")) &&
+    (first.word === "at" ||
+      findWordBefore(first, MAX_NAME_WORD_COUNT, ({ word }) => SHOPPING_VERBS.has(word)) !== null)
+  );
+}
+
+/** True when the phrase opens the object of a media verb: "watch Friday the 13th", "play Tomorrow Never Knows". */
+function startsNameOfWork({ first, next, parts }: SchedulePhrase): boolean {
+  const verb = first.previous.word;
+  if (!MEDIA_VERBS.has(verb) || !isCapitalized(first)) return false;
+  const isWholeName =
+    VIEWING_VERBS.has(verb) && first.next !== next && !parts.some(({ reading }) => reading.clock);
+  return isWholeName || (isFreeWord(next) && isCapitalized(next) && !isVerb(next));
+}
+
+/** True for a date or time word that has a capital only in a name, unlike "Friday", "March" and "PM". */
+function isCapitalizedCommonWord(token: Token): boolean {
+  const isProperNoun = token.key !== token.word && !isSpelledNumber(token);
+  return (
+    isCapitalized(token) &&
+    !isProperNoun &&
+    !FUNCTION_WORDS.has(token.word) &&
+    !ADVERBIAL_STARTS.has(token.word)
+  );
+}
+
+/** True when the phrase is part of the name of a work: "watch High Noon", "read Romans 8:28". */
+function isInNameOfWork(phrase: SchedulePhrase): boolean {
+  const { first, parts } = phrase;
+  // In "Renew Passport Next Week" and "… In 2 Weeks", capitals are only the writer's habit.
+  const isAdverbial = first.word === "in" ? isCapitalized(first) : ADVERBIAL_STARTS.has(first.word);
+  if (isAdverbial || first.word === "at" || first.word === "by") return false;
+  const isVerse = first.key === TOKEN_CLASS.clock && parts.every(({ reading }) => reading.isAmbiguous);
+  if (!isVerse && !listTokens(phrase).some(isCapitalizedCommonWord)) return false;
+  const verb = findWordBefore(
+    first,
+    MAX_NAME_WORD_COUNT,
+    (token) => MEDIA_VERBS.has(token.word) || !(isCapitalized(token) || FUNCTION_WORDS.has(token.word)),
+  );
+  return verb !== null && MEDIA_VERBS.has(verb.word);
+}
+
+export function isInProperName(phrase: SchedulePhrase): boolean {
+  return (
+    endsKnownName(phrase) ||
+    isNumberInBusinessName(phrase) ||
+    startsNameOfWork(phrase) ||
+    isInNameOfWork(phrase)
+  );
+}
