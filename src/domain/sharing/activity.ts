@@ -1,5 +1,6 @@
 import type { AppliedChange } from "../../types/changes";
 import { DISCARDED_AT } from "../changes";
+import { joinWords } from "../joinWords";
 
 /** One change by another member. The wording is shown to the user. */
 export type Activity = { authorName: string; entityId: string; verb: string; subject: string };
@@ -24,10 +25,6 @@ export function toActivity(change: AppliedChange, authorName: string): Activity 
   const { previous, current, entityId } = change;
   if (current.deletedAt === DISCARDED_AT || (current.deletedAt && previous?.deletedAt)) return null;
   return { authorName, entityId, verb: getVerb(change), subject: getSubject(change) };
-}
-
-export function joinWords(words: string[]): string {
-  return words.length > 1 ? `${words.slice(0, -1).join(", ")} and ${words.at(-1)}` : words.join("");
 }
 
 /** Words a burst of changes as one sentence. An item that was added and then edited counts once. */
