@@ -9,4 +9,9 @@ const config = getDefaultConfig(__dirname);
 // The web build of expo-sqlite loads SQLite as WebAssembly.
 config.resolver.assetExts.push("wasm");
 
+// A module is evaluated when it is first used, so start-up does not pay for screens that are not open.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
