@@ -6,7 +6,7 @@ import { PropertyRow, SwitchRow } from "../../src/components/rows/PropertyRow";
 import { toEntryContent, toSchedule } from "../../src/domain/calendar/entryContent";
 import { addDays, getLocalDate } from "../../src/domain/calendarDates";
 import { createAllDaySchedule, moveScheduleStart } from "../../src/domain/events/eventSchedule";
-import { formatCount } from "../../src/domain/formatCount";
+import { formatCount } from "../../src/domain/text/formatCount";
 import type { CalendarEntry } from "../../src/types/adapters/calendar";
 import type { ControlProps } from "../controls/controlProps";
 import { useObservableState } from "../controls/useObservableState";

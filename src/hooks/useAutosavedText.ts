@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useAutosave } from "./useAutosave";
-import { findTextError, parseText, type TextSchema } from "../domain/textFields";
+import { findTextError, parseText, type TextSchema } from "../domain/text/textFields";
 
 type AutosavedText = {
   /** Spread these on a TextInput or TextField. */

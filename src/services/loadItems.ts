@@ -1,6 +1,6 @@
 import type { Runtime } from "./createRuntime";
 import { selectEntity } from "../database/entities";
-import { selectTaskDetail } from "../database/queries/tasks";
+import { selectTaskDetail } from "../database/queries/planning/tasks";
 import type { Entity, EntityReference } from "../types/entities";
 import type { TaskSummary } from "../types/summaries";
 

@@ -4,7 +4,7 @@ import { ItemRow, type ItemRowProps } from "./ItemRow";
 import type { RowDetail } from "./RowDetails";
 import { RowPreview } from "./RowPreview";
 import { getLocalDate } from "../../domain/calendarDates";
-import { formatCount } from "../../domain/formatCount";
+import { formatCount } from "../../domain/text/formatCount";
 import type { NotePreview } from "../../types/notes";
 import { IconBadge } from "../base/IconBadge";
 import { useDateFormatter } from "../useDateFormatter";

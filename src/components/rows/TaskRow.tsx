@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 
+import { ItemRow, type ItemRowProps } from "./ItemRow";
+import type { RowDetail } from "./RowDetails";
 import type { DateFormatter } from "../../domain/dateFormatter";
-import { formatCount } from "../../domain/formatCount";
 import { REPEAT_LABELS } from "../../domain/tasks/repeats";
+import { formatCount } from "../../domain/text/formatCount";
 import type { TaskSummary } from "../../types/summaries";
 import { Checkbox } from "../base/Checkbox";
 import { Icon } from "../base/Icon";
 import { PRIORITY_COLORS } from "../entityIcons";
 import { useDateFormatter } from "../useDateFormatter";
-import { ItemRow, type ItemRowProps } from "./ItemRow";
-import type { RowDetail } from "./RowDetails";
 
 /** As many as fit on one line of a phone. */
 const MAX_DETAIL_COUNT = 3;

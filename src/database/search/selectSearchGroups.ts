@@ -6,7 +6,7 @@ import { getSearchTerms } from "../../domain/search/searchText";
 import type { SearchGroup, SearchGroupName, SearchLimits, SearchResult, Snippet } from "../../types/search";
 import type { SqlReader, SqlValue } from "../../types/sql";
 import { JSON_VALUES } from "../entities";
-import { selectNoteSummaries } from "../queries/notes";
+import { selectNoteSummaries } from "../queries/content/notes";
 import {
   selectEventSummaries,
   selectListSummaries,

@@ -1,7 +1,7 @@
 import { splitFileName } from "./fileNames";
 import { formatFileSize } from "./fileSizes";
 import type { AttachmentSummary } from "../../types/attachments";
-import { formatCount } from "../formatCount";
+import { formatCount } from "../text/formatCount";
 
 function describeLength({ fileName, pageCount, sizeBytes }: AttachmentSummary): string {
   if (pageCount !== null) return formatCount(pageCount, "page");

@@ -1,5 +1,5 @@
-import { optionalTitleSchema } from "../textFields";
-import { toSingleLine } from "../toSingleLine";
+import { optionalTitleSchema } from "../text/textFields";
+import { toSingleLine } from "../text/toSingleLine";
 
 const MAX_BASE_NAME_BYTES = 200;
 const DEFAULT_BASE_NAME = "Attachment";

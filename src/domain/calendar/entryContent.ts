@@ -3,8 +3,8 @@ import type { EventContent } from "../../types/calendar";
 import type { CalendarEvent, EventSchedule } from "../../types/entities";
 import { getLocalDate, getLocalTime, toLocalInstant } from "../calendarDates";
 import { createAllDaySchedule } from "../events/eventSchedule";
-import { splitTitleOverflow } from "../textFields";
-import { toSingleLine } from "../toSingleLine";
+import { splitTitleOverflow } from "../text/textFields";
+import { toSingleLine } from "../text/toSingleLine";
 
 const DEFAULT_DURATION_MS = 60 * 60_000;
 const UNTITLED_EVENT_TITLE = "Untitled event";

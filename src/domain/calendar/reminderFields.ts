@@ -2,9 +2,9 @@ import type { DeviceReminder, ReminderRecurrence } from "../../types/adapters/ca
 import type { CalendarDate, RepeatFrequency, Task } from "../../types/entities";
 import { getLocalDate, getLocalTime, toLocalInstant } from "../calendarDates";
 import { MAX_LIST_NAME_LENGTH, MAX_NOTES_LENGTH } from "../limits";
-import { splitTitleOverflow } from "../textFields";
-import { toSingleLine } from "../toSingleLine";
-import { truncateText } from "../truncateText";
+import { splitTitleOverflow } from "../text/textFields";
+import { toSingleLine } from "../text/toSingleLine";
+import { truncateText } from "../text/truncateText";
 
 const UNTITLED_TASK_TITLE = "Untitled reminder";
 const UNTITLED_LIST_NAME = "Reminders";

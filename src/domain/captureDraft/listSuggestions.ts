@@ -1,6 +1,6 @@
 import type { List } from "../../types/entities";
 import { INBOX_ID } from "../newEntities";
-import { normalizeText } from "../normalizeText";
+import { normalizeText } from "../text/normalizeText";
 
 const MAX_SUGGESTION_COUNT = 6;
 

@@ -1,11 +1,11 @@
 import type { List } from "../../types/entities";
 import { getLocalDate, getLocalTime } from "../calendarDates";
+import { type CaptureDraft, type CaptureRow, isEditOfRow } from "./draft";
 import { parseCapture } from "../capture/parseCapture";
 import type { CaptureContext, CaptureItem, CaptureItemType, DateOrder } from "../capture/types";
 import { MAX_CAPTURE_LENGTH } from "../limits";
 import { INBOX_ID } from "../newEntities";
-import { splitTitleOverflow } from "../textFields";
-import { type CaptureDraft, type CaptureRow, isEditOfRow } from "./draft";
+import { splitTitleOverflow } from "../text/textFields";
 
 export type PreviewContext = {
   now: Date;

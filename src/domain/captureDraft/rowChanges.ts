@@ -3,11 +3,11 @@ import type { CalendarDate, EventSchedule, List } from "../../types/entities";
 import { getLocalDate } from "../calendarDates";
 import { isEndBeforeStart } from "../events/eventSchedule";
 import { createEntityChange } from "../newEntities";
+import type { CaptureRow } from "./draft";
 import { createBlocksFromText } from "../notes/plainText";
 import { editTaskSchedule, EMPTY_TASK_SCHEDULE } from "../tasks/taskSchedule";
-import { parseText, personSchema, titleSchema } from "../textFields";
-import type { CaptureRow } from "./draft";
-import { joinWords } from "../joinWords";
+import { joinWords } from "../text/joinWords";
+import { parseText, personSchema, titleSchema } from "../text/textFields";
 
 export function getRowSchedule(row: CaptureRow, today: CalendarDate): EventSchedule {
   const startDate = row.date ?? today;

@@ -1,4 +1,4 @@
-import { normalizeText } from "../normalizeText";
+import { normalizeText } from "../text/normalizeText";
 
 const MAX_SUGGESTION_COUNT = 6;
 

@@ -1,7 +1,7 @@
 import type { Note } from "../../types/entities";
 import type { NotePreview, NoteSummary } from "../../types/notes";
 import { MAX_TITLE_LENGTH } from "../limits";
-import { splitTitleOverflow } from "../textFields";
+import { splitTitleOverflow } from "../text/textFields";
 
 const PREVIEW_LINE_COUNT = 4;
 

@@ -1,6 +1,6 @@
 import type { NoteBlock } from "../../types/entities";
 import { createBlocksFromText } from "../notes/plainText";
-import { notesSchema, optionalTitleSchema } from "../textFields";
+import { notesSchema, optionalTitleSchema } from "../text/textFields";
 
 const NUMBER_MARKER = /^\d{1,3}[.)]\s+/;
 

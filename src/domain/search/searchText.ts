@@ -1,4 +1,4 @@
-import { normalizeText } from "../normalizeText";
+import { normalizeText } from "../text/normalizeText";
 
 export const MAX_SEARCH_LENGTH = 200;
 

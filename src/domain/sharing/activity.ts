@@ -1,6 +1,6 @@
 import type { AppliedChange } from "../../types/changes";
 import { DISCARDED_AT } from "../changes";
-import { joinWords } from "../joinWords";
+import { joinWords } from "../text/joinWords";
 
 /** One change by another member. The wording is shown to the user. */
 export type Activity = { authorName: string; entityId: string; verb: string; subject: string };

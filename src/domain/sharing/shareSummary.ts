@@ -1,5 +1,5 @@
-import { formatCount } from "../formatCount";
 import type { Member, Membership } from "./protocol";
+import { formatCount } from "../text/formatCount";
 
 export type SyncStatus = "upToDate" | "waiting" | "offline" | "revoked";
 

@@ -1,8 +1,8 @@
 import { createItemLink } from "./links";
 import type { SystemSearchItem } from "../../types/adapters/system";
 import type { List, Note, Task } from "../../types/entities";
-import { toSingleLine } from "../toSingleLine";
-import { truncateText } from "../truncateText";
+import { toSingleLine } from "../text/toSingleLine";
+import { truncateText } from "../text/truncateText";
 
 const MAX_DESCRIPTION_LENGTH = 160;
 const MAX_TEXT_LENGTH = 5_000;

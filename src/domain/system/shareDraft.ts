@@ -7,7 +7,7 @@ import { getContentType, resolveMimeType } from "../attachments/fileTypes";
 import { MAX_TITLE_LENGTH } from "../limits";
 import { INBOX_ID } from "../newEntities";
 import { EMPTY_TASK_SCHEDULE, type TaskSchedule } from "../tasks/taskSchedule";
-import { splitTitleOverflow } from "../textFields";
+import { splitTitleOverflow } from "../text/textFields";
 
 /** A task that is not saved yet, with the files to attach to it. */
 export type ShareDraft = TaskSchedule &

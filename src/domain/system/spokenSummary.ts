@@ -1,8 +1,8 @@
 import type { AgendaDay } from "./agenda";
 import type { WallClockTime } from "../../types/entities";
 import type { DateFormatter } from "../dateFormatter";
-import { formatCount } from "../formatCount";
-import { joinWords } from "../joinWords";
+import { formatCount } from "../text/formatCount";
+import { joinWords } from "../text/joinWords";
 
 const MAX_SPOKEN_TITLE_COUNT = 5;
 

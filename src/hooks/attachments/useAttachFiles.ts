@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { formatCount } from "../../domain/formatCount";
+import { formatCount } from "../../domain/text/formatCount";
 import { UserFacingError } from "../../domain/UserFacingError";
 import type { SourceFile } from "../../types/adapters/attachments";
 import type { AttachmentOwner } from "../../types/attachments";

@@ -7,7 +7,7 @@ export {
   useGetAttachmentQuery,
   useGetAttachmentTextQuery,
   useGetOwnerAttachmentsQuery,
-} from "../../store/queries/attachments";
+} from "../../store/queries/content/attachments";
 
 type PendingState = { entries: PendingAttachment[]; cancel: (attachmentId: string) => void };
 

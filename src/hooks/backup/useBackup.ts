@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from "react";
 
-import { formatCount } from "../../domain/formatCount";
+import { formatCount } from "../../domain/text/formatCount";
 import type { AutomaticBackupSettings } from "../../services/backup/automaticBackup";
 import { useGetBackupSettingsQuery } from "../../store/queries/backup";
 import type { BackupDestination } from "../../types/adapters/backup";

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { useDispatch } from "react-redux";
 
+import { useCapturePreview } from "./useCapturePreview";
 import type { DateOrder } from "../../domain/capture/types";
 import type { CaptureDraft } from "../../domain/captureDraft/draft";
 import type { CapturePreview } from "../../domain/captureDraft/previewDraft";
@@ -8,10 +9,9 @@ import { describeSavedRows } from "../../domain/captureDraft/rowChanges";
 import { saveCaptureRows } from "../../services/capture/saveCaptureRows";
 import { captureActions, type CaptureNotice, type CaptureView } from "../../store/captureSlice";
 import { showToast } from "../../store/feedbackSlice";
+import { useLists } from "../lists/useLists";
 import { SAVE_FAILED_MESSAGE, useFeedback } from "../useFeedback";
-import { useLists } from "../useLists";
 import { useRuntime, useStoreSelector } from "../useRuntime";
-import { useCapturePreview } from "./useCapturePreview";
 
 export type { CaptureNotice };
 

@@ -4,7 +4,7 @@ import type { DateOrder } from "../../domain/capture/types";
 import type { CaptureDraft } from "../../domain/captureDraft/draft";
 import { type CapturePreview, previewDraft } from "../../domain/captureDraft/previewDraft";
 import { useGetListIdsByTitleQuery } from "../../store/queries/capture";
-import { useLists } from "../useLists";
+import { useLists } from "../lists/useLists";
 import { useNow } from "../useNow";
 
 /** Parses `draft`. When some of its titles were filed before, it parses again with their lists. */

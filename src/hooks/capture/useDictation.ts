@@ -4,7 +4,7 @@ import { useDispatch } from "react-redux";
 
 import { runDictation } from "../../services/capture/runDictation";
 import { captureActions, type Dictation } from "../../store/captureSlice";
-import { useLists } from "../useLists";
+import { useLists } from "../lists/useLists";
 import { useRuntime, useStoreSelector } from "../useRuntime";
 
 const LEVEL_EASING_MS = 140;

@@ -6,8 +6,8 @@ import { describeSavedRows } from "../../domain/captureDraft/rowChanges";
 import { createDateFormatter } from "../../domain/dateFormatter";
 import { UserFacingError } from "../../domain/UserFacingError";
 import { saveCaptureRows } from "../../services/capture/saveCaptureRows";
+import { useLists } from "../lists/useLists";
 import { SAVE_FAILED_MESSAGE, useFeedback } from "../useFeedback";
-import { useLists } from "../useLists";
 import { useRunCommand } from "../useRunCommand";
 import { useRuntime } from "../useRuntime";
 

@@ -1,11 +1,11 @@
 import { suggestPeople } from "../../domain/events/people";
 import { createEntity, updateEntity } from "../../services/commands/entityCommands";
 import type { Command } from "../../services/core";
-import { useGetPeopleQuery } from "../../store/queries/events";
+import { useGetPeopleQuery } from "../../store/queries/content/events";
 import type { CalendarEvent } from "../../types/entities";
 import { useRunCommand } from "../useRunCommand";
 
-export { useGetEventQuery } from "../../store/queries/events";
+export { useGetEventQuery } from "../../store/queries/content/events";
 
 export type EventFields = Pick<CalendarEvent, "title" | "kind" | "person" | "schedule" | "listId">;
 

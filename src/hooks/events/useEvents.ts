@@ -1,6 +1,9 @@
 import { addDays } from "../../domain/calendarDates";
 import { compareEventStarts } from "../../domain/events/occurrences";
-import { useGetPastEventsInfiniteQuery, useGetUpcomingEventsInfiniteQuery } from "../../store/queries/events";
+import {
+  useGetPastEventsInfiniteQuery,
+  useGetUpcomingEventsInfiniteQuery,
+} from "../../store/queries/content/events";
 import type { ExternalEvent } from "../../types/calendar";
 import type { CalendarDate } from "../../types/entities";
 import type { EventSummary } from "../../types/summaries";

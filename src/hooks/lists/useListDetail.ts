@@ -6,7 +6,7 @@ import {
   useGetListContentsQuery,
   useGetOpenListTasksInfiniteQuery,
   useGetPastListEventsInfiniteQuery,
-} from "../../store/queries/listContents";
+} from "../../store/queries/planning/listContents";
 import type { CalendarDate } from "../../types/entities";
 import type { EventSummary, TaskSummary } from "../../types/summaries";
 import { usePagedRows } from "../usePagedRows";

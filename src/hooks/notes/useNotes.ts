@@ -1,13 +1,13 @@
-import { formatCount } from "../../domain/formatCount";
+import { formatCount } from "../../domain/text/formatCount";
 import { convertNote, type NoteContent, saveNote } from "../../services/notes/noteCommands";
-import { useGetNotePreviewsInfiniteQuery } from "../../store/queries/notes";
+import { useGetNotePreviewsInfiniteQuery } from "../../store/queries/content/notes";
 import type { List } from "../../types/entities";
 import type { NotePreview } from "../../types/notes";
 import { type PagedRows, usePagedRows } from "../usePagedRows";
 import { useRunCommand } from "../useRunCommand";
 import { useRuntime } from "../useRuntime";
 
-export { useGetNoteQuery } from "../../store/queries/notes";
+export { useGetNoteQuery } from "../../store/queries/content/notes";
 
 export function useNotePreviews(): PagedRows<NotePreview> {
   return usePagedRows(useGetNotePreviewsInfiniteQuery());

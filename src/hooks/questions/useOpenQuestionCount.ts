@@ -1,4 +1,4 @@
-import { useGetOpenQuestionCountQuery } from "../../store/queries/questions";
+import { useGetOpenQuestionCountQuery } from "../../store/queries/content/questions";
 
 /** Returns the number of unanswered questions; 0 while it loads. */
 export function useOpenQuestionCount(): number {

@@ -1,5 +1,5 @@
-import { formatCount } from "../../domain/formatCount";
 import { getAnswerLines } from "../../domain/questions/answers";
+import { formatCount } from "../../domain/text/formatCount";
 import { updateEntity } from "../../services/commands/entityCommands";
 import {
   addTaskQuestion,
@@ -10,13 +10,13 @@ import {
 import {
   useGetAnsweredQuestionsInfiniteQuery,
   useGetOpenQuestionsInfiniteQuery,
-} from "../../store/queries/questions";
+} from "../../store/queries/content/questions";
 import type { Question } from "../../types/entities";
 import type { QuestionSummary } from "../../types/summaries";
 import { type PagedRows, usePagedRows } from "../usePagedRows";
 import { useRunCommand } from "../useRunCommand";
 
-export { useGetQuestionQuery, useGetTaskQuestionsQuery } from "../../store/queries/questions";
+export { useGetQuestionQuery, useGetTaskQuestionsQuery } from "../../store/queries/content/questions";
 
 export function useOpenQuestions(): PagedRows<QuestionSummary> {
   return usePagedRows(useGetOpenQuestionsInfiniteQuery());

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { SEARCH_PAGE_SIZE } from "../../domain/search/searchPages";
-import { useSearchQuery } from "../../store/queries/search";
+import { useSearchQuery } from "../../store/queries/content/search";
 import type { SearchGroup, SearchGroupName, SearchLimits } from "../../types/search";
 
 type SearchResults = {

@@ -7,7 +7,7 @@ import {
   hasSharedContent,
   type ShareDraft,
 } from "../../domain/system/shareDraft";
-import { notesSchema, parseText, titleSchema } from "../../domain/textFields";
+import { notesSchema, parseText, titleSchema } from "../../domain/text/textFields";
 import { createEntity } from "../../services/commands/entityCommands";
 import type { Command } from "../../services/core";
 import type { IncomingShareAdapter } from "../../types/adapters/system";

@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
 
-import { findTextError, type TextSchema } from "../../domain/textFields";
+import { findTextError, type TextSchema } from "../../domain/text/textFields";
 
 type AddRowDraft = {
   text: string;

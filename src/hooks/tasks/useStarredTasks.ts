@@ -1,4 +1,7 @@
-import { useGetStarredTaskCountQuery, useGetStarredTasksInfiniteQuery } from "../../store/queries/tasks";
+import {
+  useGetStarredTaskCountQuery,
+  useGetStarredTasksInfiniteQuery,
+} from "../../store/queries/planning/tasks";
 import type { TaskSummary } from "../../types/summaries";
 import { type PagedRows, usePagedRows } from "../usePagedRows";
 

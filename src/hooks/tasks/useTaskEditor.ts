@@ -3,7 +3,7 @@ import { addSubtask, moveTask } from "../../services/commands/taskEdits";
 import type { Task } from "../../types/entities";
 import { useRunCommand } from "../useRunCommand";
 
-export { type TaskDetail, useGetTaskDetailQuery } from "../../store/queries/tasks";
+export { type TaskDetail, useGetTaskDetailQuery } from "../../store/queries/planning/tasks";
 
 /** Each action resolves to whether it was saved. */
 type TaskEditor = {

@@ -2,12 +2,12 @@ import { useMemo } from "react";
 
 import { addDays } from "../../domain/calendarDates";
 import { DAYS_PER_WEEK, layOutWeek, type WeekLayout } from "../../domain/events/weekLayout";
-import { useGetEventsInRangeQuery } from "../../store/queries/overview";
+import { useGetEventsInRangeQuery } from "../../store/queries/planning/overview";
 import {
   useGetDayTasksInfiniteQuery,
   useGetOverdueTasksInfiniteQuery,
   useGetUndatedTasksInfiniteQuery,
-} from "../../store/queries/week";
+} from "../../store/queries/planning/week";
 import type { CalendarDate, CalendarEvent } from "../../types/entities";
 import type { TaskSummary } from "../../types/summaries";
 import { useExternalEvents } from "../calendar/useExternalEvents";

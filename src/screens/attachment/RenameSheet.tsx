@@ -5,7 +5,7 @@ import { Button } from "../../components/base/Button";
 import { TextField } from "../../components/inputs/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
 import { baseNameSchema, splitFileName } from "../../domain/attachments/fileNames";
-import { findTextError } from "../../domain/textFields";
+import { findTextError } from "../../domain/text/textFields";
 
 type Props = { fileName: string; onRename: (baseName: string) => Promise<boolean>; onClose: () => void };
 

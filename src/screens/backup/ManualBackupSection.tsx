@@ -6,7 +6,7 @@ import { Card } from "../../components/layout/Card";
 import { Section } from "../../components/layout/Section";
 import { PropertyRow } from "../../components/rows/PropertyRow";
 import { ProgressCard } from "../../components/states/ProgressCard";
-import { formatCount } from "../../domain/formatCount";
+import { formatCount } from "../../domain/text/formatCount";
 import { useBackupActions, useBackupActivity } from "../../hooks/backup/useBackup";
 import { type RestoreOutcome, useRestore } from "../../hooks/backup/useRestore";
 

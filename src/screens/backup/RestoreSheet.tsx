@@ -8,7 +8,7 @@ import { Card } from "../../components/layout/Card";
 import { Sheet } from "../../components/overlays/Sheet";
 import { InfoRow } from "../../components/rows/InfoRow";
 import { useDateFormatter } from "../../components/useDateFormatter";
-import { formatCount } from "../../domain/formatCount";
+import { formatCount } from "../../domain/text/formatCount";
 import type { BackupSummary, EntityCounts } from "../../types/backup";
 import type { EntityType } from "../../types/entities";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "../../components/base/Banner";
 import type { CalendarProblem } from "../../hooks/calendar/useCalendarSettings";
-import { useOpenSystemSettings } from "../../hooks/useOpenSystemSettings";
+import { useOpenSystemSettings } from "../../hooks/settings/useOpenSystemSettings";
 
 const PROBLEM_TEXTS: Record<CalendarProblem, { title: string; message: string }> = {
   permissionDenied: {

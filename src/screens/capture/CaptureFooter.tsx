@@ -8,7 +8,7 @@ import { IconButton } from "../../components/base/IconButton";
 import { Touchable } from "../../components/base/Touchable";
 import { FieldError } from "../../components/inputs/FieldError";
 import type { CaptureRow } from "../../domain/captureDraft/draft";
-import { findTextError, titleSchema } from "../../domain/textFields";
+import { findTextError, titleSchema } from "../../domain/text/textFields";
 import type { Capture } from "../../hooks/capture/useCapture";
 import { useCaptureLauncher } from "../../hooks/capture/useCaptureLauncher";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
-import { formatCount } from "../../domain/formatCount";
-import { useCompletionPrompt } from "../../hooks/useTaskActions";
+import { formatCount } from "../../domain/text/formatCount";
+import { useCompletionPrompt } from "../../hooks/tasks/useTaskActions";
 
 export function CompleteAllPrompt(): ReactElement | null {
   const prompt = useCompletionPrompt();

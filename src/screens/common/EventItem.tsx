@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { createDeleteAction } from "./createDeleteAction";
 import { EventRow } from "../../components/rows/EventRow";
-import { useDeleteItem } from "../../hooks/useDeleteItem";
+import { useDeleteItem } from "../../hooks/deletion/useDeleteItem";
 import type { EventSummary } from "../../types/summaries";
 
 type Props = { event: EventSummary; showsList?: boolean };

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { createDeleteAction } from "./createDeleteAction";
 import { QuestionRow } from "../../components/rows/QuestionRow";
-import { useDeleteItem } from "../../hooks/useDeleteItem";
+import { useDeleteItem } from "../../hooks/deletion/useDeleteItem";
 import type { QuestionSummary } from "../../types/summaries";
 
 type Props = { question: QuestionSummary; showsList?: boolean };

@@ -5,7 +5,7 @@ import { createDeleteAction } from "./createDeleteAction";
 import type { MenuAction } from "../../components/overlays/ActionSheet";
 import { SwipeableRow } from "../../components/rows/SwipeableRow";
 import { TaskRow, type TaskRowContext } from "../../components/rows/TaskRow";
-import { useTaskActions } from "../../hooks/useTaskActions";
+import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import type { TaskSummary } from "../../types/summaries";
 
 type Props = {

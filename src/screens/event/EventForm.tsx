@@ -13,7 +13,7 @@ import { EventKindChips } from "../../components/pickers/EventKindChips";
 import { EventScheduleFields } from "../../components/pickers/EventScheduleFields";
 import { PropertyRow } from "../../components/rows/PropertyRow";
 import { type EventFields, usePersonSuggestions } from "../../hooks/events/useEventEditor";
-import { useLists } from "../../hooks/useLists";
+import { useLists } from "../../hooks/lists/useLists";
 import { spacing } from "../../theme";
 
 const NO_LIST_CHOICE = { value: null, label: "None", leading: <Icon name="remove" color="textSecondary" /> };

@@ -9,9 +9,9 @@ import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import { createAllDaySchedule } from "../../domain/events/eventSchedule";
-import { findTextError, personSchema, titleSchema } from "../../domain/textFields";
+import { findTextError, personSchema, titleSchema } from "../../domain/text/textFields";
 import { useAddEvent } from "../../hooks/events/useEventEditor";
-import { useLists } from "../../hooks/useLists";
+import { useLists } from "../../hooks/lists/useLists";
 import type { ScreenProps } from "../../types/navigation";
 
 export function NewEventScreen({ route, navigation }: ScreenProps<"NewEvent">): ReactElement {

@@ -11,7 +11,7 @@ import {
   useGetReminderSourceQuery,
   useReminderImport,
 } from "../../hooks/calendar/useReminderImport";
-import { useOpenSystemSettings } from "../../hooks/useOpenSystemSettings";
+import { useOpenSystemSettings } from "../../hooks/settings/useOpenSystemSettings";
 
 function ImportSteps({ permission, lists }: ReminderSource): ReactElement {
   const { progress, result, requestAccess, startImport } = useReminderImport();

@@ -5,7 +5,7 @@ import { Button } from "../../components/base/Button";
 import { Card } from "../../components/layout/Card";
 import { InfoRow } from "../../components/rows/InfoRow";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
-import { formatCount } from "../../domain/formatCount";
+import { formatCount } from "../../domain/text/formatCount";
 import type { ImportResult } from "../../types/calendar";
 
 export function ImportSummary({ result }: { result: ImportResult }): ReactElement {

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { Button } from "../../components/base/Button";
 import { Section } from "../../components/layout/Section";
 import { ProgressCard } from "../../components/states/ProgressCard";
-import { formatCount } from "../../domain/formatCount";
+import { formatCount } from "../../domain/text/formatCount";
 import type { ImportProgress } from "../../hooks/calendar/useReminderImport";
 import type { ReminderListSummary } from "../../types/calendar";
 import { CalendarChecklist } from "../calendarSettings/CalendarChecklist";

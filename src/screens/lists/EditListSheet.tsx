@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ListDetailsFields } from "./ListDetailsFields";
 import { Button } from "../../components/base/Button";
 import { Sheet } from "../../components/overlays/Sheet";
-import { listNameSchema } from "../../domain/textFields";
+import { listNameSchema } from "../../domain/text/textFields";
 import { useListActions } from "../../hooks/lists/useListActions";
 import { useAutosavedText } from "../../hooks/useAutosavedText";
 import type { List } from "../../types/entities";

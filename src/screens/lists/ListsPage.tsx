@@ -15,7 +15,7 @@ import type { MenuAction } from "../../components/overlays/ActionSheet";
 import { QueryContent } from "../../components/states/QueryContent";
 import { INBOX_ID } from "../../domain/newEntities";
 import { useListActions } from "../../hooks/lists/useListActions";
-import { useGetListsQuery } from "../../hooks/useLists";
+import { useGetListsQuery } from "../../hooks/lists/useLists";
 import { spacing } from "../../theme";
 import type { List, ListKind } from "../../types/entities";
 import type { ListSummary } from "../../types/summaries";

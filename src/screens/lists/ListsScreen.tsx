@@ -8,7 +8,7 @@ import type { CardSection } from "../../components/layout/CardList";
 import { SectionHeading } from "../../components/layout/SectionHeading";
 import { ShortcutTile, TileGrid } from "../../components/rows/ShortcutTile";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
-import { formatCount } from "../../domain/formatCount";
+import { formatCount } from "../../domain/text/formatCount";
 import { useOpenQuestionCount } from "../../hooks/questions/useOpenQuestionCount";
 import { useStarredTaskCount } from "../../hooks/tasks/useStarredTasks";
 

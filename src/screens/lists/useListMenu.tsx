@@ -6,7 +6,7 @@ import type { MenuAction } from "../../components/overlays/ActionSheet";
 import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
 import { INBOX_ID } from "../../domain/newEntities";
 import { useListActions } from "../../hooks/lists/useListActions";
-import { useLists } from "../../hooks/useLists";
+import { useLists } from "../../hooks/lists/useLists";
 import type { List } from "../../types/entities";
 import { createDeleteAction } from "../common/createDeleteAction";
 

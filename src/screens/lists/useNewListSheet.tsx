@@ -5,9 +5,9 @@ import { LIST_COLORS, ListDetailsFields } from "./ListDetailsFields";
 import { Button } from "../../components/base/Button";
 import type { TextInputHandle } from "../../components/inputs/TextInput";
 import { Sheet } from "../../components/overlays/Sheet";
-import { findTextError, listNameSchema } from "../../domain/textFields";
+import { findTextError, listNameSchema } from "../../domain/text/textFields";
 import { type ListDetails, useListActions } from "../../hooks/lists/useListActions";
-import { useLists } from "../../hooks/useLists";
+import { useLists } from "../../hooks/lists/useLists";
 import type { ListKind } from "../../types/entities";
 
 type Props = {

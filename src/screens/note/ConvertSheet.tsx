@@ -6,9 +6,9 @@ import { Chip, ChipGroup } from "../../components/base/Chip";
 import { Text } from "../../components/base/Text";
 import { TextField } from "../../components/inputs/TextField";
 import { Sheet } from "../../components/overlays/Sheet";
-import { formatCount } from "../../domain/formatCount";
 import { getConvertibleLines } from "../../domain/notes/conversion";
-import { findTextError, listNameSchema } from "../../domain/textFields";
+import { formatCount } from "../../domain/text/formatCount";
+import { findTextError, listNameSchema } from "../../domain/text/textFields";
 import { useConvertNote } from "../../hooks/notes/useNotes";
 import type { ListKind, NoteBlock } from "../../types/entities";
 

@@ -9,7 +9,7 @@ import { SectionHeading } from "../../components/layout/SectionHeading";
 import { ShortcutTile, TileGrid } from "../../components/rows/ShortcutTile";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import { isAwayOn } from "../../domain/events/occurrences";
-import type { Overview } from "../../hooks/useOverview";
+import type { Overview } from "../../hooks/overview/useOverview";
 import type { ListSummary } from "../../types/summaries";
 import { EventItem } from "../common/EventItem";
 import { QuestionItem } from "../common/QuestionItem";

@@ -6,7 +6,7 @@ import { Chip, ChipGroup } from "../../components/base/Chip";
 import { EVENT_KIND_BADGES } from "../../components/entityIcons";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import type { DateFormatter } from "../../domain/dateFormatter";
-import { formatCount } from "../../domain/formatCount";
+import { formatCount } from "../../domain/text/formatCount";
 import { spacing } from "../../theme";
 import type { CalendarEvent } from "../../types/entities";
 

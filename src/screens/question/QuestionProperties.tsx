@@ -6,8 +6,8 @@ import { ChoiceSheet } from "../../components/overlays/ChoiceSheet";
 import { createListChoices } from "../../components/pickers/choices";
 import { DateRow } from "../../components/pickers/PickerRows";
 import { PropertyRow } from "../../components/rows/PropertyRow";
+import { useLists } from "../../hooks/lists/useLists";
 import { useQuestionEditor } from "../../hooks/questions/useQuestions";
-import { useLists } from "../../hooks/useLists";
 import type { QuestionSummary } from "../../types/summaries";
 
 /** A question on a task is in that task's list, so it shows the task in place of a list. */

@@ -13,9 +13,9 @@ import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
 import { ItemRow } from "../../components/rows/ItemRow";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
 import { QueryContent } from "../../components/states/QueryContent";
-import { formatCount } from "../../domain/formatCount";
 import { DELETED_RETENTION_DAYS } from "../../domain/limits";
 import { countDaysUntilPurge } from "../../domain/retention";
+import { formatCount } from "../../domain/text/formatCount";
 import {
   type DeletedItem,
   useDeletedItemActions,

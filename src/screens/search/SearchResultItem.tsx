@@ -14,7 +14,7 @@ import { useDateFormatter } from "../../components/useDateFormatter";
 import { getLocalDate } from "../../domain/calendarDates";
 import { getOccurrenceFrom } from "../../domain/events/occurrences";
 import { createNotePreview } from "../../domain/notes/notePreview";
-import { useTaskActions } from "../../hooks/useTaskActions";
+import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import type { SearchResult } from "../../types/search";
 
 /** The item's usual row, with the matches highlighted. */

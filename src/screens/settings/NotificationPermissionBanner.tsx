@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "../../components/base/Banner";
+import { useOpenSystemSettings } from "../../hooks/settings/useOpenSystemSettings";
 import { useNotificationPermission } from "../../hooks/useNotifications";
-import { useOpenSystemSettings } from "../../hooks/useOpenSystemSettings";
 
 export function NotificationPermissionBanner(): ReactElement | null {
   const { status, request } = useNotificationPermission();

@@ -10,7 +10,7 @@ import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { Section } from "../../components/layout/Section";
 import { type Choice, ChoiceRows } from "../../components/rows/ChoiceRows";
 import { PropertyRow } from "../../components/rows/PropertyRow";
-import { type Appearance, useAppearance } from "../../hooks/useAppearance";
+import { type Appearance, useAppearance } from "../../hooks/settings/useAppearance";
 import type { ScreenProps } from "../../types/navigation";
 
 const APPEARANCE_CHOICES: Choice<Appearance>[] = [

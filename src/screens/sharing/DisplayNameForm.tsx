@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/base/Button";
 import { TextField } from "../../components/inputs/TextField";
 import { displayNameSchema } from "../../domain/sharing/protocol";
-import { findTextError } from "../../domain/textFields";
+import { findTextError } from "../../domain/text/textFields";
 import { spacing } from "../../theme";
 
 type Props = {

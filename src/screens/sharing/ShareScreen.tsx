@@ -13,9 +13,9 @@ import { MissingItem } from "../../components/states/MissingItem";
 import { QueryContent } from "../../components/states/QueryContent";
 import { INBOX_ID } from "../../domain/newEntities";
 import type { ShareSummary } from "../../domain/sharing/shareSummary";
+import { useGetListsQuery } from "../../hooks/lists/useLists";
 import { useRunShareAction } from "../../hooks/sharing/useRunShareAction";
 import { useGetShareSummariesQuery, useGetSharingSettingsQuery } from "../../hooks/sharing/useSharing";
-import { useGetListsQuery } from "../../hooks/useLists";
 import type { List } from "../../types/entities";
 import type { ScreenProps } from "../../types/navigation";
 

@@ -3,7 +3,7 @@ import { StatusBar } from "expo-status-bar";
 import { type PropsWithChildren, type ReactElement, useEffect } from "react";
 import { Appearance, Platform, useColorScheme } from "react-native";
 
-import { useAppearance } from "../../hooks/useAppearance";
+import { useAppearance } from "../../hooks/settings/useAppearance";
 import { ThemeContext, THEMES } from "../../theme";
 import { FONT_SOURCES } from "../../theme/fonts";
 

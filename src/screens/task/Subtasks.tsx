@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Card } from "../../components/layout/Card";
 import { Section } from "../../components/layout/Section";
 import { AddRow } from "../../components/rows/AddRow";
-import { titleSchema } from "../../domain/textFields";
+import { titleSchema } from "../../domain/text/textFields";
 import { useAddRowDraft } from "../../hooks/tasks/useAddRowDraft";
 import { useTaskEditor } from "../../hooks/tasks/useTaskEditor";
 import type { TaskSummary } from "../../types/summaries";

@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { NotesInput } from "./NotesInput";
 import { Checkbox } from "../../components/base/Checkbox";
 import { TitleInput } from "../../components/inputs/TitleInput";
-import { notesSchema, titleSchema } from "../../domain/textFields";
+import { notesSchema, titleSchema } from "../../domain/text/textFields";
+import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import { useTaskEditor } from "../../hooks/tasks/useTaskEditor";
 import { useAutosavedText } from "../../hooks/useAutosavedText";
-import { useTaskActions } from "../../hooks/useTaskActions";
 import { createThemedStyles, sizes, spacing } from "../../theme";
 import type { TaskSummary } from "../../types/summaries";
 

@@ -10,7 +10,7 @@ import { ItemTouchable } from "../../components/selection/ItemTouchable";
 import { useIsSelected } from "../../components/selection/selectionStore";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import type { WeekLayout } from "../../domain/events/weekLayout";
-import { useDeleteItem } from "../../hooks/useDeleteItem";
+import { useDeleteItem } from "../../hooks/deletion/useDeleteItem";
 import type { PlannerEvent } from "../../hooks/week/useWeek";
 import { getTint, radii, sizes, spacing, TONES, useTheme } from "../../theme";
 import { createDeleteAction } from "../common/createDeleteAction";

@@ -17,7 +17,7 @@ import { ItemTouchable } from "../../components/selection/ItemTouchable";
 import { useIsSelected } from "../../components/selection/selectionStore";
 import { useHover } from "../../components/selection/useHover";
 import { useDateFormatter } from "../../components/useDateFormatter";
-import { useTaskActions } from "../../hooks/useTaskActions";
+import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import type { CalendarDate } from "../../types/entities";
 import type { TaskSummary } from "../../types/summaries";
 import { createDeleteAction } from "../common/createDeleteAction";

@@ -1,7 +1,7 @@
 import { useCallback } from "react";
 
 import { useDateFormatter } from "../../components/useDateFormatter";
-import { useTaskActions } from "../../hooks/useTaskActions";
+import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import type { CalendarDate, Task } from "../../types/entities";
 
 /** Returns a function that changes a task's day, keeps its time, and offers Undo. */

@@ -7,7 +7,7 @@ import {
 } from "../../domain/attachments/fileNames";
 import { createChange } from "../../domain/changes";
 import { createEntityChange, type NewEntityFields } from "../../domain/newEntities";
-import { parseText } from "../../domain/textFields";
+import { parseText } from "../../domain/text/textFields";
 import type { AttachmentOwner } from "../../types/attachments";
 import type { Change } from "../../types/changes";
 import { requireEntity } from "../commands/entityCommands";

@@ -1,4 +1,4 @@
-import { countAttachmentRows, selectUnreferencedPaths } from "../../database/queries/attachments";
+import { countAttachmentRows, selectUnreferencedPaths } from "../../database/queries/content/attachments";
 import type { Unsubscribe } from "../../types/adapters/device";
 import { coalesceCalls } from "../coalesceCalls";
 import type { Core } from "../core";

@@ -4,7 +4,7 @@ import { listExternalEvents } from "./listExternalEvents";
 import { pullEntries } from "./pullEntries";
 import { pushEvents } from "./pushEvents";
 import { deleteCalendarLinks } from "../../database/calendar/calendarLinks";
-import type { DateRange } from "../../database/queries/events";
+import type { DateRange } from "../../database/queries/content/events";
 import type { CalendarStore, DeviceCalendar } from "../../types/adapters/calendar";
 import type { ExternalEvent } from "../../types/calendar";
 import { coalesceCalls } from "../coalesceCalls";

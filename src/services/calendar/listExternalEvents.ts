@@ -1,4 +1,4 @@
-import type { DateRange } from "../../database/queries/events";
+import type { DateRange } from "../../database/queries/content/events";
 import { toEventContent } from "../../domain/calendar/entryContent";
 import { addDays, toLocalInstant } from "../../domain/calendarDates";
 import type { CalendarStore } from "../../types/adapters/calendar";

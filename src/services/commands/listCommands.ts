@@ -1,9 +1,9 @@
 import { requireEntity } from "./entityCommands";
 import { selectEntities } from "../../database/entities";
-import { selectNextSortIndex } from "../../database/queries/lists";
+import { selectNextSortIndex } from "../../database/queries/planning/lists";
 import { createChange } from "../../domain/changes";
 import { createEntityChange, INBOX_ID, type NewEntityFields } from "../../domain/newEntities";
-import { listNameSchema, parseText } from "../../domain/textFields";
+import { listNameSchema, parseText } from "../../domain/text/textFields";
 import { UserFacingError } from "../../domain/UserFacingError";
 import type { Change } from "../../types/changes";
 import type { List } from "../../types/entities";

@@ -1,7 +1,7 @@
 import { selectEntitiesById, selectEntity } from "../../database/entities";
 import { selectFieldTimestamps } from "../../database/entityVersions";
 import { selectDescendants } from "../../database/queries/descendants";
-import { selectSubtasks } from "../../database/queries/tasks";
+import { selectSubtasks } from "../../database/queries/planning/tasks";
 import { DISCARDED_AT } from "../../domain/changes";
 import {
   createSuccessor,

@@ -9,7 +9,7 @@ import type { Command } from "../core";
 import { requireEntity } from "./entityCommands";
 import { createReopenChanges } from "./taskCompletion";
 import { createEntityChange } from "../../domain/newEntities";
-import { parseText, titleSchema } from "../../domain/textFields";
+import { parseText, titleSchema } from "../../domain/text/textFields";
 import { UserFacingError } from "../../domain/UserFacingError";
 
 /** Adds an open subtask, which reopens a completed parent. */

@@ -2,7 +2,7 @@ import { selectEntitiesById, selectEntity } from "../../database/entities";
 import { selectDescendants } from "../../database/queries/descendants";
 import { createChange, DISCARDED_AT } from "../../domain/changes";
 import { createEntityChange, INBOX_ID } from "../../domain/newEntities";
-import { splitTitleOverflow } from "../../domain/textFields";
+import { splitTitleOverflow } from "../../domain/text/textFields";
 import type { Change } from "../../types/changes";
 import type {
   Attachment,

@@ -2,7 +2,7 @@ import { selectEntitiesById } from "../../database/entities";
 import { createChange } from "../../domain/changes";
 import { createEntityChange } from "../../domain/newEntities";
 import { getConvertibleLines } from "../../domain/notes/conversion";
-import { createTasksFromLines } from "../../domain/tasksFromLines";
+import { createTasksFromLines } from "../../domain/tasks/tasksFromLines";
 import { UserFacingError } from "../../domain/UserFacingError";
 import type { List, Note } from "../../types/entities";
 import { requireEntity } from "../commands/entityCommands";

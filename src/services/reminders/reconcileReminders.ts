@@ -1,5 +1,5 @@
 import { selectEntity } from "../../database/entities";
-import { selectReminderSources } from "../../database/queries/reminders";
+import { selectReminderSources } from "../../database/queries/planning/reminders";
 import { getLocalDate } from "../../domain/calendarDates";
 import { createDateFormatter } from "../../domain/dateFormatter";
 import { getFireTime, isTaskDue, planReminders } from "../../domain/reminders/planReminders";

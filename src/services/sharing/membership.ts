@@ -1,7 +1,7 @@
 import { pushOutbox } from "./exchangeChanges";
 import { stampChanges } from "../../database/hybridClockState";
 import { selectDescendants } from "../../database/queries/descendants";
-import { selectNextSortIndex } from "../../database/queries/lists";
+import { selectNextSortIndex } from "../../database/queries/planning/lists";
 import { writeLocalIds } from "../../database/sharing/replicas";
 import {
   deleteShare,
@@ -18,7 +18,7 @@ import type { OutgoingEdit } from "../../domain/sharing/outgoingEdits";
 import { displayNameSchema, type MemberProfile, type Membership } from "../../domain/sharing/protocol";
 import { createReplica, isSharedEntityType } from "../../domain/sharing/replica";
 import { isShareOwner } from "../../domain/sharing/shareSummary";
-import { parseText } from "../../domain/textFields";
+import { parseText } from "../../domain/text/textFields";
 import { UserFacingError } from "../../domain/UserFacingError";
 import type { SqlReader, SqlTransaction } from "../../types/sql";
 import { requireEntity } from "../commands/entityCommands";

@@ -1,5 +1,5 @@
 import { claimAction } from "../../database/handledActions";
-import { selectSubtasks } from "../../database/queries/tasks";
+import { selectSubtasks } from "../../database/queries/planning/tasks";
 import type { WidgetToggle } from "../../types/adapters/system";
 import { completeTask, reopenTask } from "../commands/taskCompletion";
 import type { Command } from "../core";

@@ -1,6 +1,6 @@
 import { applyWidgetToggle } from "./applyWidgetToggle";
-import { selectAgendaTasks } from "../../database/queries/agenda";
-import { selectEventsInRange } from "../../database/queries/events";
+import { selectEventsInRange } from "../../database/queries/content/events";
+import { selectAgendaTasks } from "../../database/queries/planning/agenda";
 import { getLocalDate } from "../../domain/calendarDates";
 import { createDateFormatter } from "../../domain/dateFormatter";
 import { type Agenda, getLastAgendaDate, splitAgendaByDay } from "../../domain/system/agenda";

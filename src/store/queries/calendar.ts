@@ -1,4 +1,4 @@
-import type { DateRange } from "../../database/queries/events";
+import type { DateRange } from "../../database/queries/content/events";
 import type { CalendarSettings } from "../../services/calendar/createCalendarService";
 import { summarizeReminderLists } from "../../services/calendar/importReminders";
 import type { DeviceCalendar } from "../../types/adapters/calendar";

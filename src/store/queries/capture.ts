@@ -1,4 +1,4 @@
-import { selectListIdsByTitle } from "../../database/queries/earlierTitles";
+import { selectListIdsByTitle } from "../../database/queries/planning/earlierTitles";
 import { api, defineSqlQuery } from "../api";
 
 export const { useGetListIdsByTitleQuery } = api.injectEndpoints({

@@ -1,4 +1,4 @@
-import { selectPastEvents, selectUpcomingEvents } from "../../../src/database/queries/events";
+import { selectPastEvents, selectUpcomingEvents } from "../../../src/database/queries/content/events";
 import { createAllDaySchedule } from "../../../src/domain/events/eventSchedule";
 import type { EventKind } from "../../../src/types/entities";
 import { TODAY } from "../../support/createTestAdapters";

@@ -1,4 +1,4 @@
-import { selectOpenQuestions } from "../../../src/database/queries/questions";
+import { selectOpenQuestions } from "../../../src/database/queries/content/questions";
 import { undoCommand } from "../../../src/services/commands/undoCommand";
 import {
   addTaskQuestion,

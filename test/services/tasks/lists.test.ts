@@ -2,8 +2,8 @@ import {
   selectListContents,
   selectOpenListTasks,
   selectPastListEvents,
-} from "../../../src/database/queries/listContents";
-import { selectLists } from "../../../src/database/queries/lists";
+} from "../../../src/database/queries/planning/listContents";
+import { selectLists } from "../../../src/database/queries/planning/lists";
 import { createAllDaySchedule } from "../../../src/domain/events/eventSchedule";
 import { INBOX_ID } from "../../../src/domain/newEntities";
 import { deleteEntity } from "../../../src/services/commands/entityCommands";

@@ -1,4 +1,4 @@
-import { selectDaySummary } from "../../../src/database/queries/overview";
+import { selectDaySummary } from "../../../src/database/queries/planning/overview";
 import { INBOX_ID } from "../../../src/domain/newEntities";
 import { deleteEntity } from "../../../src/services/commands/entityCommands";
 import { completeTask, reopenTask } from "../../../src/services/commands/taskCompletion";

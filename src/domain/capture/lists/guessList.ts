@@ -1,5 +1,5 @@
 import type { TextRange } from "../../../types/entities";
-import { normalizeText } from "../../normalizeText";
+import { normalizeText } from "../../text/normalizeText";
 import { overlapsAny, type Token } from "../tokens/token";
 import { toStem } from "../tokens/wordClasses";
 import type { CaptureContext, CaptureItemType } from "../types";

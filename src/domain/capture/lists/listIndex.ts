@@ -1,4 +1,4 @@
-import { normalizeText } from "../../normalizeText";
+import { normalizeText } from "../../text/normalizeText";
 import type { Token } from "../tokens/token";
 import { toStem } from "../tokens/wordClasses";
 import type { CaptureList } from "../types";

@@ -2,7 +2,7 @@ import { joinTokens } from "./joinTokens";
 import { splitCompound } from "./splitCompound";
 import { type Token, TOKEN_CLASS, type TokenRange } from "./token";
 import { isNumeric } from "./wordClasses";
-import { normalizeText } from "../../normalizeText";
+import { normalizeText } from "../../text/normalizeText";
 import { CARDINALS, MONTHS, ORDINALS, PLURAL_WEEKDAYS, WEEKDAYS } from "../vocabulary/calendarWords";
 
 /** Letters and digits of every script, with combining accents; no punctuation, symbols or emoji. */

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "../../../components/base/Button";
 import { Text } from "../../../components/base/Text";
 import { Sheet } from "../../../components/overlays/Sheet";
-import { useOpenSystemSettings } from "../../../hooks/useOpenSystemSettings";
+import { useOpenSystemSettings } from "../../../hooks/settings/useOpenSystemSettings";
 
 export function CameraDeniedSheet({ onClose }: { onClose: () => void }): ReactElement {
   const settingsAction = useOpenSystemSettings();

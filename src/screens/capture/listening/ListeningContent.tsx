@@ -5,7 +5,7 @@ import { Chip, ChipGroup } from "../../../components/base/Chip";
 import { HighlightedSegments } from "../../../components/base/HighlightedText";
 import { Icon } from "../../../components/base/Icon";
 import { Text } from "../../../components/base/Text";
-import { formatCount } from "../../../domain/formatCount";
+import { formatCount } from "../../../domain/text/formatCount";
 import type { Capture } from "../../../hooks/capture/useCapture";
 import { spacing } from "../../../theme";
 import { listHighlights } from "../highlights";

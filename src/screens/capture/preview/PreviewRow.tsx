@@ -9,7 +9,7 @@ import { FieldError } from "../../../components/inputs/FieldError";
 import { TextInput } from "../../../components/inputs/TextInput";
 import { Card } from "../../../components/layout/Card";
 import type { CaptureRow, CaptureRowFields } from "../../../domain/captureDraft/draft";
-import { findTextError, titleSchema } from "../../../domain/textFields";
+import { findTextError, titleSchema } from "../../../domain/text/textFields";
 import { spacing } from "../../../theme";
 
 type Props = {

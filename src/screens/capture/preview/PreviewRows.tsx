@@ -5,7 +5,7 @@ import { PreviewRow } from "./PreviewRow";
 import { Button } from "../../../components/base/Button";
 import type { CaptureRow } from "../../../domain/captureDraft/draft";
 import { editRow, joinRows, removeRow, restoreRemovedRows } from "../../../domain/captureDraft/rowEdits";
-import { formatCount } from "../../../domain/formatCount";
+import { formatCount } from "../../../domain/text/formatCount";
 import type { Capture } from "../../../hooks/capture/useCapture";
 import { spacing } from "../../../theme";
 

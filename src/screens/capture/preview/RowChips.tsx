@@ -9,7 +9,7 @@ import type { DateFormatter } from "../../../domain/dateFormatter";
 import { EVENT_KIND_LABELS } from "../../../domain/events/occurrences";
 import { PRIORITY_LABELS } from "../../../domain/tasks/priorities";
 import { REPEAT_LABELS } from "../../../domain/tasks/repeats";
-import { useLists } from "../../../hooks/useLists";
+import { useLists } from "../../../hooks/lists/useLists";
 import { ROW_TYPE_STYLES } from "../rowTypes";
 import type { RowEditorName } from "./RowEditorSheet";
 

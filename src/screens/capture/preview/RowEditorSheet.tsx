@@ -15,8 +15,8 @@ import { ChoiceRows } from "../../../components/rows/ChoiceRows";
 import { useDateFormatter } from "../../../components/useDateFormatter";
 import type { CaptureRow, CaptureRowFields } from "../../../domain/captureDraft/draft";
 import { getRowSchedule } from "../../../domain/captureDraft/rowChanges";
-import { findTextError, personSchema } from "../../../domain/textFields";
-import { useLists } from "../../../hooks/useLists";
+import { findTextError, personSchema } from "../../../domain/text/textFields";
+import { useLists } from "../../../hooks/lists/useLists";
 import { ROW_TYPE_STYLES, ROW_TYPES } from "../rowTypes";
 
 export type RowEditorName = "type" | "date" | "list" | "priority";

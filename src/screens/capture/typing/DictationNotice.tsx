@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Banner } from "../../../components/base/Banner";
 import type { IconName } from "../../../components/base/Icon";
 import type { CaptureNotice } from "../../../hooks/capture/useCapture";
-import { useOpenSystemSettings } from "../../../hooks/useOpenSystemSettings";
+import { useOpenSystemSettings } from "../../../hooks/settings/useOpenSystemSettings";
 
 const NOTICES: Record<CaptureNotice, { icon: IconName; title: string; message: string }> = {
   denied: {

@@ -7,7 +7,7 @@ import { suggestLists } from "../../../domain/captureDraft/listSuggestions";
 import { replaceDraftText } from "../../../domain/captureDraft/replaceDraftText";
 import { rejectRange } from "../../../domain/captureDraft/rowEdits";
 import type { Capture } from "../../../hooks/capture/useCapture";
-import { useLists } from "../../../hooks/useLists";
+import { useLists } from "../../../hooks/lists/useLists";
 import { listHighlights } from "../highlights";
 import { DictationNotice } from "./DictationNotice";
 import { HighlightingInput } from "./HighlightingInput";

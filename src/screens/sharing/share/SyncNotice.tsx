@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { Banner } from "../../../components/base/Banner";
 import { EmptyMessage } from "../../../components/states/EmptyMessage";
-import { formatCount } from "../../../domain/formatCount";
-import { joinWords } from "../../../domain/joinWords";
 import type { ShareSummary } from "../../../domain/sharing/shareSummary";
+import { formatCount } from "../../../domain/text/formatCount";
+import { joinWords } from "../../../domain/text/joinWords";
 import { useRunShareAction } from "../../../hooks/sharing/useRunShareAction";
 
 const MAX_NAMED_TITLES = 3;

@@ -1,0 +1,8 @@
+import { useGetDaySummaryQuery } from "../../store/queries/planning/overview";
+import type { CalendarDate } from "../../types/entities";
+
+/** Returns the number of due tasks and of open questions; neither while they load. */
+export function useSidebarCounts(today: CalendarDate): { Overview?: number; Questions?: number } {
+  const { data } = useGetDaySummaryQuery(today);
+  return { Overview: data?.dueTaskCount, Questions: data?.openQuestionCount };
+}

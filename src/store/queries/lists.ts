@@ -1,9 +1,0 @@
-import { selectLists } from "../../database/queries/lists";
-import type { ListSummary } from "../../types/summaries";
-import { api, defineSqlQuery } from "../api";
-
-export const { useGetListsQuery } = api.injectEndpoints({
-  endpoints: (build) => ({
-    getLists: build.query<ListSummary[], void>(defineSqlQuery(["list", "task"], selectLists)),
-  }),
-});
