@@ -4,7 +4,7 @@ import { canEndBefore, isTrailingPhrase } from "./itemEnds";
 import { isExplicit, type Link, readLink } from "./link";
 import { startsWithQuestion } from "./questionStarts";
 import { startsWithStatement } from "./statementStarts";
-import { startsWithVerb } from "./verbStarts";
+import { opensWithTaskVerb } from "./verbStarts";
 import { type LeadIn, readLeadIn } from "../clauses/leadIn";
 import type { Reference } from "../matching/defineRule";
 import { isFreeWord, isQuestionMark, type Token, type TokenRange } from "../tokens/token";
@@ -35,7 +35,7 @@ function startsItem(clause: Clause, leadIn: LeadIn, link: Link, reference: Refer
   if (leadIn.openingPhrase && clause.hasDate && isExplicit(link) && !PREPOSITIONS.has(head.word)) return true;
   return (
     startsWithQuestion(clause, head, link) ||
-    startsWithVerb(clause, head, link) ||
+    opensWithTaskVerb(clause, head, link) ||
     (!isMessage && startsWithStatement(clause, head, link, reference))
   );
 }

@@ -130,7 +130,7 @@ function standsAlone(clause: Clause, head: Token, link: Link): boolean {
 }
 
 /** True when a verb with its object starts a new item at `head`. */
-export function startsWithVerb(clause: Clause, head: Token, link: Link): boolean {
+export function opensWithTaskVerb(clause: Clause, head: Token, link: Link): boolean {
   if (!isImperative(head) && (link === "none" || !isUnlistedVerb(head))) return false;
   if (continuesClause(clause, head, link)) return false;
   if (link === "none") return !clause.awaitsVerb && !clause.isEmbedding && isUnmistakableVerb(clause, head);
