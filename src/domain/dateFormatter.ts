@@ -5,6 +5,9 @@ import type { CalendarDate, EventSchedule, WallClockTime } from "../types/entiti
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 const DAYS_PER_WEEK = 7;
 
+/** Creating a format is slow, and the services create a formatter after every commit. */
+const formatsByKey = new Map<string, Intl.DateTimeFormat>();
+
 /** Formats dates in the device's locale. The examples are for en-US on Wednesday 2027-01-13. */
 export type DateFormatter = {
   today: CalendarDate;
@@ -28,14 +31,11 @@ export type DateFormatter = {
 };
 
 export function createDateFormatter(locale: DeviceLocale, today: CalendarDate): DateFormatter {
-  const formatsByOptions = new Map<string, Intl.DateTimeFormat>();
-
   function formatUtc(value: Date, options: Intl.DateTimeFormatOptions): string {
-    const key = JSON.stringify(options);
+    const key = locale.languageTag + JSON.stringify(options);
     const format =
-      formatsByOptions.get(key) ??
-      new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone: "UTC" });
-    formatsByOptions.set(key, format);
+      formatsByKey.get(key) ?? new Intl.DateTimeFormat(locale.languageTag, { ...options, timeZone: "UTC" });
+    formatsByKey.set(key, format);
     return format.format(value);
   }
 

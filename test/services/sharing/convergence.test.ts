@@ -9,6 +9,9 @@ import { createSharingDevice, startSharingServer } from "../../sharing/sharingDe
 
 const SEED = 20270113;
 const RUN_COUNT = 40;
+// Each run starts a server and three devices.
+jest.setTimeout(RUN_COUNT * 20_000);
+
 const MINUTES_PER_YEAR = 365 * 24 * 60;
 
 const pick = (items, index) => items[index % items.length];
