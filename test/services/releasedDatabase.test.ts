@@ -1,0 +1,43 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { gunzipSync } from "node:zlib";
+
+import { createTestAdapters, openTestConnection } from "../support/createTestAdapters";
+import { createTestDevice, type TestDevice } from "../support/createTestDevice";
+
+/** The sample household, as schema version 1 stored it. Never regenerate it. */
+const FIXTURE_PATH = path.join(__dirname, "../fixtures/database/version-1.sqlite.gz");
+
+const directory = mkdtempSync(path.join(tmpdir(), "offhand-database-"));
+let upgradedDevice: TestDevice;
+
+beforeAll(async () => {
+  const filePath = path.join(directory, "offhand.db");
+  writeFileSync(filePath, gunzipSync(readFileSync(FIXTURE_PATH)));
+  const openConnection = async () => ({
+    status: "opened" as const,
+    connection: openTestConnection(filePath),
+  });
+  upgradedDevice = await createTestDevice({ ...createTestAdapters(), openConnection });
+});
+
+afterAll(() => rmSync(directory, { recursive: true }));
+
+function selectSchema({ runtime }: TestDevice) {
+  return runtime.database.read((reader) =>
+    reader.selectRows("SELECT name, sql FROM sqlite_schema ORDER BY name"),
+  );
+}
+
+test("a version 1 database opens with all its items", async () => {
+  const entities = await Promise.all(
+    ["list", "task", "event", "note", "question"].map(upgradedDevice.getAll),
+  );
+
+  expect(entities.map((entitiesOfType) => entitiesOfType.length)).toEqual([6, 37, 6, 2, 3]);
+});
+
+test("a version 1 database ends with the schema of a new install", async () => {
+  expect(await selectSchema(upgradedDevice)).toEqual(await selectSchema(await createTestDevice()));
+});
