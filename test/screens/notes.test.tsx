@@ -72,7 +72,9 @@ test("a new note is saved as it is typed", async () => {
   fireEvent(editor, "typeHtml", "<html>\n<p>Paint the shed</p>\n</html>");
 
   await waitFor(async () =>
-    expect(await device.getAll("note")).toMatchObject([{ title: "Ideas", blocks: [{ text: "Paint the shed" }] }]),
+    expect(await device.getAll("note")).toMatchObject([
+      { title: "Ideas", blocks: [{ text: "Paint the shed" }] },
+    ]),
   );
 });
 

@@ -114,7 +114,10 @@ describe("search", () => {
     await searchFor(device, "lease");
 
     await screen.findByText("Notes");
-    expect(screen.getAllByRole("heading").map((heading) => heading.props.children)).toEqual(["Tasks", "Notes"]);
+    expect(screen.getAllByRole("heading").map((heading) => heading.props.children)).toEqual([
+      "Tasks",
+      "Notes",
+    ]);
   });
 
   test("the match is highlighted", async () => {

@@ -34,7 +34,12 @@ export function RichTextFrame({ label, onUndoToEmpty, children }: RichTextFrameP
     "--text-secondary": colors.textSecondary,
   };
   return (
-    <div ref={frameRef} className="rich-text" onKeyDown={detectUndoToEmpty} style={variables as CSSProperties}>
+    <div
+      ref={frameRef}
+      className="rich-text"
+      onKeyDown={detectUndoToEmpty}
+      style={variables as CSSProperties}
+    >
       {children}
     </div>
   );

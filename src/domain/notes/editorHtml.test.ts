@@ -7,10 +7,17 @@ import { createBlock, createBlocksFromText } from "./plainText";
 const textArbitrary = fc.string({ unit: fc.constantFrom("a", " ", "<", ">", "&", '"', "é", "&amp;", "<b>") });
 
 const blockArbitrary = fc
-  .tuple(fc.constantFrom("heading", "paragraph", "bullet", "check"), fc.boolean(), textArbitrary, textArbitrary)
+  .tuple(
+    fc.constantFrom("heading", "paragraph", "bullet", "check"),
+    fc.boolean(),
+    textArbitrary,
+    textArbitrary,
+  )
   .map(([type, checked, boldText, plainText]) => ({
     ...createBlock(type, plainText + boldText + plainText, type === "check" && checked),
-    boldRanges: boldText ? [{ startIndex: plainText.length, endIndex: plainText.length + boldText.length }] : [],
+    boldRanges: boldText
+      ? [{ startIndex: plainText.length, endIndex: plainText.length + boldText.length }]
+      : [],
   }));
 
 test("blocks survive a round trip through the editor's HTML", () => {
@@ -45,6 +52,9 @@ test("neighboring bold runs become one range", () => {
   ]);
 });
 
-test.each(["", "<html><br></html>", "<html>\n<p></p>\n</html>"])("the empty editor %j has no blocks", (html) => {
-  expect(parseEditorHtml(html)).toEqual([]);
-});
+test.each(["", "<html><br></html>", "<html>\n<p></p>\n</html>"])(
+  "the empty editor %j has no blocks",
+  (html) => {
+    expect(parseEditorHtml(html)).toEqual([]);
+  },
+);

@@ -53,7 +53,7 @@ export function TaskQuestions({ task }: { task: Task }): ReactElement {
       ))}
       <Card>
         <AddRow label="Add a question" {...draft} />
-</Card>
+      </Card>
     </>
   );
 }

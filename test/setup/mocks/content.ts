@@ -7,7 +7,14 @@ jest.mock("react-native-enriched-html", () => {
   function EnrichedTextInput({ ref, ...props }: EnrichedTextInputProps) {
     const htmlRef = useRef(props.defaultValue);
     const commandsRef = useRef([]);
-    const commandNames = ["focus", "blur", "toggleH2", "toggleBold", "toggleUnorderedList", "toggleCheckboxList"];
+    const commandNames = [
+      "focus",
+      "blur",
+      "toggleH2",
+      "toggleBold",
+      "toggleUnorderedList",
+      "toggleCheckboxList",
+    ];
     useImperativeHandle(ref, () => ({
       ...Object.fromEntries(commandNames.map((name) => [name, () => commandsRef.current.push(name)])),
       getHTML: async () => htmlRef.current,
@@ -15,7 +22,8 @@ jest.mock("react-native-enriched-html", () => {
 
     function changeHtml(html: string, handlers: unknown[]) {
       htmlRef.current = html;
-      for (const handler of handlers) if (typeof handler === "function") handler({ nativeEvent: { value: html } });
+      for (const handler of handlers)
+        if (typeof handler === "function") handler({ nativeEvent: { value: html } });
     }
 
     return createElement("EnrichedTextInput", {
