@@ -35,6 +35,7 @@ function createPhoneProject(platform) {
     displayName: platform,
     roots,
     testMatch: ["**/*.test.tsx"],
+    testPathIgnorePatterns: platform === "ios" ? ["\\.android\\.test\\.tsx$"] : [],
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup", ...libraryMocks],
     setupFilesAfterEnv: ["<rootDir>/test/setup/screenTests.ts"],

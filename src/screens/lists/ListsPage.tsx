@@ -16,6 +16,7 @@ import { QueryContent } from "../../components/states/QueryContent";
 import { INBOX_ID } from "../../domain/newEntities";
 import { useListActions } from "../../hooks/lists/useListActions";
 import { useGetListsQuery } from "../../hooks/lists/useLists";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { spacing } from "../../theme";
 import type { List, ListKind } from "../../types/entities";
 import type { ListSummary } from "../../types/summaries";
@@ -53,6 +54,7 @@ export function ListsPage({ kind, createSections }: Props): ReactElement {
   const { reorderLists } = useListActions();
   const [isReordering, setIsReordering] = useState(false);
   const saveOrder = (lists: List[]): void => void reorderLists(lists);
+  useAndroidBack(isReordering ? () => setIsReordering(false) : null);
 
   function getMovableLists(listKind: ListKind): List[] {
     return query.data?.filter((list) => list.kind === listKind && list.id !== INBOX_ID) ?? [];

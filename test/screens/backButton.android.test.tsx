@@ -1,0 +1,17 @@
+import { act, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter } from "react-native";
+
+import { createTestDevice } from "../support/createTestDevice";
+import { renderApp } from "../support/renderApp";
+
+test("the back button ends reordering and stays on Lists", async () => {
+  const device = await createTestDevice();
+  await device.add("list", { name: "Garden", sortIndex: 0 });
+  await device.add("list", { name: "Work", sortIndex: 1 });
+  const user = await renderApp(device, { path: "lists" });
+  await user.press(await screen.findByRole("button", { name: "Reorder" }));
+
+  act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+
+  expect(await screen.findByRole("button", { name: "Reorder" })).toBeOnTheScreen();
+});
