@@ -44,9 +44,10 @@ export const EMPTY_DRAFT: CaptureDraft = {
   rowEdits: [],
 };
 
+export function startsInRange({ startIndex }: TextRange, range: TextRange): boolean {
+  return startIndex >= range.startIndex && startIndex < range.endIndex;
+}
+
 export function isEditOfRow(edit: RowEdit, { sourceRange, ordinal }: CaptureRow): boolean {
-  const { startIndex } = edit.range;
-  return (
-    edit.ordinal === ordinal && startIndex >= sourceRange.startIndex && startIndex < sourceRange.endIndex
-  );
+  return edit.ordinal === ordinal && startsInRange(edit.range, sourceRange);
 }

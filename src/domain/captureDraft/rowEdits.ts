@@ -7,6 +7,7 @@ import {
   type CaptureRowFields,
   isEditOfRow,
   type RowEdit,
+  startsInRange,
 } from "./draft";
 
 function updateRowEdit(
@@ -28,8 +29,7 @@ function updateRowEdit(
 export function rejectRange(draft: CaptureDraft, range: TextRange): CaptureDraft {
   const { startIndex, endIndex } = range;
   const rowEdits = draft.rowEdits.map((edit) => {
-    const isInRow = startIndex >= edit.range.startIndex && startIndex < edit.range.endIndex;
-    if (!isInRow || edit.fields.title === undefined) return edit;
+    if (!startsInRange(range, edit.range) || edit.fields.title === undefined) return edit;
     return {
       ...edit,
       fields: { ...edit.fields, title: `${edit.fields.title} ${draft.text.slice(startIndex, endIndex)}` },
@@ -59,10 +59,7 @@ export function editRow(
   const clearedKinds = listClearedKinds(fields);
   // A phrase outside the row's source, such as an opening date, belongs to other rows too.
   const clearedSpans = row.spans.filter(
-    ({ kind, startIndex }) =>
-      clearedKinds.includes(kind) &&
-      startIndex >= row.sourceRange.startIndex &&
-      startIndex < row.sourceRange.endIndex,
+    (span) => clearedKinds.includes(span.kind) && startsInRange(span, row.sourceRange),
   );
   const editedDraft = updateRowEdit(draft, row, (edit) => ({
     ...edit,

@@ -2,7 +2,7 @@ import type { Unsubscribe } from "../../types/adapters/device";
 import type { NotificationResponse, NotificationTarget } from "../../types/adapters/notifications";
 import type { AppliedChange } from "../../types/changes";
 import { coalesceCalls } from "../coalesceCalls";
-import type { Commit, Core, Service } from "../core";
+import type { Core, Service } from "../core";
 import { reconcileReminders } from "./reconcileReminders";
 import { applyReminderAction } from "./reminderCommands";
 
@@ -37,12 +37,9 @@ export function createReminderService(core: Core): ReminderService {
     if ((await keyValueStore.getItem(HAS_ASKED_KEY)) === null) await requestPermission();
   });
 
-  async function handleCommit({ origin, changes }: Commit): Promise<void> {
-    if (origin === "local" && changes.some(addsReminder)) await requestPermissionOnce();
-  }
-
-  const unsubscribe = core.commits.subscribe((commit) => {
-    handleCommit(commit).catch((error) => logError("Reminders could not follow a commit.", error));
+  const unsubscribe = core.commits.subscribe(({ origin, changes }) => {
+    if (origin !== "local" || !changes.some(addsReminder)) return;
+    requestPermissionOnce().catch((error) => logError("Reminders could not follow a commit.", error));
   });
 
   return {
