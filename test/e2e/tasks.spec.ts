@@ -59,13 +59,25 @@ test("Add a task keeps the focus for the next one", async ({ page }) => {
   await expect(page.getByRole("textbox", { name: "Add a task" })).toBeFocused();
 });
 
+/** react-native-sortables ignores a touch until it has measured its rows and positioned each absolutely. */
+function isInAbsoluteRow(handle: Element) {
+  let ancestor = handle;
+  while (ancestor.parentElement && getComputedStyle(ancestor).position !== "absolute") {
+    ancestor = ancestor.parentElement;
+  }
+  return ancestor.querySelectorAll('[role="img"][aria-label^="Reorder "]').length === 1;
+}
+
 test("dragging a list changes the order, which survives a restart", async ({ page }) => {
   await openApp(page, { path: "lists" });
   for (const [sortIndex, name] of ["Home", "Work", "Garden"].entries())
     await addEntity(page, "list", { name, sortIndex });
   await page.getByRole("button", { name: "Reorder" }).tap();
+  const handle = page.getByRole("img", { name: "Reorder Home" });
+  await page.getByRole("img", { name: "Reorder Garden" }).waitFor();
+  await expect.poll(() => handle.evaluate(isInAbsoluteRow)).toBe(true);
 
-  const finger = await startTouch(page.getByRole("img", { name: "Reorder Home" }));
+  const finger = await startTouch(handle);
   await finger.moveBy(0, 130, 30);
   await finger.release();
   await page.getByRole("button", { name: "Done" }).tap();
