@@ -4,7 +4,7 @@ import { carryDate, draftItem } from "./items/draft";
 import { getListIndex } from "./lists/listIndex";
 import { markListPhrases } from "./lists/markListPhrases";
 import type { Reference } from "./matching/defineRule";
-import { markSchedulePhrases } from "./schedule/markSchedulePhrases";
+import { markSchedulePhrases } from "./schedule/phrases/markSchedulePhrases";
 import type { SchedulePart } from "./schedule/types";
 import { splitItems } from "./splitting/splitItems";
 import { completeLastWord } from "./tokens/completeLastWord";

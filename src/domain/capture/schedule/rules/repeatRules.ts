@@ -1,6 +1,6 @@
 import { findDay, FRIDAY, getMonthEnd, LONGEST_MONTH_LENGTH, MONDAY, SATURDAY } from "../calendar";
-import { DAY } from "./dayRules";
-import { POSITION } from "./periodRules";
+import { DAY } from "./dates/dayRules";
+import { POSITION } from "./dates/periodRules";
 import {
   DAY_NUMBER,
   DAY_PART,

@@ -1,10 +1,8 @@
 import { datesOwnOccasion, findHeadNoun, isDateOfEntry } from "./occasionDates";
 import { isInProperName } from "./properNames";
 import { isRatio } from "./ratios";
-import { mergeReadings } from "./readings";
-import type { SchedulePart } from "./types";
-import { isSentenceBoundary, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
-import { isContentWord, isDescribedNoun, isSpelledNumber, isVerb, startsObject } from "../tokens/wordClasses";
+import { isSentenceBoundary, type SchedulePhrase, type Token, TOKEN_CLASS } from "../../tokens/token";
+import { isContentWord, isDescribedNoun, isSpelledNumber, isVerb, startsObject } from "../../tokens/wordClasses";
 import {
   ADVERBIAL_STARTS,
   AMBIGUOUS_WEEKDAYS,
@@ -13,11 +11,13 @@ import {
   PLANNING_NOUNS,
   RECORD_NOUNS,
   WEEKDAY_EPITHETS,
-} from "../vocabulary/calendarWords";
-import { defineWords } from "../vocabulary/defineWords";
-import { NOUN_MARKERS, PREPOSITIONS } from "../vocabulary/functionWords";
-import { OCCASIONS } from "../vocabulary/occasions";
-import { FREQUENT_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../vocabulary/verbs";
+} from "../../vocabulary/calendarWords";
+import { defineWords } from "../../vocabulary/defineWords";
+import { NOUN_MARKERS, PREPOSITIONS } from "../../vocabulary/functionWords";
+import { OCCASIONS } from "../../vocabulary/occasions";
+import { FREQUENT_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../../vocabulary/verbs";
+import { mergeReadings } from "../readings";
+import type { SchedulePart } from "../types";
 
 /** These may belong to the noun after the phrase: "beef for Sunday lunch". */
 const OBJECT_PREPOSITIONS = defineWords("for to from");

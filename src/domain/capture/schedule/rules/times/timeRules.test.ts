@@ -1,4 +1,4 @@
-import { parseItem } from "../../../../../test/fixtures/capture/parseText";
+import { parseItem } from "../../../../../../test/fixtures/capture/parseText";
 
 const TODAY = "2027-01-13";
 const TOMORROW = "2027-01-14";

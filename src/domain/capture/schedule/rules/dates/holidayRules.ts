@@ -1,5 +1,5 @@
-import { defineChoice, definePhrases, defineRule } from "../../matching/defineRule";
-import type { DayQuery } from "../types";
+import { defineChoice, definePhrases, defineRule } from "../../../matching/defineRule";
+import type { DayQuery } from "../../types";
 
 const NEW_YEARS = "new year's|years|year";
 

@@ -1,4 +1,3 @@
-import { NUMBER } from "./terminals";
 import {
   defineChoice,
   defineLookup,
@@ -6,12 +5,13 @@ import {
   defineRule,
   defineTerminal,
   makeOptional,
-} from "../../matching/defineRule";
-import { type Token, TOKEN_CLASS } from "../../tokens/token";
-import { isNumeric, isSpelledNumber } from "../../tokens/wordClasses";
-import { defineValues, defineWords } from "../../vocabulary/defineWords";
-import { HOURS_PER_DAY, MINUTES_PER_HOUR, NOON_HOUR } from "../calendar";
-import type { Clock } from "../types";
+} from "../../../matching/defineRule";
+import { type Token, TOKEN_CLASS } from "../../../tokens/token";
+import { isNumeric, isSpelledNumber } from "../../../tokens/wordClasses";
+import { defineValues, defineWords } from "../../../vocabulary/defineWords";
+import { HOURS_PER_DAY, MINUTES_PER_HOUR, NOON_HOUR } from "../../calendar";
+import type { Clock } from "../../types";
+import { NUMBER } from "../terminals";
 
 const AT_WORDS = defineWords("at @");
 /** After these, the "a" of "9a" is am. */

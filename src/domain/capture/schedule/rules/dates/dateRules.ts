@@ -1,4 +1,18 @@
-import { defineWords } from "../../vocabulary/defineWords";
+import { DAY } from "./dayRules";
+import type { CalendarDate } from "../../../../../types/entities";
+import {
+  defineChoice,
+  defineLookup,
+  defineRule,
+  type Matcher,
+  type RuleScope,
+} from "../../../matching/defineRule";
+import { type Token, TOKEN_CLASS } from "../../../tokens/token";
+import { isSpelledNumber, isVerb } from "../../../tokens/wordClasses";
+import { AMBIGUOUS_WEEKDAYS, WEEKDAYS } from "../../../vocabulary/calendarWords";
+import { defineWords } from "../../../vocabulary/defineWords";
+import { NOUN_MARKERS } from "../../../vocabulary/functionWords";
+import { NUMBER_LABELS, UNITS } from "../../../vocabulary/quantityWords";
 import {
   createRange,
   findDay,
@@ -12,24 +26,10 @@ import {
   SATURDAY,
   SUNDAY,
   shiftDate,
-} from "../calendar";
-import { opensRange } from "./clockContext";
-import { DAY } from "./dayRules";
-import { DATE_OFFSET, DAY_NUMBER, MONTH, NEXT, RANGE_WORDS, WEEK, WEEKDAY, YEAR } from "./terminals";
-import type { CalendarDate } from "../../../../types/entities";
-import {
-  defineChoice,
-  defineLookup,
-  defineRule,
-  type Matcher,
-  type RuleScope,
-} from "../../matching/defineRule";
-import { type Token, TOKEN_CLASS } from "../../tokens/token";
-import { isSpelledNumber, isVerb } from "../../tokens/wordClasses";
-import { AMBIGUOUS_WEEKDAYS, WEEKDAYS } from "../../vocabulary/calendarWords";
-import { NOUN_MARKERS } from "../../vocabulary/functionWords";
-import { NUMBER_LABELS, UNITS } from "../../vocabulary/quantityWords";
-import type { DayQuery, Reading } from "../types";
+} from "../../calendar";
+import type { DayQuery, Reading } from "../../types";
+import { DATE_OFFSET, DAY_NUMBER, MONTH, NEXT, RANGE_WORDS, WEEK, WEEKDAY, YEAR } from "../terminals";
+import { opensRange } from "../times/clockContext";
 
 /** After these, "3/4" is an amount. */
 const AMOUNT_PREPOSITIONS = defineWords("in with into");

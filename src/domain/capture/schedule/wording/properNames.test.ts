@@ -1,4 +1,4 @@
-import { parseItem } from "../../../../test/fixtures/capture/parseText";
+import { parseItem } from "../../../../../test/fixtures/capture/parseText";
 
 test.each(["Call Mr Friday", "Email Mrs. Monday", "Thank ms sunday", "Call Dr Sun"])(
   "a weekday after an honorific is a surname in %s",

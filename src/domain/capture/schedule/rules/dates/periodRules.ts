@@ -1,3 +1,12 @@
+import type { CalendarDate } from "../../../../../types/entities";
+import {
+  defineChoice,
+  definePhrases,
+  defineRule,
+  makeOptional,
+  type Matcher,
+} from "../../../matching/defineRule";
+import { TOKEN_CLASS } from "../../../tokens/token";
 import {
   addOffset,
   createDate,
@@ -9,18 +18,9 @@ import {
   getMonthEnd,
   getYear,
   MONDAY,
-} from "../calendar";
-import { DAY_NUMBER, MONTH, ORDINAL, WEEKDAY, YEAR, NEXT, WEEK } from "./terminals";
-import type { CalendarDate } from "../../../../types/entities";
-import {
-  defineChoice,
-  definePhrases,
-  defineRule,
-  makeOptional,
-  type Matcher,
-} from "../../matching/defineRule";
-import { TOKEN_CLASS } from "../../tokens/token";
-import type { DayQuery } from "../types";
+} from "../../calendar";
+import type { DayQuery } from "../../types";
+import { DAY_NUMBER, MONTH, ORDINAL, WEEKDAY, YEAR, NEXT, WEEK } from "../terminals";
 
 const LAST_POSITION = -1;
 const MAX_WEEKDAY_POSITION = 4;

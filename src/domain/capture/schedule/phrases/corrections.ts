@@ -1,12 +1,12 @@
-import { findDay, getMonth } from "./calendar";
-import { mergeReadings } from "./readings";
-import { CLOCK } from "./rules/clockRules";
-import { DAY_NUMBER } from "./rules/terminals";
-import type { Reading, SchedulePart } from "./types";
-import { definePhrases, type Reference } from "../matching/defineRule";
-import { markPhrase, type SchedulePhrase, type Token, TOKEN_CLASS } from "../tokens/token";
-import { isContentWord, isDescribedNoun } from "../tokens/wordClasses";
-import { defineWords } from "../vocabulary/defineWords";
+import { definePhrases, type Reference } from "../../matching/defineRule";
+import { markPhrase, type SchedulePhrase, type Token, TOKEN_CLASS } from "../../tokens/token";
+import { isContentWord, isDescribedNoun } from "../../tokens/wordClasses";
+import { defineWords } from "../../vocabulary/defineWords";
+import { findDay, getMonth } from "../calendar";
+import { mergeReadings } from "../readings";
+import { DAY_NUMBER } from "../rules/terminals";
+import { CLOCK } from "../rules/times/clockRules";
+import type { Reading, SchedulePart } from "../types";
 
 const FIRST_PERSON_SUBJECTS = defineWords("i we");
 

@@ -1,10 +1,13 @@
 import { CALENDAR_DAY } from "./calendarDayRules";
 import { FIXED_HOLIDAY, HOLIDAY_RULE } from "./holidayRules";
 import { PERIOD_RULES } from "./periodRules";
-import { defineChoice, defineRule, type Matcher } from "../../matching/defineRule";
-import { TOKEN_CLASS } from "../../tokens/token";
-import { isContentWord, isNumeric } from "../../tokens/wordClasses";
-import { addOffset, findUpcomingDay, findWeekday, getDayOfWeek, shiftDate } from "../calendar";
+import { defineChoice, defineRule, type Matcher } from "../../../matching/defineRule";
+import { TOKEN_CLASS } from "../../../tokens/token";
+import { isContentWord, isNumeric } from "../../../tokens/wordClasses";
+import { TIME_UNITS } from "../../../vocabulary/calendarWords";
+import { defineWords } from "../../../vocabulary/defineWords";
+import { addOffset, findUpcomingDay, findWeekday, getDayOfWeek, shiftDate } from "../../calendar";
+import type { DayQuery } from "../../types";
 import {
   DATE_OFFSET,
   DAY_NUMBER,
@@ -15,10 +18,7 @@ import {
   NEXT,
   TOMORROW,
   WEEK,
-} from "./terminals";
-import { TIME_UNITS } from "../../vocabulary/calendarWords";
-import { defineWords } from "../../vocabulary/defineWords";
-import type { DayQuery } from "../types";
+} from "../terminals";
 
 /** After these, "a week" is a duration or a frequency. */
 const DURATION_MARKERS = defineWords("for once twice times every");

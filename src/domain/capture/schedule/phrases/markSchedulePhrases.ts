@@ -1,14 +1,7 @@
 import { markCorrections } from "./corrections";
 import { includePrepositions } from "./prepositions";
-import { isSurname } from "./properNames";
-import { canCombine } from "./readings";
-import { DATE_RULES } from "./rules/dateRules";
-import { REPEAT_RULES } from "./rules/repeatRules";
-import { TIME_AFTER_DATE, TIME_RULES } from "./rules/timeRules";
 import { joinTimedRange } from "./timedRanges";
-import { describesNoun, isAttribute, isTitleWording } from "./titleWording";
-import type { Reading, SchedulePart } from "./types";
-import { defineChoice, definePhrases, type Match, type Reference } from "../matching/defineRule";
+import { defineChoice, definePhrases, type Match, type Reference } from "../../matching/defineRule";
 import {
   isUnmarked,
   markPhrase,
@@ -16,8 +9,15 @@ import {
   type Token,
   type TokenRange,
   unmarkTokens,
-} from "../tokens/token";
-import { defineWords } from "../vocabulary/defineWords";
+} from "../../tokens/token";
+import { defineWords } from "../../vocabulary/defineWords";
+import { canCombine } from "../readings";
+import { DATE_RULES } from "../rules/dates/dateRules";
+import { REPEAT_RULES } from "../rules/repeatRules";
+import { TIME_AFTER_DATE, TIME_RULES } from "../rules/times/timeRules";
+import type { Reading, SchedulePart } from "../types";
+import { isSurname } from "../wording/properNames";
+import { describesNoun, isAttribute, isTitleWording } from "../wording/titleWording";
 
 /** The "t" is that of "2027-03-04T09:00". */
 const PART_SEPARATORS = defineWords(", - of t");

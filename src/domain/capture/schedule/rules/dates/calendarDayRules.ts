@@ -1,18 +1,18 @@
-import { defineWords } from "../../vocabulary/defineWords";
-import { getYear } from "../calendar";
-import { DAY_NUMBER, MONTH, NEXT, NUMBER, ORDINAL, YEAR } from "./terminals";
 import {
   defineChoice,
   defineRule,
   defineTerminal,
   makeOptional,
   type Reference,
-} from "../../matching/defineRule";
-import { type Token, TOKEN_CLASS } from "../../tokens/token";
-import { isContentWord, isVerb } from "../../tokens/wordClasses";
-import { DETERMINERS } from "../../vocabulary/functionWords";
-import { NUMBER_LABELS } from "../../vocabulary/quantityWords";
-import type { DayQuery } from "../types";
+} from "../../../matching/defineRule";
+import { type Token, TOKEN_CLASS } from "../../../tokens/token";
+import { isContentWord, isVerb } from "../../../tokens/wordClasses";
+import { defineWords } from "../../../vocabulary/defineWords";
+import { DETERMINERS } from "../../../vocabulary/functionWords";
+import { NUMBER_LABELS } from "../../../vocabulary/quantityWords";
+import { getYear } from "../../calendar";
+import type { DayQuery } from "../../types";
+import { DAY_NUMBER, MONTH, NEXT, NUMBER, ORDINAL, YEAR } from "../terminals";
 
 /** After one of these, "may" is a verb. */
 const WORDS_AFTER_AUXILIARY = defineWords("be have not need");

@@ -1,4 +1,4 @@
-import { parseItem } from "../../../../test/fixtures/capture/parseText";
+import { parseItem } from "../../../../../test/fixtures/capture/parseText";
 
 test.each(["Rate it 8/10", "Score the film 4/5", "Mark the quiz 7/10"])(
   "a score is no date in %s",

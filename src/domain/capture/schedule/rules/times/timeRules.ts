@@ -1,3 +1,5 @@
+import { hasTimePreposition, isValidClock, isValidClockRange, opensRange } from "./clockContext";
+import { CLOCK, type SpokenClock } from "./clockRules";
 import {
   defineChoice,
   definePhrases,
@@ -5,17 +7,15 @@ import {
   type Matcher,
   type Reference,
   type RuleScope,
-} from "../../matching/defineRule";
-import { TOKEN_CLASS } from "../../tokens/token";
-import { ALERT_NOUNS } from "../../vocabulary/calendarWords";
-import { defineWords } from "../../vocabulary/defineWords";
-import { NUMBER_LABELS } from "../../vocabulary/quantityWords";
-import { findDay, MINUTES_PER_DAY, MINUTES_PER_HOUR, shiftDate } from "../calendar";
-import type { Clock, Reading } from "../types";
-import { hasTimePreposition, isValidClock, isValidClockRange, opensRange } from "./clockContext";
-import { CLOCK, type SpokenClock } from "./clockRules";
-import { DAY } from "./dayRules";
-import { DAY_NUMBER, DAY_PART, MINUTE_COUNT, RANGE_WORDS } from "./terminals";
+} from "../../../matching/defineRule";
+import { TOKEN_CLASS } from "../../../tokens/token";
+import { ALERT_NOUNS } from "../../../vocabulary/calendarWords";
+import { defineWords } from "../../../vocabulary/defineWords";
+import { NUMBER_LABELS } from "../../../vocabulary/quantityWords";
+import { findDay, MINUTES_PER_DAY, MINUTES_PER_HOUR, shiftDate } from "../../calendar";
+import type { Clock, Reading } from "../../types";
+import { DAY } from "../dates/dayRules";
+import { DAY_NUMBER, DAY_PART, MINUTE_COUNT, RANGE_WORDS } from "../terminals";
 
 /** A smaller number before a date is more often a count or a sequel than an hour. */
 const MIN_UNMARKED_HOUR = 5;

@@ -1,4 +1,4 @@
-import { parseItem } from "../../../../../test/fixtures/capture/parseText";
+import { parseItem } from "../../../../../../test/fixtures/capture/parseText";
 
 describe("a range of days, on Wednesday 2027-01-13", () => {
   test.each([

@@ -5,13 +5,13 @@ import {
   type SchedulePhrase,
   type Token,
   TOKEN_CLASS,
-} from "../tokens/token";
-import { isContentWord } from "../tokens/wordClasses";
-import { ALERT_NOUNS } from "../vocabulary/calendarWords";
-import { defineWords } from "../vocabulary/defineWords";
-import { NOUN_MARKERS } from "../vocabulary/functionWords";
-import { OCCASIONS } from "../vocabulary/occasions";
-import { SCHEDULING_VERBS } from "../vocabulary/verbs";
+} from "../../tokens/token";
+import { isContentWord } from "../../tokens/wordClasses";
+import { ALERT_NOUNS } from "../../vocabulary/calendarWords";
+import { defineWords } from "../../vocabulary/defineWords";
+import { NOUN_MARKERS } from "../../vocabulary/functionWords";
+import { OCCASIONS } from "../../vocabulary/occasions";
+import { SCHEDULING_VERBS } from "../../vocabulary/verbs";
 
 /** Like a scheduling verb, these come directly before an occasion that is being put in the calendar. */
 const SCHEDULING_WORDS = defineWords("me calendar have got up");

@@ -6,13 +6,13 @@ import {
   type SchedulePhrase,
   type Token,
   TOKEN_CLASS,
-} from "../tokens/token";
-import { isCapitalized, isKnownPerson, isSpelledNumber, isVerb, matchTerm } from "../tokens/wordClasses";
-import { ADVERBIAL_STARTS } from "../vocabulary/calendarWords";
-import { FUNCTION_WORDS, NOUN_MARKERS } from "../vocabulary/functionWords";
-import { DATE_LIKE_NAMES } from "../vocabulary/names";
-import { AMBIGUOUS_HONORIFICS, HONORIFICS } from "../vocabulary/people";
-import { MEDIA_VERBS, SHOPPING_VERBS, VIEWING_VERBS } from "../vocabulary/verbs";
+} from "../../tokens/token";
+import { isCapitalized, isKnownPerson, isSpelledNumber, isVerb, matchTerm } from "../../tokens/wordClasses";
+import { ADVERBIAL_STARTS } from "../../vocabulary/calendarWords";
+import { FUNCTION_WORDS, NOUN_MARKERS } from "../../vocabulary/functionWords";
+import { DATE_LIKE_NAMES } from "../../vocabulary/names";
+import { AMBIGUOUS_HONORIFICS, HONORIFICS } from "../../vocabulary/people";
+import { MEDIA_VERBS, SHOPPING_VERBS, VIEWING_VERBS } from "../../vocabulary/verbs";
 
 const MAX_NAME_WORD_COUNT = 6;
 const CONVENIENCE_STORE = /^(?:at|from)7-(?:11|eleven)$/;

@@ -1,19 +1,19 @@
 /** Decides from the words around a number whether it can be a time of day. */
-import { findWordBefore, type Token, TOKEN_CLASS, type TokenRange } from "../../tokens/token";
-import { isContentWord, isKnownPerson, isPlural, isSpelledNumber } from "../../tokens/wordClasses";
-import { DAY_PARTS } from "../../vocabulary/calendarWords";
-import { defineWords } from "../../vocabulary/defineWords";
-import { ADJECTIVES } from "../../vocabulary/functionWords";
+import type { SpokenClock } from "./clockRules";
+import { findWordBefore, type Token, TOKEN_CLASS, type TokenRange } from "../../../tokens/token";
+import { isContentWord, isKnownPerson, isPlural, isSpelledNumber } from "../../../tokens/wordClasses";
+import { DAY_PARTS } from "../../../vocabulary/calendarWords";
+import { defineWords } from "../../../vocabulary/defineWords";
+import { ADJECTIVES } from "../../../vocabulary/functionWords";
 import {
   AMBIGUOUS_UNITS,
   NUMBER_LABELS,
   SETTING_WORDS,
   STREET_SUFFIXES,
   UNITS,
-} from "../../vocabulary/quantityWords";
-import { AMOUNT_VERBS, RANGE_VERBS } from "../../vocabulary/verbs";
-import { NOON_HOUR } from "../calendar";
-import type { SpokenClock } from "./clockRules";
+} from "../../../vocabulary/quantityWords";
+import { AMOUNT_VERBS, RANGE_VERBS } from "../../../vocabulary/verbs";
+import { NOON_HOUR } from "../../calendar";
 
 const TIME_PREPOSITIONS = defineWords("at @ around by before after from until till ~");
 const APPROXIMATIONS = defineWords("about like approx approximately exactly roughly");

@@ -1,8 +1,8 @@
-import type { Reading } from "./types";
-import { type Token, TOKEN_CLASS } from "../tokens/token";
-import { defineWords } from "../vocabulary/defineWords";
-import { NOUN_MARKERS } from "../vocabulary/functionWords";
-import { MOTION_VERBS } from "../vocabulary/verbs";
+import { type Token, TOKEN_CLASS } from "../../tokens/token";
+import { defineWords } from "../../vocabulary/defineWords";
+import { NOUN_MARKERS } from "../../vocabulary/functionWords";
+import { MOTION_VERBS } from "../../vocabulary/verbs";
+import type { Reading } from "../types";
 
 /** The "to" after one of these belongs to a request: "need to". */
 const REQUEST_ENDINGS = defineWords("need have got me");

@@ -1,7 +1,7 @@
-import { findDay } from "./calendar";
-import { mergeReadings } from "./readings";
-import { RANGE_WORDS } from "./rules/terminals";
-import type { SchedulePhrase } from "../tokens/token";
+import type { SchedulePhrase } from "../../tokens/token";
+import { findDay } from "../calendar";
+import { mergeReadings } from "../readings";
+import { RANGE_WORDS } from "../rules/terminals";
 
 const RANGE_WORD_SET = new Set(RANGE_WORDS.split("|"));
 

@@ -1,4 +1,4 @@
-import { parseItem } from "../../../../test/fixtures/capture/parseText";
+import { parseItem } from "../../../../../test/fixtures/capture/parseText";
 
 test.each([
   "Pack the sun cream",

@@ -1,7 +1,7 @@
 /** Decides whether "8/10" or "1:20" is a score, a ratio or a fraction, and so not a date or a time. */
-import { findWordBefore, type SchedulePhrase, type Token } from "../tokens/token";
-import { isContentWord } from "../tokens/wordClasses";
-import { MIXING_VERBS, SCORING_VERBS } from "../vocabulary/verbs";
+import { findWordBefore, type SchedulePhrase, type Token } from "../../tokens/token";
+import { isContentWord } from "../../tokens/wordClasses";
+import { MIXING_VERBS, SCORING_VERBS } from "../../vocabulary/verbs";
 
 const NUMBER_PAIR = /^(\d+)([/:])(\d+)$/;
 const SCORE_DENOMINATORS = [5, 10, 20];
