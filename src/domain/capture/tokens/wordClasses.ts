@@ -1,6 +1,12 @@
-import { isFreeWord, type Token, TOKEN_CLASS } from "./token";
+import { findWordBefore, isFreeWord, type Token, TOKEN_CLASS } from "./token";
 import { defineWords, type Terms } from "../vocabulary/defineWords";
-import { DETERMINERS, FUNCTION_WORDS, OBJECT_PRONOUNS, PARTICLES } from "../vocabulary/functionWords";
+import {
+  DETERMINERS,
+  FUNCTION_WORDS,
+  NOUN_MARKERS,
+  OBJECT_PRONOUNS,
+  PARTICLES,
+} from "../vocabulary/functionWords";
 import { OCCASIONS } from "../vocabulary/occasions";
 import { GIVEN_NAMES, PERSON_NOUNS } from "../vocabulary/people";
 import { COMMON_VERBS, NOUN_LIKE_VERBS, PLAIN_VERBS } from "../vocabulary/verbs";
@@ -18,6 +24,7 @@ const CAPITALIZED = /^[A-ZÀ-Þ](?![A-Z])/;
 /** The "e" that is left of "berries", "tomatoes" and "boxes". */
 const PLURAL_E = /(?:i|o|x|ch|sh|ss)e$/;
 const MAX_TERM_WORD_COUNT = 4;
+const MAX_VERB_DISTANCE = 5;
 
 /** True for "Sam" and "I", and false for "SAM", whose capitals say nothing about it. */
 export function isCapitalized(token: Token): boolean {
@@ -113,4 +120,19 @@ export function isDescribedNoun(token: Token): boolean {
   if (COMMON_VERBS.has(token.word) && (isContentWord(next) || next.word === "to")) return false;
   if (OCCASIONS.has(token.word) && next.word === "with") return false;
   return !startsObject(next) && !PREDICATE_STARTS.has(next.word);
+}
+
+function continuesNounPhrase({ previous }: Token): boolean {
+  return isContentWord(previous) || NOUN_MARKERS.has(previous.word);
+}
+
+/** True when `token` is a verb whose object has not begun: the "book" of "book Friday flight". */
+export function awaitsObject(token: Token): boolean {
+  return isVerb(token) && !OCCASIONS.has(token.word) && !continuesNounPhrase(token);
+}
+
+/** True when one of `verbs` opens the clause of `token`; the "Mark" of "call Mark" does not. */
+export function followsVerb(token: Token, verbs: ReadonlySet<string>): boolean {
+  const verb = findWordBefore(token, MAX_VERB_DISTANCE, ({ word }) => verbs.has(word));
+  return verb !== null && !continuesNounPhrase(verb);
 }

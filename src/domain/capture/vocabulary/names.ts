@@ -1,4 +1,4 @@
-import { defineTerms } from "./defineWords";
+import { defineTerms, defineWords } from "./defineWords";
 
 /** Periodicals, businesses, works and named days that end in a date word. They count only when written with capitals. */
 export const DATE_LIKE_NAMES = defineTerms(`
@@ -6,3 +6,18 @@ export const DATE_LIKE_NAMES = defineTerms(`
   last week tonight, women's weekly, woman's weekly, publishers weekly, guardian weekly, tgi friday, tgi fridays,
   any given sunday, his girl friday, bloody sunday, taking back sunday, super bowl sunday, mothering sunday,
   remembrance sunday, small business saturday, blue monday, manic monday, happy mondays, fat tuesday`);
+
+/** Works and periodicals in which more words follow the date word, so that they need no capitals. */
+export const DATE_LIKE_TITLES = defineTerms(`
+  tuesdays with morrie, tomorrow never dies, tomorrow never knows, saturday night live, saturday night fever,
+  friday night lights, thursday murder club, saturday evening post, sunday bloody sunday, midnight in paris`);
+
+/** Given names that are also a month or a weekday's abbreviation. */
+export const DATE_LIKE_GIVEN_NAMES = defineWords("jan april may june august mon sun");
+
+/** Before "2:14", these make it a chapter and a verse. Books whose names are common nouns are left out. */
+export const SCRIPTURE_BOOKS = defineWords(`
+  genesis exodus leviticus deuteronomy joshua ruth samuel chronicles ezra nehemiah esther psalm psalms proverbs
+  ecclesiastes isaiah jeremiah lamentations ezekiel daniel hosea joel amos jonah micah habakkuk zechariah malachi matthew
+  mark luke john acts romans corinthians galatians ephesians philippians colossians thessalonians timothy titus hebrews
+  james peter jude revelation quran surah gita`);

@@ -19,12 +19,11 @@ export const UNITS = defineWords(`
 export const NUMBER_LABELS = defineWords(`
   # no number num page pages pp p pg chapter chapters ch chap section sections part parts unit units module modules
   lesson lessons lecture lectures week weeks exercise exercises problem problems question questions q set sets verse
-  verses psalm act scene episode episodes ep eps season series volume vol issue version v step steps phase stage level
+  verses act scene episode episodes ep eps season series volume vol issue version v step steps phase stage level
   levels grade grades year years round room rooms rm bed beds bay ward floor floors gate platform terminal aisle row rows
   seat seats table tables desk lot plot site suite apt apartment flat building block door doors lane line lines route
   bus highway zone field pitch court size sizes age ages aged turns turning turn score scored rated rating ratio scale
-  model ticket item items slide slides figure fig task sprint option form track channel batch pod hole x bp pressure sub
-  under genesis exodus psalms proverbs isaiah romans corinthians galatians ephesians philippians hebrews revelation`);
+  model ticket item items slide slides figure fig task sprint option form track channel batch pod hole x bp pressure sub under`);
 
 export const STREET_SUFFIXES = defineWords(`
   street st road rd avenue ave lane ln drive boulevard blvd court ct crescent terrace close way place square gardens plaza`);
@@ -34,4 +33,19 @@ export const AMBIGUOUS_UNITS = defineWords("each class drive try place hand roun
 
 /** Before "at", these make the number a setting or a price: "oven at 180". */
 export const SETTING_WORDS = defineWords(`
-  oven thermostat temperature temp bake roast volume price priced capped cap stay keep rate look looking`);
+  thermostat temperature temp bake roast volume price priced capped cap stay keep rate look looking`);
+
+/** Have a numbered dial: "set the mower at 3". */
+export const ADJUSTABLE_DEVICES = defineWords(`
+  oven grill hob stove toaster fridge refrigerator freezer boiler furnace heater radiator radiators dial valve fan mower
+  grinder treadmill speaker amp pressure speed level brightness resistance incline`);
+
+/** After these, "7/10" is a score. */
+export const SCORED_NOUNS = defineWords(`
+  pain ache headache migraine backache toothache cramps nausea dizziness fatigue tiredness anxiety stress mood energy
+  sleep severity intensity difficulty effort quality`);
+
+/** After these, "5:30" and "12-24-36" are measurements or codes. */
+export const VALUE_LABELS = defineWords(
+  "pace pb speed odds ratio score runtime duration combination code passcode pin serial sku locker",
+);

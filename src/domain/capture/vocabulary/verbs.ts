@@ -146,7 +146,9 @@ export const AMOUNT_VERBS = defineWords(
 );
 
 /** After these, "from" introduces amounts and "by" a deadline: "count from 1 to 10", "count the till by 5". */
-export const RANGE_VERBS = defineWords("count cut trim rank rate rename renumber upgrade downgrade");
+export const RANGE_VERBS = defineWords(
+  "choose count cut trim rank rate rename number renumber upgrade downgrade",
+);
 
 /** After these, "8/10" is a score. */
 export const SCORING_VERBS = defineWords("rate rated score scored grade graded mark marked gave");
@@ -161,3 +163,25 @@ export const VIEWING_VERBS = defineWords("watch rewatch reread");
 export const MEDIA_VERBS = defineWords(
   "read reread watch rewatch stream rent borrow download listen play learn memorize memorise recite subscribe renew cancel",
 );
+
+/** After these and a device, "at 4" is a setting. */
+export const ADJUSTING_VERBS = defineWords("set leave put run");
+
+/** After these, "at 4" is an amount: "cap the guest list at 12". */
+export const LIMITING_VERBS = defineWords("keep maintain cap limit value");
+
+/** After these, "to 12:40" is a position. */
+export const SEEKING_VERBS = defineWords("skip rewind fast-forward jump seek scrub trim tune retune");
+
+/** Their object can be a passage of scripture: "study Luke 2:15". */
+export const STUDY_VERBS = defineWords(
+  "read reread study memorize memorise recite learn quote look preach copy translate",
+);
+
+/** Need a person as their object, so the "Mon" of "email Mon about rent" is a name. */
+export const ADDRESSING_VERBS = defineWords(
+  "call ring phone email e-mail text message ping dm whatsapp ask tell thank invite remind congratulate",
+);
+
+/** Take a person and then an amount: "give May 20 back". */
+export const TRANSFER_VERBS = defineWords("give lend owe pay repay refund reimburse send venmo");

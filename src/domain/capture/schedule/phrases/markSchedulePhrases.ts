@@ -127,7 +127,7 @@ export function markSchedulePhrases(range: TokenRange, reference: Reference): vo
   const phrases = candidates.filter((phrase) => {
     trimAmbiguousPart(phrase);
     phrase.isAttribute = isAttribute(phrase);
-    const isKept = !isTitleWording(phrase);
+    const isKept = !isTitleWording(phrase, reference.today);
     if (!isKept) unmarkTokens(phrase);
     return isKept;
   });

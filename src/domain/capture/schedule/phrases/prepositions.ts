@@ -1,4 +1,5 @@
 import { type Token, TOKEN_CLASS } from "../../tokens/token";
+import { followsVerb } from "../../tokens/wordClasses";
 import { defineWords } from "../../vocabulary/defineWords";
 import { NOUN_MARKERS } from "../../vocabulary/functionWords";
 import { MOTION_VERBS } from "../../vocabulary/verbs";
@@ -16,6 +17,8 @@ const UNPREPOSITIONED_WORDS = defineWords(
 );
 /** Removed only as part of "at about", "at like" and so on. */
 const APPROXIMATIONS = defineWords("like exactly roughly");
+/** The "in" of "in between 2 and 4" is the particle of these: "let the plumber in". */
+const VERBS_WITH_IN = defineWords("let come hand bring check drop pop sign clock log");
 const MAX_PREPOSITION_COUNT = 3;
 
 function getPrepositions({ repeat, clock, dayPart, date }: Reading): ReadonlySet<string> {
@@ -54,7 +57,8 @@ export function includePrepositions(first: Token, reading: Reading): Token {
   const { previous } = start;
   const twoBefore = previous.previous;
   if (previous.phrase) return start;
-  if (previous.word === "in" && start.word === "between") return previous;
+  if (previous.word === "in" && start.word === "between")
+    return followsVerb(previous, VERBS_WITH_IN) ? start : previous;
   if (previous.word === "day" && twoBefore.word === "all") return twoBefore;
   if (previous.word === "than" && twoBefore.word === "later" && twoBefore.previous.word === "no")
     return twoBefore.previous;

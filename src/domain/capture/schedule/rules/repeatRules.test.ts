@@ -58,3 +58,17 @@ describe("a repeat, at 10:00 on Wednesday 2027-01-13", () => {
     expect(parseItem(text)).toMatchObject({ title: text, repeat: null, date: null });
   });
 });
+
+test("a time between the weekdays and the frequency applies to each day", () => {
+  expect(parseText("Gym Mon and Thu 6am every week")).toMatchObject([
+    { title: "Gym", date: "2027-01-18", time: "06:00", repeat: "weekly" },
+    { title: "Gym", date: "2027-01-14", time: "06:00", repeat: "weekly" },
+  ]);
+});
+
+test("a plural weekday before 'with' repeats", () => {
+  expect(parseItem("Swimming Tuesdays with Ana")).toMatchObject({
+    title: "Swimming with Ana",
+    repeat: "weekly",
+  });
+});

@@ -12,6 +12,7 @@ import {
   TIME_UNIT,
   WEEKDAY,
 } from "./terminals";
+import { CLOCK } from "./times/clockRules";
 import type { RepeatFrequency } from "../../../../types/entities";
 import {
   defineChoice,
@@ -143,15 +144,9 @@ export const REPEAT_RULES: Matcher<Reading>[] = [
   defineRule("plural weekdays", [WEEKDAY_LIST], (weekdays, { first, next }) => {
     const hasPlural =
       first.key === TOKEN_CLASS.pluralWeekday || next.previous.key === TOKEN_CLASS.pluralWeekday;
-    // "Tuesdays with Morrie" is a title.
-    if (
-      !hasPlural ||
-      (first.previous.word !== "on" &&
-        next.word === "with" &&
-        /ing$|^(?:read|buy|watch)$/.test(first.previous.word))
-    )
-      return null;
-    return { ...readWeekdays("weekly", weekdays), isAmbiguous: first.previous.word !== "on" };
+    return hasPlural
+      ? { ...readWeekdays("weekly", weekdays), isAmbiguous: first.previous.word !== "on" }
+      : null;
   }),
   defineRule("Tuesday afternoons", [WEEKDAY_LIST, DAY_PART], (weekdays, dayPart, { next }) =>
     isPlural(next.previous) ? { ...readWeekdays("weekly", weekdays), dayPart } : null,
@@ -167,6 +162,12 @@ export const REPEAT_RULES: Matcher<Reading>[] = [
   ),
   defineRule("weekdays weekly", [WEEKDAY_LIST, FREQUENCY], (weekdays, { repeat }) =>
     repeat === "weekly" || repeat === "biweekly" ? readWeekdays(repeat, weekdays) : null,
+  ),
+  defineRule(
+    "weekdays at a time weekly",
+    [WEEKDAY_LIST, "at|@?", CLOCK, FREQUENCY],
+    (weekdays, clock, { repeat }) =>
+      repeat === "weekly" && weekdays.length > 1 ? { ...readWeekdays(repeat, weekdays), clock } : null,
   ),
 
   defineRule("day of every month", ["the?", DAY_NUMBER, EACH_MONTH], (day, _marker, { first }) =>

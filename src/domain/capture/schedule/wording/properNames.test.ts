@@ -59,3 +59,52 @@ test("a time after a surname is kept", () => {
     time: "15:00",
   });
 });
+
+test.each(["Ring Mrs Noon", "Email Mr Weekly"])(
+  "a capitalized time word after an honorific is a surname in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Email Mon about rent", "Call Sun back", "Give May 20 back", "Pay June 15 for the tickets"])(
+  "a given name is the verb's recipient in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Email Sam Mon about rent", "Call Mon", "Call Mon at 3 about rent", "Email Monday about rent"])(
+  "a weekday is no recipient in %s",
+  (text) => {
+    expect(parseItem(text).date).toBe("2027-01-18");
+  },
+);
+
+test.each(["Pay May 20", "Pay rent May 20 for Jo", "Call May 20 for results"])(
+  "a month and a day are no recipient and amount in %s",
+  (text) => {
+    expect(parseItem(text).date).toBe("2027-05-20");
+  },
+);
+
+test.each(["Study Luke 2:14", "Read John 3:15", "Mark 10:14", "Sermon notes on Romans 12:15"])(
+  "a chapter and a verse are no time in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Pick up Luke 3:20", "Luke 3:20", "Study with Luke at 3:20"])(
+  "a time after a person's name is kept in %s",
+  (text) => {
+    expect(parseItem(text).time).toBe("15:20");
+  },
+);
+
+test.each(["Finish reading tuesdays with morrie", "Buy Tomorrow Never Dies on DVD"])(
+  "a known title keeps its date word in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);

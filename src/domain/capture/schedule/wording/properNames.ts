@@ -7,24 +7,45 @@ import {
   type Token,
   TOKEN_CLASS,
 } from "../../tokens/token";
-import { isCapitalized, isKnownPerson, isSpelledNumber, isVerb, matchTerm } from "../../tokens/wordClasses";
+import {
+  awaitsObject,
+  followsVerb,
+  isCapitalized,
+  isKnownPerson,
+  isSpelledNumber,
+  isVerb,
+  matchTerm,
+} from "../../tokens/wordClasses";
 import { ADVERBIAL_STARTS } from "../../vocabulary/calendarWords";
-import { FUNCTION_WORDS, NOUN_MARKERS } from "../../vocabulary/functionWords";
-import { DATE_LIKE_NAMES } from "../../vocabulary/names";
-import { AMBIGUOUS_HONORIFICS, HONORIFICS } from "../../vocabulary/people";
-import { MEDIA_VERBS, SHOPPING_VERBS, VIEWING_VERBS } from "../../vocabulary/verbs";
+import { CONNECTORS, FUNCTION_WORDS, NOUN_MARKERS, PREPOSITIONS } from "../../vocabulary/functionWords";
+import {
+  DATE_LIKE_GIVEN_NAMES,
+  DATE_LIKE_NAMES,
+  DATE_LIKE_TITLES,
+  SCRIPTURE_BOOKS,
+} from "../../vocabulary/names";
+import { AMBIGUOUS_HONORIFICS, HONORIFICS, VERB_LIKE_NAMES } from "../../vocabulary/people";
+import {
+  ADDRESSING_VERBS,
+  MEDIA_VERBS,
+  SHOPPING_VERBS,
+  STUDY_VERBS,
+  TRANSFER_VERBS,
+  VIEWING_VERBS,
+} from "../../vocabulary/verbs";
 
 const MAX_NAME_WORD_COUNT = 6;
 const CONVENIENCE_STORE = /^(?:at|from)7-(?:11|eleven)$/;
 
-/** True for "Mr Friday" and "Call Dr Sun", and false for "see the Dr Friday". */
+/** True for "Mr Friday", "Mrs Noon" and "Call Dr Sun", and false for "see the Dr Friday". */
 export function isSurname(token: Token): boolean {
   const honorific = token.previous;
-  if (token.key !== TOKEN_CLASS.weekday || !HONORIFICS.has(honorific.word)) return false;
+  if (!HONORIFICS.has(honorific.word)) return false;
+  const isWeekday = token.key === TOKEN_CLASS.weekday;
   const before = honorific.previous;
   if (NOUN_MARKERS.has(before.word)) return false;
-  if (!AMBIGUOUS_HONORIFICS.has(honorific.word)) return true;
-  return isFreeWord(before) && isCapitalized(honorific) && isCapitalized(token);
+  if (!AMBIGUOUS_HONORIFICS.has(honorific.word)) return isWeekday || isCapitalized(token);
+  return isWeekday && isFreeWord(before) && isCapitalized(honorific) && isCapitalized(token);
 }
 
 /** True when one of DATE_LIKE_NAMES starts before the phrase and ends with it: "USA Today", but not "fly to the USA today". */
@@ -36,6 +57,33 @@ function endsKnownName({ first, next }: SchedulePhrase): boolean {
     (token) => DATE_LIKE_NAMES.compoundStarts.has(token.word) && matchTerm(token, DATE_LIKE_NAMES) === next,
   );
   return start !== null && start.text !== start.word;
+}
+
+function startsKnownTitle({ first }: SchedulePhrase): boolean {
+  return matchTerm(PREPOSITIONS.has(first.word) ? first.next : first, DATE_LIKE_TITLES) !== null;
+}
+
+/** True for "email Mon about rent" and "give May 20 back", whose verb would otherwise have no object. */
+function namesRecipient({ first, next }: SchedulePhrase): boolean {
+  const verb = first.previous;
+  if (!DATE_LIKE_GIVEN_NAMES.has(first.word) || !isFreeWord(next) || !awaitsObject(verb)) return false;
+  const isNameAlone = first.next === next;
+  if (ADDRESSING_VERBS.has(verb.word)) return isNameAlone && !CONNECTORS.has(next.word);
+  const hasAmount = first.next.key === TOKEN_CLASS.number && first.next.next === next;
+  return (
+    (isNameAlone || hasAmount) &&
+    TRANSFER_VERBS.has(verb.word) &&
+    (next.word === "back" || next.word === "for")
+  );
+}
+
+/** True for "Romans 8:28" and "study Luke 2:15", and false for "pick up Luke 3:20". */
+function isVerse({ first, parts }: SchedulePhrase): boolean {
+  const book = first.previous;
+  if (first.key !== TOKEN_CLASS.clock || !SCRIPTURE_BOOKS.has(book.word)) return false;
+  if (!isKnownPerson(book) && !VERB_LIKE_NAMES.has(book.word)) return parts.length === 1;
+  const isUnusualTime = parts.every(({ reading }) => reading.isAmbiguous);
+  return followsVerb(book, STUDY_VERBS) || (isUnusualTime && book.previous.kind !== "word");
 }
 
 /** True for "at Five Below" and "get milk from 7-11", and false for "babysit from 7-11". */
@@ -76,14 +124,14 @@ function isCapitalizedCommonWord(token: Token): boolean {
   );
 }
 
-/** True when the phrase is part of the name of a work: "watch High Noon", "read Romans 8:28". */
+/** True when the phrase is part of the name of a work: "watch High Noon", "read Iliad 9:12". */
 function isInNameOfWork(phrase: SchedulePhrase): boolean {
   const { first, parts } = phrase;
   // In "Renew Passport Next Week" and "… In 2 Weeks", capitals are only the writer's habit.
   const isAdverbial = first.word === "in" ? isCapitalized(first) : ADVERBIAL_STARTS.has(first.word);
   if (isAdverbial || first.word === "at" || first.word === "by") return false;
-  const isVerse = first.key === TOKEN_CLASS.clock && parts.every(({ reading }) => reading.isAmbiguous);
-  if (!isVerse && !listTokens(phrase).some(isCapitalizedCommonWord)) return false;
+  const isPassage = first.key === TOKEN_CLASS.clock && parts.every(({ reading }) => reading.isAmbiguous);
+  if (!isPassage && !listTokens(phrase).some(isCapitalizedCommonWord)) return false;
   const verb = findWordBefore(
     first,
     MAX_NAME_WORD_COUNT,
@@ -95,6 +143,9 @@ function isInNameOfWork(phrase: SchedulePhrase): boolean {
 export function isInProperName(phrase: SchedulePhrase): boolean {
   return (
     endsKnownName(phrase) ||
+    startsKnownTitle(phrase) ||
+    namesRecipient(phrase) ||
+    isVerse(phrase) ||
     isNumberInBusinessName(phrase) ||
     startsNameOfWork(phrase) ||
     isInNameOfWork(phrase)

@@ -40,6 +40,8 @@ test.each([
   "Pay the bill Feb 30",
   "Pay the bill 31/4",
   "Visit Ana Monday or Tuesday",
+  "Get quotes from 2 or 3",
+  "Fix the cushion the dog sat on",
   "Move the dentist to Friday",
   "Tell Ana the party is on Friday",
   'Watch "Friday the 13th"',
@@ -110,12 +112,15 @@ test.each(["Switch to monthly", "Change the plan to yearly", "Compare monthly vs
   },
 );
 
-test.each(["Count from 1 to 10", "Cut the list from 12 to 8", "Upgrade from 10 to 11"])(
-  "a range holds amounts in %s",
-  (text) => {
-    expect(parseItem(text)).toMatchObject({ title: text, date: null });
-  },
-);
+test.each([
+  "Count from 1 to 10",
+  "Cut the list from 12 to 8",
+  "Upgrade from 10 to 11",
+  "Number the boxes from 1 to 12",
+  "Turn the boiler down from 6 to 4",
+])("a range holds amounts in %s", (text) => {
+  expect(parseItem(text)).toMatchObject({ title: text, date: null });
+});
 
 test.each(["Set a reminder for the second interview", "Add an entry for the third lesson"])(
   "an ordinal counts the occasion in %s",
@@ -128,6 +133,8 @@ test.each([
   ["Count the till by 5", "17:00"],
   ["Count by 5", null],
   ["Raise the price by 5", null],
+  ["Turn the heating up by 5", null],
+  ["Turn up by 5", "17:00"],
 ])("the verb decides whether 'by' is a deadline in %s", (text, time) => {
   expect(parseItem(text).time).toBe(time);
 });

@@ -1,8 +1,16 @@
 import { datesOwnOccasion, findHeadNoun, isDateOfEntry } from "./occasionDates";
 import { isInProperName } from "./properNames";
-import { isRatio } from "./ratios";
+import { isNumericValue } from "./numericValues";
+import type { CalendarDate } from "../../../../types/entities";
 import { isSentenceBoundary, type SchedulePhrase, type Token, TOKEN_CLASS } from "../../tokens/token";
-import { isContentWord, isDescribedNoun, isSpelledNumber, isVerb, startsObject } from "../../tokens/wordClasses";
+import {
+  awaitsObject,
+  isContentWord,
+  isDescribedNoun,
+  isSpelledNumber,
+  isVerb,
+  startsObject,
+} from "../../tokens/wordClasses";
 import {
   ADVERBIAL_STARTS,
   AMBIGUOUS_WEEKDAYS,
@@ -14,7 +22,6 @@ import {
 } from "../../vocabulary/calendarWords";
 import { defineWords } from "../../vocabulary/defineWords";
 import { NOUN_MARKERS, PREPOSITIONS } from "../../vocabulary/functionWords";
-import { OCCASIONS } from "../../vocabulary/occasions";
 import { FREQUENT_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../../vocabulary/verbs";
 import { mergeReadings } from "../readings";
 import type { SchedulePart } from "../types";
@@ -25,22 +32,12 @@ const OBJECT_PREPOSITIONS = defineWords("for to from");
 const WORDS_BEFORE_NON_WEEKDAY = defineWords("in some full i we he she they");
 /** Before "about", these leave the date a date: "remind me about tomorrow", "what about Friday". */
 const PROPOSAL_WORDS = defineWords("me what how");
+const PARTICLES_AFTER_SAT = defineWords("on in down");
 const ALTERNATIVE_LINKS = defineWords("vs versus");
 const POSSESSIVE_DAY = /(?:day|tomorrow|night|morning|afternoon|evening)'s$|^to(?:day|morrow)s$/;
 
 export function describesNoun({ reading, next }: SchedulePart): boolean {
   return reading.isAmbiguous === true && isDescribedNoun(next);
-}
-
-/** True when `token` is a verb whose object has not begun: the "book" of "book Friday flight". */
-function awaitsObject(token: Token): boolean {
-  const { previous } = token;
-  return (
-    isVerb(token) &&
-    !OCCASIONS.has(token.word) &&
-    !isContentWord(previous) &&
-    !NOUN_MARKERS.has(previous.word)
-  );
 }
 
 /** True for "buy daily contact lenses" and "monthly report template", whose noun could also be a verb. */
@@ -83,13 +80,16 @@ export function isAttribute(phrase: SchedulePhrase): boolean {
   );
 }
 
-/** True for the sun and the SAT. */
+/** True for the sun, the SAT and "the chair he sat on". */
 function isOrdinaryWord({ first, next }: SchedulePhrase): boolean {
   const last = next.previous;
   if (!AMBIGUOUS_WEEKDAYS.has(last.word) || (first !== last && first.word !== "for")) return false;
   const before = first.previous;
   const isInitialism = last.text === "SAT" && [before, next].some(({ text }) => text !== text.toUpperCase());
-  return isInitialism || NOUN_MARKERS.has(before.word) || WORDS_BEFORE_NON_WEEKDAY.has(before.word);
+  const isPastTense = last.word === "sat" && PARTICLES_AFTER_SAT.has(next.word) && next.next.kind !== "word";
+  return (
+    isInitialism || isPastTense || NOUN_MARKERS.has(before.word) || WORDS_BEFORE_NON_WEEKDAY.has(before.word)
+  );
 }
 
 /** True for "Black Friday" and "second Saturday". */
@@ -123,9 +123,14 @@ function isFrequencyOption({ first, next, parts }: SchedulePhrase): boolean {
 }
 
 /** True when `phrase` may be words of the title. A wrong date is worse than no date, so those stay there. */
-export function isTitleWording(phrase: SchedulePhrase): boolean {
+export function isTitleWording(phrase: SchedulePhrase, today: CalendarDate): boolean {
   if (phrase.parts.some(({ reading }) => reading.isUnsupported)) return true;
-  if (isOrdinaryWord(phrase) || isInProperName(phrase) || isRatio(phrase) || isFrequencyOption(phrase))
+  if (
+    isOrdinaryWord(phrase) ||
+    isInProperName(phrase) ||
+    isNumericValue(phrase, today) ||
+    isFrequencyOption(phrase)
+  )
     return true;
   return phrase.isAttribute ? !datesOwnOccasion(phrase) : isMention(phrase);
 }

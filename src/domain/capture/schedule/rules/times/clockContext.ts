@@ -1,7 +1,13 @@
 /** Decides from the words around a number whether it can be a time of day. */
 import type { SpokenClock } from "./clockRules";
 import { findWordBefore, type Token, TOKEN_CLASS, type TokenRange } from "../../../tokens/token";
-import { isContentWord, isKnownPerson, isPlural, isSpelledNumber } from "../../../tokens/wordClasses";
+import {
+  followsVerb,
+  isContentWord,
+  isKnownPerson,
+  isPlural,
+  isSpelledNumber,
+} from "../../../tokens/wordClasses";
 import { DAY_PARTS } from "../../../vocabulary/calendarWords";
 import { defineWords } from "../../../vocabulary/defineWords";
 import { ADJECTIVES } from "../../../vocabulary/functionWords";
@@ -20,6 +26,7 @@ const APPROXIMATIONS = defineWords("about like approx approximately exactly roug
 /** After these, "for" introduces a time and not a number of people. */
 const TIMED_NOUNS = defineWords("alarm reminder meeting appointment appt call it taxi cab");
 const APPOINTMENT_NOUNS = defineWords("meeting appointment appt call interview reminder alarm");
+const TURNING_VERBS = defineWords("turn dial crank");
 const MAX_LOOKBACK_WORD_COUNT = 5;
 /** "At one point", "in one go". */
 const NOUNS_AFTER_ONE = defineWords("point time go end");
@@ -61,13 +68,14 @@ function introducesAmount(preposition: Token): boolean {
     previous.key === TOKEN_CLASS.number &&
     previous.previous.key !== TOKEN_CLASS.month &&
     !NUMBER_LABELS.has(previous.previous.word);
-  if (isDimension || previous.word === "count") return true;
-  const verb = findWordBefore(
-    preposition,
-    MAX_LOOKBACK_WORD_COUNT,
-    (token) => AMOUNT_VERBS.has(token.word) || (word === "from" && RANGE_VERBS.has(token.word)),
+  // "Turn it down by 2" has an object, and "turn up by 2" has none.
+  const isAdjustment =
+    (previous.word === "up" || previous.word === "down") && followsVerb(previous.previous, TURNING_VERBS);
+  if (isDimension || isAdjustment || previous.word === "count") return true;
+  if (word === "from" && followsVerb(preposition, RANGE_VERBS)) return true;
+  return (
+    findWordBefore(preposition, MAX_LOOKBACK_WORD_COUNT, (token) => AMOUNT_VERBS.has(token.word)) !== null
   );
-  return verb !== null;
 }
 
 /** True for the "at 15" of "tomorrow at 15", which the day before it makes an hour. */
@@ -108,6 +116,8 @@ export function isValidClock(clock: SpokenClock, { first, next }: TokenRange): b
   if (certainty === "likely" || (certainty === "possible" && isSpelledNumber(first))) return !isUnit(next);
   if (certainty === "number" && (!isPlausibleNumber(clock, first) || introducesAmount(first.previous)))
     return false;
+  // Picking one of "2 or 3" would be a guess.
+  if (next.word === "or" && next.next.key === TOKEN_CLASS.number) return false;
   return !isQuantity(next) && !(first.word === "one" && NOUNS_AFTER_ONE.has(next.word));
 }
 

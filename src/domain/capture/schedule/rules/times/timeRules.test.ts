@@ -83,3 +83,10 @@ describe("a time, at 10:00 on Wednesday 2027-01-13", () => {
     expect(parseItem(text).time).toBe(time);
   });
 });
+
+test.each([
+  ["Let the plumber in between 2 and 4", "Let the plumber in"],
+  ["Ring the bank in between 2 and 4", "Ring the bank"],
+])("the verb decides whether 'in' belongs to the time range in %s", (text, title) => {
+  expect(parseItem(text)).toMatchObject({ title, time: "14:00" });
+});

@@ -1,0 +1,98 @@
+/** Decides whether a number such as "8/10", "1:20" or "at 4" is a value of some kind, and so not a date or a time. */
+import type { CalendarDate } from "../../../../types/entities";
+import { findWordBefore, isFreeWord, type SchedulePhrase, type Token, TOKEN_CLASS } from "../../tokens/token";
+import { awaitsObject, followsVerb, isContentWord } from "../../tokens/wordClasses";
+import { ARTICLES, CONNECTORS, LINKING_VERBS, PREPOSITIONS } from "../../vocabulary/functionWords";
+import { OCCASIONS } from "../../vocabulary/occasions";
+import { ADJUSTABLE_DEVICES, SCORED_NOUNS, VALUE_LABELS } from "../../vocabulary/quantityWords";
+import {
+  ADJUSTING_VERBS,
+  LIMITING_VERBS,
+  MIXING_VERBS,
+  SCORING_VERBS,
+  SEEKING_VERBS,
+} from "../../vocabulary/verbs";
+
+const NUMBER_PAIR = /^(\d+)([/:])(\d+)$/;
+const VERSION = /^\d\d?\.\d\d?\.\d\d$/;
+const SCORE_DENOMINATORS = [5, 10, 20];
+const FRACTION_DENOMINATORS = [2, 3, 4, 8];
+const MAX_OBJECT_WORD_COUNT = 4;
+
+/** Returns the "pain" of "pain 4/10" and of "pain is 4/10". */
+function findLabel({ previous }: Token): Token {
+  return LINKING_VERBS.has(previous.word) ? previous.previous : previous;
+}
+
+/** True for "pace 5:30", "the code is 12-24-36", "got 7/12" and "it was a 9/10". */
+function isLabelledValue({ first, next }: SchedulePhrase): boolean {
+  const isDate = first.key === TOKEN_CLASS.numericDate;
+  if (first.next !== next || (!isDate && first.key !== TOKEN_CLASS.clock)) return false;
+  if (VALUE_LABELS.has(findLabel(first).word)) return true;
+  const { word, previous } = first.previous;
+  // "On the 3/8" is still a date.
+  const mayBeDate = word === "the" && PREPOSITIONS.has(previous.word);
+  const isNoun = ARTICLES.has(word) && !mayBeDate && !isContentWord(next);
+  return isDate && (isNoun || word === "got");
+}
+
+/** True for "buy the 3rd in the series", where the ordinal is the verb's object. */
+function isOrdinalObject({ first, next }: SchedulePhrase): boolean {
+  const isBareOrdinal =
+    first.word === "the" && first.next.key === TOKEN_CLASS.ordinal && first.next.next === next;
+  return isBareOrdinal && isFreeWord(next) && !CONNECTORS.has(next.word) && awaitsObject(first.previous);
+}
+
+/** True for "rate it 8/10", "dilute bleach 1:10" and "fill the tank to 3/4". Any preposition but "to" marks a date. */
+function isRatio({ first, next }: SchedulePhrase): boolean {
+  const pair = first.word === "to" ? first.next : first;
+  const match = pair.next === next ? NUMBER_PAIR.exec(pair.word) : null;
+  if (!match) return false;
+  const numerator = Number(match[1]);
+  const denominator = Number(match[3]);
+  if (match[2] === ":") return numerator === 1 && followsVerb(first, MIXING_VERBS);
+  if (numerator > denominator) return false;
+  const isScored = SCORED_NOUNS.has(findLabel(first).word) || followsVerb(first, SCORING_VERBS);
+  return (
+    (first.word === "to" && FRACTION_DENOMINATORS.includes(denominator)) ||
+    (isScored && SCORE_DENOMINATORS.includes(denominator)) ||
+    followsVerb(first, MIXING_VERBS)
+  );
+}
+
+/** True for "keep the fridge at 4" and "set the mower at 3", and false for "keep the appointment at 4". */
+function isSetting({ first, next }: SchedulePhrase): boolean {
+  const isBareNumber =
+    first.word === "at" && first.next.key === TOKEN_CLASS.number && first.next.next === next;
+  if (!isBareNumber) return false;
+  if (ADJUSTABLE_DEVICES.has(first.previous.word) && followsVerb(first, ADJUSTING_VERBS)) return true;
+  const namesTimedObject = findWordBefore(
+    first,
+    MAX_OBJECT_WORD_COUNT,
+    ({ word, phrase }) => OCCASIONS.has(word) || word === "free" || phrase !== null,
+  );
+  return !namesTimedObject && followsVerb(first, LIMITING_VERBS);
+}
+
+/** True for a position in a recording or on a dial: "skip to 12:40", "tune to 1010 AM". */
+function isSeekTarget({ first, parts }: SchedulePhrase): boolean {
+  return (
+    first.word === "to" && parts.every(({ reading }) => reading.clock) && followsVerb(first, SEEKING_VERBS)
+  );
+}
+
+/** True for "release 2.10.24", which has no preposition and as a date would be in the past. */
+function isVersion({ first, next, parts }: SchedulePhrase, today: CalendarDate): boolean {
+  return first.next === next && VERSION.test(first.word) && (parts[0]?.reading.date ?? today) < today;
+}
+
+export function isNumericValue(phrase: SchedulePhrase, today: CalendarDate): boolean {
+  return (
+    isLabelledValue(phrase) ||
+    isOrdinalObject(phrase) ||
+    isRatio(phrase) ||
+    isSetting(phrase) ||
+    isSeekTarget(phrase) ||
+    isVersion(phrase, today)
+  );
+}
