@@ -31,6 +31,14 @@ export function writeFieldTimestamps(
   );
 }
 
+/** Returns 0 when no entity is stored. A later write always gets a higher revision. */
+export async function selectLatestRevision(reader: SqlReader): Promise<number> {
+  const [row] = await reader.selectRows<{ revision: number | null }>(
+    "SELECT max(revision) AS revision FROM entityVersions",
+  );
+  return row?.revision ?? 0;
+}
+
 /** Returns the entities written after `afterRevision`, oldest first, so that a mirror can follow incrementally. */
 export function selectRevisionsAfter(
   reader: SqlReader,

@@ -1,6 +1,14 @@
 import { createNextTimestamp } from "../domain/hybridClock";
-import type { Change, VersionedChange } from "../types/changes";
+import type { Change, HybridTimestamp, VersionedChange } from "../types/changes";
 import type { SqlReader, SqlTransaction } from "../types/sql";
+
+type HybridClock = { nodeId: string; latestTimestamp: HybridTimestamp };
+
+export async function selectHybridClock(reader: SqlReader): Promise<HybridClock> {
+  const [clock] = await reader.selectRows<HybridClock>("SELECT nodeId, latestTimestamp FROM hybridClock");
+  if (!clock) throw new Error("The hybridClock table has no row.");
+  return clock;
+}
 
 /** Gives each of `changes` a timestamp that is later than any that this database has seen. */
 export async function stampChanges(
@@ -8,10 +16,8 @@ export async function stampChanges(
   changes: Change[],
   now: Date,
 ): Promise<VersionedChange[]> {
-  const [clock] = await reader.selectRows<{ nodeId: string; latestTimestamp: string }>(
-    "SELECT nodeId, latestTimestamp FROM hybridClock",
-  );
-  if (!clock) throw new Error("The hybridClock table has no row.");
+  if (changes.length === 0) return [];
+  const clock = await selectHybridClock(reader);
   let timestamp = clock.latestTimestamp;
   return changes.map((change) => {
     timestamp = createNextTimestamp(timestamp, now, clock.nodeId);
@@ -21,11 +27,15 @@ export async function stampChanges(
 }
 
 /** Records the highest timestamp of `changes`, so that every later local change wins over them. */
-export function advanceHybridClock(transaction: SqlTransaction, changes: VersionedChange[]): Promise<void> {
+export async function advanceHybridClock(
+  transaction: SqlTransaction,
+  changes: VersionedChange[],
+): Promise<void> {
+  if (changes.length === 0) return;
   const highestTimestamp = changes
     .flatMap((change) => Object.values(change.timestamps))
     .reduce((highest, timestamp) => (timestamp > highest ? timestamp : highest), "");
-  return transaction.runStatement("UPDATE hybridClock SET latestTimestamp = max(latestTimestamp, ?)", [
+  await transaction.runStatement("UPDATE hybridClock SET latestTimestamp = max(latestTimestamp, ?)", [
     highestTimestamp,
   ]);
 }

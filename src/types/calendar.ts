@@ -17,7 +17,17 @@ export type EventContent = { title: string; schedule: EventSchedule; isYearly: b
  * Both sides of a synced event as of the last sync. Each side is compared only with its own snapshot, so
  * neither a lossy conversion nor a change of time zone looks like an edit.
  */
-export type CalendarLink = { entryId: string; eventContent: EventContent; entryContent: EntryContent };
+export type CalendarLink = {
+  entryId: string;
+  eventContent: EventContent;
+  entryContent: EntryContent;
+  listId: string | null;
+  /** Another device moved the event out of its shared list and wrote this entry, so this one never deletes it. */
+  isMovedOut: boolean;
+};
+
+/** Has a key for each shared list. */
+export type SharedIdsByListId = Map<string | null, string>;
 
 export type ReminderListSummary = DeviceCalendar & { openCount: number };
 

@@ -45,6 +45,15 @@ test.each([
   expect(await calendarStore.listEntries(["1"], new Date(), new Date())).toMatchObject([{ recurrence }]);
 });
 
+test("an entry has the modification time that the calendar reports", async () => {
+  const lastModifiedDate = "2027-01-13T10:00:00.000Z";
+  library.listEvents.mockResolvedValue([{ ...NATIVE_EVENT, lastModifiedDate }, NATIVE_EVENT]);
+
+  const entries = await calendarStore.listEntries(["1"], new Date(), new Date());
+
+  expect(entries.map(({ modifiedAt }) => modifiedAt)).toEqual([lastModifiedDate, undefined]);
+});
+
 test("a yearly entry is in UTC and has a count on Android only", async () => {
   const createEvent = jest.fn().mockResolvedValue({ id: "7" });
   library.ExpoCalendar.get.mockResolvedValue({ createEvent });

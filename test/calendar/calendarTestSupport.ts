@@ -37,3 +37,10 @@ export async function createSyncedDevice(fields: NewEntityFields<"event"> = TRIP
     calendar: device.runtime.calendar,
   };
 }
+
+export async function syncCalendars(...devices: TestDevice[]) {
+  for (const { runtime } of devices) {
+    await runtime.calendar.sync();
+    await runtime.reconcile();
+  }
+}

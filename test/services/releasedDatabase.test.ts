@@ -3,6 +3,9 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { gunzipSync } from "node:zlib";
 
+import { selectLinksByEntryId } from "../../src/database/calendar/calendarLinks";
+import { applyMigrations } from "../../src/database/migrations/applyMigrations";
+import { INITIAL_SCHEMA } from "../../src/database/migrations/initial";
 import { createTestAdapters, openTestConnection } from "../support/createTestAdapters";
 import { createTestDevice, type TestDevice } from "../support/createTestDevice";
 
@@ -40,4 +43,16 @@ test("a version 1 database opens with all its items", async () => {
 
 test("a version 1 database ends with the schema of a new install", async () => {
   expect(await selectSchema(upgradedDevice)).toEqual(await selectSchema(await createTestDevice()));
+});
+
+test("a version 1 calendar link keeps its content", async () => {
+  const connection = openTestConnection();
+  await applyMigrations(connection, [INITIAL_SCHEMA]);
+  await connection.runStatement(`INSERT INTO calendarLinks VALUES ('7', '{"title":"Fair"}', '{}')`);
+
+  await applyMigrations(connection);
+
+  expect(await selectLinksByEntryId(connection, ["7"])).toEqual([
+    { entryId: "7", eventContent: { title: "Fair" }, entryContent: {}, listId: null, isMovedOut: false },
+  ]);
 });

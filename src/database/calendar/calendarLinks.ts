@@ -1,22 +1,38 @@
 import type { EntryContent } from "../../types/adapters/calendar";
 import type { CalendarLink, EventContent } from "../../types/calendar";
-import type { CalendarEvent } from "../../types/entities";
-import type { SqlReader, SqlTransaction } from "../../types/sql";
-import { JSON_VALUES, selectEntities } from "../entities";
+import type { SqlReader, SqlTransaction, SqlValue } from "../../types/sql";
+import { JSON_VALUES } from "../entities";
 
-export type SyncRecords = { events: CalendarEvent[]; links: CalendarLink[] };
+type LinkRow = Pick<CalendarLink, "entryId" | "listId"> & {
+  eventContent: string;
+  entryContent: string;
+  isMovedOut: number;
+};
 
-/** Returns every event, deleted ones too, and every link. */
-export async function selectSyncRecords(reader: SqlReader): Promise<SyncRecords> {
-  const rows = await reader.selectRows<Record<keyof CalendarLink, string>>("SELECT * FROM calendarLinks");
-  return {
-    events: await selectEntities(reader, "event", ""),
-    links: rows.map((row) => ({
-      entryId: row.entryId,
-      eventContent: JSON.parse(row.eventContent) as EventContent,
-      entryContent: JSON.parse(row.entryContent) as EntryContent,
-    })),
-  };
+async function selectLinks(
+  reader: SqlReader,
+  clauses: string,
+  parameters: SqlValue[] = [],
+): Promise<CalendarLink[]> {
+  const rows = await reader.selectRows<LinkRow>(`SELECT * FROM calendarLinks ${clauses}`, parameters);
+  return rows.map((row) => ({
+    ...row,
+    eventContent: JSON.parse(row.eventContent) as EventContent,
+    entryContent: JSON.parse(row.entryContent) as EntryContent,
+    isMovedOut: row.isMovedOut === 1,
+  }));
+}
+
+export function selectLinksByEntryId(reader: SqlReader, entryIds: string[]): Promise<CalendarLink[]> {
+  return selectLinks(reader, `WHERE entryId IN ${JSON_VALUES}`, [JSON.stringify(entryIds)]);
+}
+
+/** Returns the links whose event is deleted, purged, or linked to another entry. */
+export function selectOrphanedLinks(reader: SqlReader): Promise<CalendarLink[]> {
+  return selectLinks(
+    reader,
+    "WHERE NOT EXISTS (SELECT 1 FROM events WHERE calendarEventId = entryId AND deletedAt IS NULL)",
+  );
 }
 
 export async function writeCalendarLinks(
@@ -24,12 +40,15 @@ export async function writeCalendarLinks(
   savedLinks: CalendarLink[],
   removedEntryIds: string[],
 ): Promise<void> {
+  if (savedLinks.length === 0 && removedEntryIds.length === 0) return;
   await transaction.runStatement(`DELETE FROM calendarLinks WHERE entryId IN ${JSON_VALUES}`, [
     JSON.stringify(removedEntryIds),
   ]);
   await transaction.runStatement(
-    `INSERT OR REPLACE INTO calendarLinks
-     SELECT value ->> 'entryId', value ->> 'eventContent', value ->> 'entryContent' FROM json_each(?)`,
+    `INSERT OR REPLACE INTO calendarLinks (entryId, eventContent, entryContent, listId, isMovedOut)
+     SELECT value ->> 'entryId', value ->> 'eventContent', value ->> 'entryContent', value ->> 'listId',
+       value ->> 'isMovedOut'
+     FROM json_each(?)`,
     [JSON.stringify(savedLinks)],
   );
 }

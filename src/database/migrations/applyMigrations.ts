@@ -1,10 +1,11 @@
 import { UserFacingError } from "../../domain/UserFacingError";
 import type { SqlConnection } from "../../types/sql";
 import { runInTransaction } from "../createDatabase";
+import { CALENDAR_LINK_LISTS } from "./calendarLinkLists";
 import { INITIAL_SCHEMA } from "./initial";
 
 /** Entry N takes the schema from version N to N + 1. Append to this list; never edit a released entry. */
-const MIGRATIONS = [INITIAL_SCHEMA];
+const MIGRATIONS = [INITIAL_SCHEMA, CALENDAR_LINK_LISTS];
 
 /** Runs the pending migrations in one transaction, so that a failure leaves the database as it was. */
 export async function applyMigrations(

@@ -1,10 +1,10 @@
 import { createItemLink } from "../system/links";
 
-const EVENT_LINK_PATTERN = /offhand:\/\/event\/([\w-]{1,64})(?:\?written=(\d+))?/;
+const EVENT_LINK_PATTERN = /offhand:\/\/event\/([\w-]{1,64})(?:\?written=(\d+)(&movedOut)?)?/;
 
 /** An entry's notes link to its event, which identifies the entry after a crash and on another install. */
-export function createEntryNotes(eventId: string, now: Date): string {
-  return `${createItemLink("event", eventId)}?written=${now.getTime()}`;
+export function createEntryNotes(eventId: string, now: Date, isMovedOut: boolean): string {
+  return `${createItemLink("event", eventId)}?written=${now.getTime()}${isMovedOut ? "&movedOut" : ""}`;
 }
 
 export function findEventId(entryNotes: string): string | null {
@@ -14,4 +14,9 @@ export function findEventId(entryNotes: string): string | null {
 /** Returns when the app wrote the entry, in epoch milliseconds, or 0 for an entry that it did not write. */
 export function getWriteTime(entryNotes: string): number {
   return Number(EVENT_LINK_PATTERN.exec(entryNotes)?.[2] ?? 0);
+}
+
+/** Whether the entry was written for an event that had just been moved out of a shared list. */
+export function hasMovedOutFlag(entryNotes: string): boolean {
+  return EVENT_LINK_PATTERN.exec(entryNotes)?.[3] !== undefined;
 }

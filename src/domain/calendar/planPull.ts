@@ -5,9 +5,10 @@ import {
   toEventContent,
   toSchedule,
 } from "./entryContent";
-import { findEventId, getWriteTime } from "./entryNotes";
+import { findEventId, getWriteTime, hasMovedOutFlag } from "./entryNotes";
+import { hasLeftSharedList, isEventEdited } from "./links";
 import type { CalendarEntry, EntryContent } from "../../types/adapters/calendar";
-import type { CalendarLink, EventContent } from "../../types/calendar";
+import type { CalendarLink, EventContent, SharedIdsByListId } from "../../types/calendar";
 import type { EntityFields } from "../../types/changes";
 import type { CalendarDate, CalendarEvent, Instant } from "../../types/entities";
 
@@ -16,18 +17,21 @@ const MIN_RESET_ENTRY_COUNT = 3;
 
 type EventFields = Partial<EntityFields<"event">>;
 
-export type PullInput = {
-  /** Deleted events too. */
+type PullInput = {
+  /** Those that can occur in `range`, and those of `entries` even if they are deleted. */
   events: CalendarEvent[];
   links: CalendarLink[];
+  sharedIdsByListId: SharedIdsByListId;
   /** The Offhand calendar's occurrences within `range`, earliest first. */
   entries: CalendarEntry[];
   range: { startDate: CalendarDate; endDate: CalendarDate };
   now: Instant;
 };
 
+export type EventUpdate = Pick<CalendarEntry, "modifiedAt"> & { event: CalendarEvent; fields: EventFields };
+
 export type PullPlan = {
-  updates: { eventId: string; fields: EventFields }[];
+  updates: EventUpdate[];
   /** Entries without an event. `eventId` is set when another install wrote the entry. */
   additions: { eventId: string | null; link: CalendarLink }[];
   /** Deleted events whose entry another device has written again since. */
@@ -40,13 +44,14 @@ function getEntryContent({ title, timing, recurrence }: CalendarEntry): EntryCon
   return { title, timing, recurrence };
 }
 
-function createLink(entry: CalendarEntry): CalendarLink {
-  return { entryId: entry.id, eventContent: toEventContent(entry), entryContent: getEntryContent(entry) };
-}
-
-export function isEventEdited(event: CalendarEvent, { eventContent }: CalendarLink): boolean {
-  const content = getEventContent(event);
-  return content.title !== eventContent.title || getEventTimeKey(content) !== getEventTimeKey(eventContent);
+function createLink(entry: CalendarEntry, listId: string | null): CalendarLink {
+  return {
+    entryId: entry.id,
+    eventContent: toEventContent(entry),
+    entryContent: getEntryContent(entry),
+    listId,
+    isMovedOut: false,
+  };
 }
 
 function hasSameContent(first: EntryContent, second: EntryContent): boolean {
@@ -79,8 +84,8 @@ function pullEdits(plan: PullPlan, event: CalendarEvent, link: CalendarLink, ent
     if (pulled.isYearly !== current.isYearly) fields.kind = pulled.isYearly ? "birthday" : "other";
   }
   const entryContent = isMoved ? getEntryContent(entry) : { ...link.entryContent, title: entry.title };
-  plan.updates.push({ eventId: event.id, fields });
-  plan.savedLinks.push({ entryId: entry.id, eventContent, entryContent });
+  plan.updates.push({ event, fields, modifiedAt: entry.modifiedAt });
+  plan.savedLinks.push({ ...link, entryId: entry.id, eventContent, entryContent });
 }
 
 function isExpectedInRange({ entryContent }: CalendarLink, range: PullInput["range"]): boolean {
@@ -101,7 +106,7 @@ function indexByEventId(entries: CalendarEntry[]): Map<string | null, CalendarEn
 }
 
 /** Decides how the events and links follow what was added, edited and deleted in the calendar. */
-export function planPull({ events, links, entries, range, now }: PullInput): PullPlan {
+export function planPull({ events, links, sharedIdsByListId, entries, range, now }: PullInput): PullPlan {
   const plan: PullPlan = {
     updates: [],
     additions: [],
@@ -135,12 +140,18 @@ export function planPull({ events, links, entries, range, now }: PullInput): Pul
       if (event.deletedAt !== null && getWriteTime(unlinkedEntry.notes) > Date.parse(event.deletedAt)) {
         plan.restoredEventIds.push(event.id);
       }
-      pullEdits(plan, event, link ?? createLink(unlinkedEntry), unlinkedEntry);
-    } else if (link && isExpectedInRange(link, range)) {
+      const isMovedOut = hasMovedOutFlag(unlinkedEntry.notes) && sharedIdsByListId.has(event.listId);
+      pullEdits(
+        plan,
+        event,
+        { ...(link ?? createLink(unlinkedEntry, event.listId)), isMovedOut },
+        unlinkedEntry,
+      );
+    } else if (link && isExpectedInRange(link, range) && !hasLeftSharedList(event, link, sharedIdsByListId)) {
       const keepsEvent = isReset || event.deletedAt !== null || isEventEdited(event, link);
       plan.removedEntryIds.push(link.entryId);
       plan.updates.push({
-        eventId: event.id,
+        event,
         fields: { calendarEventId: null, ...(!keepsEvent && { deletedAt: now }) },
       });
     }
@@ -149,7 +160,7 @@ export function planPull({ events, links, entries, range, now }: PullInput): Pul
   for (const entry of unlinkedEntries) {
     const eventId = findEventId(entry.notes);
     if (eventId === null || unlinkedEntriesByEventId.get(eventId) === entry) {
-      plan.additions.push({ eventId, link: createLink(entry) });
+      plan.additions.push({ eventId, link: createLink(entry, null) });
     }
   }
   return plan;

@@ -50,6 +50,7 @@ function toEntry(event: ExpoCalendarEvent): CalendarEntry {
     notes: event.notes ?? "",
     timing: fromNativeDates(event, convention),
     recurrence: getRecurrence(event),
+    modifiedAt: event.lastModifiedDate ? new Date(event.lastModifiedDate).toISOString() : undefined,
   };
 }
 

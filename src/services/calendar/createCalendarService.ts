@@ -3,8 +3,9 @@ import { z } from "zod";
 import { listExternalEvents } from "./listExternalEvents";
 import { pullEntries } from "./pullEntries";
 import { pushEvents } from "./pushEvents";
-import { deleteCalendarLinks } from "../../database/calendar/calendarLinks";
+import { unlinkEvents } from "./unlinkEvents";
 import type { DateRange } from "../../database/queries/content/events";
+import { createSerialQueue } from "../../domain/createSerialQueue";
 import type { CalendarStore, DeviceCalendar } from "../../types/adapters/calendar";
 import type { ExternalEvent } from "../../types/calendar";
 import { coalesceCalls } from "../coalesceCalls";
@@ -44,6 +45,8 @@ export type CalendarService = Service & {
 export function createCalendarService(core: Core): CalendarService {
   const { calendarStore } = core.adapters.calendar;
   const settings = createStoredSettings(core, "calendar", settingsSchema);
+  // A sync must not run while connectCalendar replaces the calendar.
+  const enqueue = createSerialQueue();
   let hasEventChanges = false;
 
   const unsubscribe = core.commits.subscribe(({ changes }) => {
@@ -71,7 +74,7 @@ export function createCalendarService(core: Core): CalendarService {
     return null;
   }
 
-  const sync = coalesceCalls(async () => {
+  async function runSync(): Promise<void> {
     hasEventChanges = false;
     const { isSyncEnabled, calendarId, problem: previousProblem } = await settings.read();
     if (!isSyncEnabled || calendarId === null) return;
@@ -82,20 +85,26 @@ export function createCalendarService(core: Core): CalendarService {
     const turnsSyncOff = problem === "permissionDenied" || problem === "calendarRemoved";
     if (problem !== previousProblem)
       await settings.update({ problem, ...(turnsSyncOff && { isSyncEnabled: false }) });
-  });
+  }
 
-  const enableSync = coalesceCalls(async () => {
-    if (calendarStore === null || !(await requestAccess())) return;
+  /** Reuses the previous calendar or one named Offhand, or else creates it, and turns sync on. */
+  async function connectCalendar(store: CalendarStore): Promise<void> {
     const { calendarId: previousId } = await settings.read();
-    const calendars = (await calendarStore.listCalendars()).filter(({ isWritable }) => isWritable);
+    const calendars = (await store.listCalendars()).filter(({ isWritable }) => isWritable);
     const calendar =
       calendars.find(({ id }) => id === previousId) ?? calendars.find(({ name }) => name === CALENDAR_NAME);
-    const calendarId = calendar?.id ?? (await calendarStore.createCalendar(CALENDAR_NAME));
-    if (calendar === undefined || calendarId !== previousId)
-      await core.database.transact(deleteCalendarLinks);
+    const calendarId = calendar?.id ?? (await store.createCalendar(CALENDAR_NAME));
+    if (calendar === undefined || calendarId !== previousId) await core.executeCommand(unlinkEvents());
     await settings.update({ isSyncEnabled: true, calendarId });
+  }
+
+  const sync = coalesceCalls(() => enqueue(runSync));
+
+  async function enableSync(): Promise<void> {
+    if (calendarStore === null || !(await requestAccess())) return;
+    await enqueue(() => connectCalendar(calendarStore));
     await sync();
-  });
+  }
 
   return {
     getSettings: settings.read,

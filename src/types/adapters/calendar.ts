@@ -25,7 +25,13 @@ export type EntryContent = {
 };
 
 /** An occurrence in a device calendar. The occurrences of a series have the same id. */
-export type CalendarEntry = EntryContent & { id: string; calendarId: string; notes: string };
+export type CalendarEntry = EntryContent & {
+  id: string;
+  calendarId: string;
+  notes: string;
+  /** Only iOS reports it. */
+  modifiedAt?: Instant;
+};
 
 /** The timing is needed because iOS can find an entry only by searching its dates. */
 export type EntryLocator = Pick<CalendarEntry, "id" | "calendarId" | "timing">;

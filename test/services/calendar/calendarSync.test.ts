@@ -120,6 +120,18 @@ describe("from the app to the calendar", () => {
     expect(await device.getAll("event")).toMatchObject([{ schedule }]);
   });
 
+  test("a sync does not read the events from before the synced years", async () => {
+    const schedule = createAllDaySchedule("2015-06-06");
+    const { device, calendar } = await createSyncedDevice({ title: "Wedding", schedule });
+    await calendar.sync();
+    const selectRows = jest.spyOn(device.adapters.connection, "selectRows");
+
+    await calendar.sync();
+
+    const rows = await Promise.all(selectRows.mock.results.map(({ value }) => value));
+    expect(JSON.stringify(rows)).not.toContain("Wedding");
+  });
+
   test("a commit without an event does not read the calendar", async () => {
     const { device, store } = await createSyncedDevice();
     const listEntries = jest.spyOn(store, "listEntries");

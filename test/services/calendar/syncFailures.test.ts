@@ -1,4 +1,5 @@
 import { deleteEntity } from "../../../src/services/commands/entityCommands";
+import { restoreEntity } from "../../../src/services/deletion/restoreEntity";
 import { exportBackup, restoreBackup } from "../../backup/backupTestSupport";
 import { BIRTHDAY, createSyncedDevice, getEntries, TRIP } from "../../calendar/calendarTestSupport";
 import { createTestAdapters } from "../../support/createTestAdapters";
@@ -122,4 +123,32 @@ test("after a reinstall, syncing and then restoring a backup leaves one complete
 
   expect(await reinstalled.getAll("event")).toMatchObject([{ ...TRIP, id: eventId, person: "Dad" }]);
   expect(getEntries(reinstalled)).toHaveLength(1);
+});
+
+test("the events that a failed sync did not reach are written by the next", async () => {
+  const { device, store, calendar } = await createSyncedDevice();
+  await calendar.setSyncEnabled(false);
+  for (const title of ["Fair", "Concert"]) await device.add("event", { ...TRIP, title });
+  jest.spyOn(store, "createEntry").mockRejectedValueOnce(new Error("The calendar is busy."));
+  await calendar.setSyncEnabled(true);
+
+  await calendar.sync();
+
+  expect(getEntries(device).map(({ title }) => title)).toEqual(["Dad away", "Fair", "Concert"]);
+});
+
+test("a restored event does not take over the entry that a new calendar gave its earlier entry id", async () => {
+  const { device, store, calendar, entry, eventId } = await createSyncedDevice();
+  await device.runtime.executeCommand(deleteEntity("event", eventId));
+  await device.runtime.reconcile();
+  store.removeCalendar(entry.calendarId);
+  store.setState({ nextId: 1 });
+  await calendar.setSyncEnabled(true);
+  await device.add("event", { ...TRIP, title: "Fair" });
+  await device.runtime.reconcile();
+
+  await device.runtime.executeCommand(restoreEntity({ entityType: "event", entityId: eventId }));
+  await device.runtime.reconcile();
+
+  expect(getEntries(device).map(({ title }) => title)).toEqual(["Fair", "Dad away"]);
 });

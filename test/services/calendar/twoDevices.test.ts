@@ -1,16 +1,9 @@
 import { deleteEntity } from "../../../src/services/commands/entityCommands";
 import { restoreEntity } from "../../../src/services/deletion/restoreEntity";
-import { createSyncedDevice, getEntries, TRIP } from "../../calendar/calendarTestSupport";
+import { createSyncedDevice, getEntries, syncCalendars, TRIP } from "../../calendar/calendarTestSupport";
 import { createHousehold, createSharingDevice } from "../../sharing/sharingDevices";
 import { createTestAdapters } from "../../support/createTestAdapters";
-import { createTestDevice, type TestDevice } from "../../support/createTestDevice";
-
-async function syncCalendars(...devices: TestDevice[]) {
-  for (const { runtime } of devices) {
-    await runtime.calendar.sync();
-    await runtime.reconcile();
-  }
-}
+import { createTestDevice } from "../../support/createTestDevice";
 
 describe("two devices on one calendar account", () => {
   test("an event that one restores is not deleted again by the other", async () => {
