@@ -1,5 +1,6 @@
 import type { ReportProgress } from "./activityTracker";
 import type { BackupArchive } from "./openArchive";
+import { createParentListChanges, moveChildrenToParentList } from "./parentLists";
 import { selectStoredStates } from "../../database/backup/backupPages";
 import { selectEntities, selectEntitiesById } from "../../database/entities";
 import { stampChanges } from "../../database/hybridClockState";
@@ -55,7 +56,12 @@ function mergeRecords(entityType: EntityType, records: BackupRecord[]): MergeCom
     });
     const deletedRecords = records.filter(({ id }) => storedStates.get(id)?.deletedAt);
     const undeleteChanges = await createUndeleteChanges(transaction, entityType, deletedRecords);
-    return [...changes, ...(await stampChanges(transaction, undeleteChanges, now))];
+    const newRecords = records.filter(({ id }) => !storedStates.has(id));
+    return [
+      ...changes,
+      ...(await createParentListChanges(transaction, entityType, newRecords)),
+      ...(await stampChanges(transaction, undeleteChanges, now)),
+    ];
   };
 }
 
@@ -100,4 +106,5 @@ export async function restoreArchive(
     await core.mergeChanges("local", mergeRecords(page.entityType, await archive.readRecords(page)));
     await reportProgress((files.length + index + 1) / stepCount);
   }
+  await core.executeCommand(moveChildrenToParentList());
 }

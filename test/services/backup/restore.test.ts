@@ -8,7 +8,7 @@ import { createChange } from "../../../src/domain/changes";
 import { createAllDaySchedule } from "../../../src/domain/events/eventSchedule";
 import { INBOX_ID } from "../../../src/domain/newEntities";
 import { deleteEntity, updateEntity, writeChanges } from "../../../src/services/commands/entityCommands";
-import { moveTask } from "../../../src/services/commands/taskEdits";
+import { addSubtask, moveTask } from "../../../src/services/commands/taskEdits";
 import {
   addAttachment,
   checkBackup,
@@ -192,6 +192,38 @@ describe("over existing data", () => {
     await restoreBackup(device, backup);
 
     expect(await device.getAll("task")).toMatchObject([{ listId }, { listId }]);
+  });
+
+  describe.each([
+    ["purged", 31 * 24 * 60],
+    ["deleted", 1],
+  ])("after its task has moved, a %s", (_state, minuteCount) => {
+    test.each([
+      ["subtask", "task"],
+      ["question", "question"],
+    ])("%s comes back in the task's list", async (_name, entityType) => {
+      const { device, backup, taskId } = await createBackedUpDevice();
+      const child = (await device.getAll(entityType)).at(-1);
+      await device.runtime.executeCommand(deleteEntity(entityType, child.id));
+      device.adapters.clock.advanceMinutes(minuteCount);
+      await device.runtime.purge.purgeExpired();
+      await device.runtime.executeCommand(moveTask(taskId, INBOX_ID));
+
+      await restoreBackup(device, backup);
+
+      expect(await device.get(entityType, child.id)).toMatchObject({ listId: INBOX_ID, deletedAt: null });
+    });
+  });
+
+  test("a subtask that is not in the backup follows its task to the backup's newer list", async () => {
+    const { device, backup, taskId } = await createBackedUpDevice();
+    const otherDevice = await restoreOnEmptyInstall(backup);
+    await device.runtime.executeCommand(addSubtask(taskId, "Find a pen"));
+    await otherDevice.runtime.executeCommand(moveTask(taskId, INBOX_ID));
+
+    await restoreBackup(device, await exportBackup(otherDevice));
+
+    expect((await device.getAll("task")).map(({ listId }) => listId)).toEqual([INBOX_ID, INBOX_ID, INBOX_ID]);
   });
 
   test("a list that is shared on this device stays shared", async () => {
