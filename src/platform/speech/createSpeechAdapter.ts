@@ -1,5 +1,4 @@
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
-import { Platform } from "react-native";
 
 import type {
   SpeechAdapter,
@@ -8,23 +7,11 @@ import type {
   SpeechSession,
 } from "../../types/adapters/speech";
 import { toPermissionStatus } from "../toPermissionStatus";
+import { findOnDeviceLocale } from "./findOnDeviceLocale";
 import { toSpeechFailure } from "./speechFailures";
 
-/** Before Android 13 the library uses the network recognizer even when asked not to. */
-const MIN_ANDROID_API_LEVEL = 33;
 /** The library reports volume from -2 to 10, and anything below 0 is inaudible. */
 const MAX_VOLUME = 10;
-
-/** Returns the locale that this device can recognize without a network, or null. */
-async function findOnDeviceLocale(languageTag: string): Promise<string | null> {
-  if (Platform.OS === "android" && Platform.Version < MIN_ANDROID_API_LEVEL) return null;
-  if (!ExpoSpeechRecognitionModule.supportsOnDeviceRecognition()) return null;
-  const { installedLocales } = await ExpoSpeechRecognitionModule.getSupportedLocales({});
-  if (installedLocales.includes(languageTag)) return languageTag;
-  // iOS answers supportsOnDeviceRecognition for the device's locale only, so no other is known to be local.
-  if (Platform.OS === "ios") return null;
-  return installedLocales.find((locale) => locale.split("-")[0] === languageTag.split("-")[0]) ?? null;
-}
 
 function startRecognition(locale: string, hints: string[], listener: SpeechListener): SpeechSession {
   let failure: SpeechFailure | null = null;
