@@ -34,11 +34,11 @@ function endsOccasion(token: Token): boolean {
 
 /** True when the phrase's head is an occasion. A code or a name may follow it: "Flight BA 117", "Dentist Emma". */
 function namesOccasion(nounPhrase: readonly Token[]): boolean {
-  for (const token of [...nounPhrase].reverse()) {
-    if (endsOccasion(token)) return true;
-    if (!NAME_OR_CODE.test(token.text) && !isKnownPerson(token) && !isNumeric(token)) return false;
-  }
-  return false;
+  const head = nounPhrase.at(-1);
+  if (!head) return false;
+  if (endsOccasion(head)) return true;
+  const isNameOrCode = NAME_OR_CODE.test(head.text) || isKnownPerson(head) || isNumeric(head);
+  return isNameOrCode && namesOccasion(nounPhrase.slice(0, -1));
 }
 
 /** "Eli has a haircut", "the kids have swim practice". */

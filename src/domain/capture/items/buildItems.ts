@@ -5,9 +5,9 @@ import type { Reference } from "../matching/defineRule";
 import { resolveSchedules } from "../schedule/resolveSchedule";
 import type { Segment } from "../splitting/splitItems";
 import { toTextRange } from "../tokens/token";
-import type { CaptureContext, CaptureItem, CaptureSpan } from "../types";
+import type { CaptureContext, CaptureItem } from "../types";
 import type { Draft } from "./draft";
-import { completeSpans, toScheduleSpan } from "./spans";
+import { completeSpans, listFieldSpans } from "./spans";
 import { formatTitle } from "./title";
 
 export type BuildOptions = {
@@ -19,38 +19,30 @@ export type BuildOptions = {
   extent: TextRange;
 };
 
-function listSpans({ parts, priority, list }: Draft): CaptureSpan[] {
-  const spans = parts.map(toScheduleSpan);
-  if (priority) spans.push({ ...toTextRange(priority), kind: "priority" });
-  if (list?.listId) spans.push({ ...toTextRange(list), kind: "list" });
-  return spans;
-}
-
 /** Returns the items of one segment: one, or one for each day of "every Monday and Thursday". */
 export function buildItems(segment: Segment, draft: Draft, options: BuildOptions): CaptureItem[] {
   const { text, context, reference, listIndex, extent } = options;
   const { type, titleTokens, verb, event, reading } = draft;
   const { title, notes } = formatTitle(titleTokens, type === "question");
   const listId = draft.list?.listId ?? guessList({ type, title, titleTokens, verb }, listIndex, context);
-  const spans = completeSpans(text, extent, listSpans(draft), titleTokens);
+  const spans = completeSpans(text, extent, listFieldSpans(draft), titleTokens);
   const schedules = resolveSchedules(reading, titleTokens, reference);
+  const isTask = type === "task";
 
-  return schedules
-    .slice(0, type === "task" ? undefined : 1)
-    .map(({ date, endDate, time, endTime, repeat }) => ({
-      type,
-      title,
-      notes,
-      date,
-      endDate: type === "task" ? null : endDate,
-      time,
-      endTime: type === "task" ? null : endTime,
-      repeat: type === "task" ? repeat : null,
-      priority: draft.priority?.priority ?? "none",
-      listId,
-      eventKind: event?.kind ?? null,
-      person: event?.person ?? null,
-      spans,
-      sourceRange: toTextRange(segment),
-    }));
+  return (isTask ? schedules : schedules.slice(0, 1)).map(({ date, endDate, time, endTime, repeat }) => ({
+    type,
+    title,
+    notes,
+    date,
+    endDate: isTask ? null : endDate,
+    time,
+    endTime: isTask ? null : endTime,
+    repeat: isTask ? repeat : null,
+    priority: draft.priority?.priority ?? "none",
+    listId,
+    eventKind: event?.kind ?? null,
+    person: event?.person ?? null,
+    spans,
+    sourceRange: toTextRange(segment),
+  }));
 }

@@ -54,8 +54,7 @@ function endsWithRequest(tokens: readonly Token[]): boolean {
 
 /** Drops the punctuation and the linking words that removing phrases has left without a purpose. */
 export function trimTitleTokens(tokens: readonly Token[], isStatement: boolean): Token[] {
-  let kept = tokens.filter(({ word }) => !isStatement || word !== "please");
-  if (kept.some(({ kind }) => kind !== "word")) kept = removeStrayMarks(kept);
+  const kept = tokens.some(({ kind }) => kind !== "word") ? removeStrayMarks(tokens) : tokens.slice();
   if (isStatement && endsWithRequest(kept)) kept.length -= 2;
   let last = kept[kept.length - 1];
   while (last && isDangling(last, kept.length, isStatement)) {

@@ -5,6 +5,7 @@ import {
   type ListPhrase,
   listTokens,
   overlapsAny,
+  type Phrase,
   type PriorityPhrase,
   type SchedulePhrase,
   type Token,
@@ -13,7 +14,7 @@ import {
 
 /** A segment's tokens, with the phrases among them sorted by the field that they set. */
 export type Words = {
-  tokens: Token[];
+  range: TokenRange;
   schedules: SchedulePhrase[];
   priority: PriorityPhrase | null;
   list: ListPhrase | null;
@@ -21,22 +22,17 @@ export type Words = {
 };
 
 export function readWords(segment: Segment, rejectedRanges: readonly TextRange[]): Words {
-  const words: Words = {
-    tokens: listTokens(segment),
-    schedules: [],
-    priority: null,
-    list: null,
-    rejectedRanges,
-  };
+  const schedules: SchedulePhrase[] = [];
+  let priority: PriorityPhrase | null = null;
+  let list: ListPhrase | null = null;
   for (let token = segment.first; token !== segment.next; token = token.next) {
     const { phrase } = token;
     if (phrase?.first !== token) continue;
-    if (phrase.kind === "schedule") words.schedules.push(phrase);
-    if (phrase.kind === "priority" && !overlapsAny(phrase, rejectedRanges)) words.priority ??= phrase;
-    if (phrase.kind === "list") words.list ??= phrase;
+    if (phrase.kind === "schedule") schedules.push(phrase);
+    if (phrase.kind === "priority" && !overlapsAny(phrase, rejectedRanges)) priority ??= phrase;
+    if (phrase.kind === "list") list ??= phrase;
   }
-  words.list ??= segment.leadIn.head.listScope;
-  return words;
+  return { range: segment, schedules, priority, list: list ?? segment.leadIn.head.listScope, rejectedRanges };
 }
 
 export type TitleOptions = {
@@ -48,18 +44,10 @@ export type TitleOptions = {
   isStatement: boolean;
 };
 
-function isInTitle(
-  token: Token,
-  words: Words,
-  { start, isStatement }: TitleOptions,
-  removedTokens: Set<Token>,
-): boolean {
-  const { phrase } = token;
-  switch (phrase?.kind) {
-    case undefined:
-      return token.startIndex >= start.startIndex;
+function isPhraseInTitle(phrase: Phrase, words: Words, { start, isStatement }: TitleOptions): boolean {
+  switch (phrase.kind) {
     case "schedule":
-      return !removedTokens.has(token);
+      return true;
     case "priority":
       return (
         !isStatement ||
@@ -75,11 +63,20 @@ function isInTitle(
 
 /** Returns the tokens of the title. When none would be left, the text is the title. */
 export function selectTitleTokens(words: Words, options: TitleOptions): Token[] {
+  const { start, removedRanges, isStatement } = options;
   const removedTokens = new Set<Token>();
-  for (const { first, next } of options.removedRanges) {
+  removedRanges.forEach(({ first, next }) => {
     for (let token = first; token !== next; token = token.next) removedTokens.add(token);
+  });
+  const keptTokens: Token[] = [];
+  for (let token = words.range.first; token !== words.range.next; token = token.next) {
+    const isKept = token.phrase
+      ? !removedTokens.has(token) && isPhraseInTitle(token.phrase, words, options)
+      : token.startIndex >= start.startIndex;
+    if (isKept && !(isStatement && token.word === "please")) keptTokens.push(token);
   }
-  const keptTokens = words.tokens.filter((token) => isInTitle(token, words, options, removedTokens));
-  const titleTokens = trimTitleTokens(keptTokens, options.isStatement);
-  return titleTokens.length > 0 ? titleTokens : words.tokens.filter(({ kind }) => kind !== "lineBreak");
+  const titleTokens = trimTitleTokens(keptTokens, isStatement);
+  return titleTokens.length > 0
+    ? titleTokens
+    : listTokens(words.range).filter(({ kind }) => kind !== "lineBreak");
 }

@@ -14,19 +14,16 @@ import { SHOPPING_VERBS } from "../vocabulary/verbs";
 /** What is bought comes after the shop: "go to the store for milk". */
 const ERRAND_VERBS = defineWords("go stop pop nip run");
 
-const MAX_TERM_WORD_COUNT = 3;
 const GROCERY_STEMS = new Set([...GROCERIES].map(toStem));
 const HEAD_STEMS = new Set([...GROCERY_HEADS].map(toStem));
 
 /** Returns the token after the longest grocery term that starts at `first`, or null. */
 export function matchGrocery(first: Token): Token | null {
-  if (!GROCERIES.compoundStarts.has(first.word))
-    return isFreeWord(first) && GROCERY_STEMS.has(toStem(first.word)) ? first.next : null;
   let next: Token | null = null;
   let prefix = "";
-  let token = first;
-  for (let count = 0; count < MAX_TERM_WORD_COUNT && isFreeWord(token); count += 1, token = token.next) {
+  for (let token = first; isFreeWord(token); token = token.next) {
     if (GROCERY_STEMS.has(prefix + toStem(token.word))) next = token.next;
+    if (!GROCERIES.prefixes.has(prefix + token.word)) break;
     prefix += `${token.word} `;
   }
   return next;

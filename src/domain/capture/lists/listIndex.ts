@@ -2,6 +2,7 @@ import { normalizeText } from "../../text/normalizeText";
 import type { Token } from "../tokens/token";
 import { toStem } from "../tokens/wordClasses";
 import type { CaptureList } from "../types";
+import { defineWords } from "../vocabulary/defineWords";
 import { FUNCTION_WORDS } from "../vocabulary/functionWords";
 import { GENERIC_LIST_WORDS, GROCERY_LIST_WORDS } from "../vocabulary/groceries";
 
@@ -10,17 +11,15 @@ export type ListIndex = {
   idsByName: ReadonlyMap<string, string>;
   /** Keyed by the stem of each word of a name. */
   entriesByKeyword: ReadonlyMap<string, readonly { listId: string; isDistinctive: boolean }[]>;
-  /** The first character of each key of `idsByName`. */
-  initials: ReadonlySet<string>;
+  /** Every prefix of each key of `idsByName`, so that a search stops early. */
+  namePrefixes: ReadonlySet<string>;
   groceryListId: string | null;
-  /** No longer run of words can be a name, even with "#", punctuation and a plural ending. */
-  maxNameLength: number;
 };
 
 const SEPARATORS = /[^0-9a-z'\u00c0-\u1fff\u3040-\ud7ff]+/;
 const NON_LETTERS = /[^0-9a-z\u00c0-\u1fff\u3040-\ud7ff]/g;
+const NAME_MARKS = defineWords("& ' -");
 const MAX_NAME_TOKEN_COUNT = 16;
-const NAME_LENGTH_MARGIN = 4;
 const GENERIC_STEMS = new Set([...GENERIC_LIST_WORDS].map(toStem));
 const GROCERY_STEMS = new Set([...GROCERY_LIST_WORDS].map(toStem));
 
@@ -29,6 +28,10 @@ let cache: { lists: readonly CaptureList[]; index: ListIndex } | null = null;
 
 function toNameKey(words: string): string {
   return toStem(words.replace(NON_LETTERS, ""));
+}
+
+function listPrefixes(text: string): string[] {
+  return Array.from({ length: text.length }, (_value, index) => text.slice(0, index + 1));
 }
 
 function createListIndex(lists: readonly CaptureList[]): ListIndex {
@@ -52,9 +55,8 @@ function createListIndex(lists: readonly CaptureList[]): ListIndex {
         groceryListId = id;
     }
   }
-  const maxNameLength = Math.max(0, ...lists.map(({ name }) => name.length)) + NAME_LENGTH_MARGIN;
-  const initials = new Set([...idsByName.keys()].map((key) => key.charAt(0)));
-  return { idsByName, entriesByKeyword, initials, groceryListId, maxNameLength };
+  const namePrefixes = new Set([...idsByName.keys()].flatMap(listPrefixes));
+  return { idsByName, entriesByKeyword, namePrefixes, groceryListId };
 }
 
 function areEqualLists(left: readonly CaptureList[], right: readonly CaptureList[]): boolean {
@@ -72,21 +74,17 @@ export function getListIndex(lists: readonly CaptureList[]): ListIndex {
 
 type NameMatch = { listId: string; next: Token };
 
-function matchWholeName(first: Token, index: ListIndex): NameMatch | null {
-  if (!index.initials.has(first.word.charAt(first.word.startsWith("#") ? 1 : 0))) return null;
+function matchWholeName(first: Token, { idsByName, namePrefixes }: ListIndex): NameMatch | null {
+  if (!namePrefixes.has(first.word.charAt(first.word[0] === "#" ? 1 : 0))) return null;
   let match = null;
-  let words = "";
-  let token = first;
-  for (
-    let count = 0;
-    count < MAX_NAME_TOKEN_COUNT && (token.kind === "word" || /^[&'-]$/.test(token.word));
-    count += 1
-  ) {
-    words += token.word;
-    if (words.length > index.maxNameLength) break;
-    const listId = token.kind === "word" ? index.idsByName.get(toNameKey(words)) : undefined;
-    token = token.next;
-    if (listId) match = { listId, next: token };
+  let letters = "";
+  for (let token = first, count = 0; count < MAX_NAME_TOKEN_COUNT; token = token.next, count += 1) {
+    if (NAME_MARKS.has(token.word)) continue;
+    if (token.kind !== "word") break;
+    letters += token.word.replace(NON_LETTERS, "");
+    const listId = idsByName.get(toStem(letters));
+    if (listId) match = { listId, next: token.next };
+    if (letters && !namePrefixes.has(letters)) break;
   }
   return match;
 }

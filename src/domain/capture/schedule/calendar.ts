@@ -2,7 +2,7 @@ import moment from "moment";
 
 import type { DateOffset, DateRange, DayQuery } from "./types";
 import type { CalendarDate } from "../../../types/entities";
-import { toCalendarDate, toMoment } from "../../calendarDates";
+import { addDays, toCalendarDate, toMoment } from "../../calendarDates";
 
 export const MINUTES_PER_HOUR = 60;
 export const NOON_HOUR = 12;
@@ -49,16 +49,18 @@ export function getWeekday(date: CalendarDate): number {
   return getCachedDay(date).weekday;
 }
 
-export function addOffset(date: CalendarDate, { count, unit }: DateOffset): CalendarDate {
-  return toCalendarDate(toMoment(date).add(count, unit));
-}
-
-/** Like addOffset in days, and cached. */
+/** Like addDays, and cached. */
 export function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {
   const { datesByDayCount } = getCachedDay(date);
-  const shiftedDate = datesByDayCount.get(dayCount) ?? addOffset(date, { count: dayCount, unit: "days" });
+  const shiftedDate = datesByDayCount.get(dayCount) ?? addDays(date, dayCount);
   datesByDayCount.set(dayCount, shiftedDate);
   return shiftedDate;
+}
+
+export function addOffset(date: CalendarDate, { count, unit }: DateOffset): CalendarDate {
+  if (unit === "days") return shiftDate(date, count);
+  if (unit === "weeks") return shiftDate(date, count * DAYS_PER_WEEK);
+  return toCalendarDate(toMoment(date).add(count, unit));
 }
 
 /** Returns null when the month has no such day. */

@@ -23,6 +23,7 @@ export type Schedule = {
   repeat: RepeatFrequency | null;
 };
 
+const UNSCHEDULED: Schedule = { date: null, endDate: null, time: null, endTime: null, repeat: null };
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 const DEFAULT_HOURS: Record<DayPart, number> = { morning: 9, afternoon: 14, evening: 18, night: 20 };
 /** Without am or pm, earlier hours are afternoon hours. */
@@ -106,6 +107,9 @@ export function resolveSchedules(
   reference: Reference,
 ): Schedule[] {
   const startMinute = resolveStartMinute(reading, titleTokens, reference);
+  const { repeat = null } = reading;
+  if (!repeat && !reading.date && startMinute === null) return [UNSCHEDULED];
+
   // On a later day, the end does not have to follow the start's time of day.
   const earliestEndMinute = reading.endDate && reading.endClock?.isExact ? 0 : startMinute;
   const endMinute =
@@ -118,10 +122,6 @@ export function resolveSchedules(
     startMinute !== null && startMinute <= reference.minuteOfDay
       ? shiftDate(reference.today, 1)
       : reference.today;
-
-  const { repeat = null } = reading;
-  if (!repeat && !reading.date && startMinute === null)
-    return [{ date: null, endDate: null, time, endTime, repeat }];
 
   const days = repeat
     ? findFirstOccurrences(reading, findEarliestDate())

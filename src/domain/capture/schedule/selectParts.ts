@@ -88,8 +88,6 @@ export function selectParts(
   phrases: SchedulePhrase[],
   { head, verb, rejectedRanges }: SelectionOptions,
 ): Selection {
-  const selection: Selection = { parts: [], discardedRanges: [] };
-  if (phrases.length === 0) return selection;
   const candidates = phrases.filter(
     (phrase, index) =>
       !phrase.isCorrection &&
@@ -99,15 +97,18 @@ export function selectParts(
   if (candidates.length > 1)
     candidates.sort((left, right) => rankPhrase(right, head) - rankPhrase(left, head));
 
+  const parts: SchedulePart[] = [];
   for (const phrase of candidates) {
-    const parts = phrase.parts.filter((part) => !overlapsAny(part, rejectedRanges));
-    const isCompatible = parts.every(({ reading }) =>
-      selection.parts.every((part) => canCombine(part.reading, reading)),
+    const newParts = phrase.parts.filter((part) => !overlapsAny(part, rejectedRanges));
+    const isCompatible = parts.every((old) =>
+      newParts.every(({ reading }) => canCombine(old.reading, reading)),
     );
-    if (isCompatible) selection.parts.push(...parts);
+    if (isCompatible) parts.push(...newParts);
   }
-  for (const phrase of phrases) {
+  const discardedRanges: TokenRange[] = [];
+  const selection = { parts, discardedRanges };
+  phrases.forEach((phrase) => {
     if (phrase.isCorrection && !overlapsAny(phrase, rejectedRanges)) applyCorrection(selection, phrase);
-  }
+  });
   return selection;
 }

@@ -21,8 +21,8 @@ const MARK = String.raw`!+|(?:[\ud800-\udfff\u2600-\u27bf]|\ufe0f|\u200d)+|[^${S
 /** Groups: line break, quotation or URL, word, stop. A mark has no group. */
 const TOKEN = new RegExp(`(${LINE_BREAK})|(${QUOTATION}|${URL})|(${WORD})|(${STOP})|${MARK}`, "g");
 
-/** Most words are only letters before a space, and need none of TOKEN's alternatives. */
-const SIMPLE_WORD = /[A-Za-z]{2,}(?= |$)/y;
+/** Most words are only letters, with a space after them or their punctuation, and need none of TOKEN's alternatives. */
+const SIMPLE_WORD = /(?:[A-Za-z]{2,}|[AIai])(?=[,.?]?(?: |$))/y;
 
 const BULLETS =
   /(?:[^\S\r\n]*(?:[-*+>•·‣⁃◦▪▫■□●○➤→–—−☐☑☒✓✔✅⬜]\ufe0f?(?!\d)|•|\[[ xX✓]?\]|\(?(?:\d{1,3}[.)]|[a-z]\))(?=\s|$)))+/y;

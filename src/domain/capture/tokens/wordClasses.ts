@@ -23,12 +23,12 @@ const UNDERIVED_NOUNS = defineWords("recover resource resort retail detail demo 
 const CAPITALIZED = /^[A-ZÀ-Þ](?![A-Z])/;
 /** The "e" that is left of "berries", "tomatoes" and "boxes". */
 const PLURAL_E = /(?:i|o|x|ch|sh|ss)e$/;
-const MAX_TERM_WORD_COUNT = 4;
+const INFLECTED_ENDINGS = defineWords("s y e");
 const MAX_VERB_DISTANCE = 5;
 
 /** True for "Sam" and "I", and false for "SAM", whose capitals say nothing about it. */
-export function isCapitalized(token: Token): boolean {
-  return CAPITALIZED.test(token.text);
+export function isCapitalized({ text, word }: Token): boolean {
+  return text !== word && CAPITALIZED.test(text);
 }
 
 export function isNumeric(token: Token): boolean {
@@ -51,6 +51,7 @@ function removePossessive(word: string): string {
 
 /** Returns a form that a word shares with its plural and its possessive. */
 export function toStem(word: string): string {
+  if (!INFLECTED_ENDINGS.has(word[word.length - 1] ?? "")) return word;
   const singular =
     word.endsWith("s") && !word.endsWith("ss") ? word.slice(0, word.endsWith("'s") ? -2 : -1) : word;
   if (singular.endsWith("y")) return `${singular.slice(0, -1)}i`;
@@ -94,14 +95,11 @@ export function startsObject(token: Token): boolean {
 
 /** Returns the token after the longest of `terms` that starts at `first`, or null when none does. */
 export function matchTerm(first: Token, terms: Terms): Token | null {
-  if (!terms.compoundStarts.has(first.word)) return terms.has(first.word) ? first.next : null;
-  let next: Token | null = null;
   let term = first.word;
-  let token = first;
-  for (let wordCount = 1; wordCount <= MAX_TERM_WORD_COUNT && token.kind === "word"; wordCount += 1) {
-    token = token.next;
-    if (terms.has(term)) next = token;
+  let next = terms.has(term) ? first.next : null;
+  for (let token = first.next; terms.prefixes.has(term) && token.kind === "word"; token = token.next) {
     term = `${term} ${token.word}`;
+    if (terms.has(term)) next = token.next;
   }
   return next;
 }

@@ -4,17 +4,19 @@ export function defineWords(source: string): ReadonlySet<string> {
 }
 
 export type Terms = ReadonlySet<string> & {
-  /** The first word of each term that has several, so that most words need only one lookup. */
-  compoundStarts: ReadonlySet<string>;
+  /** The leading words of each term that has several, "out" and "out of" for "out of town", so that a search stops early. */
+  prefixes: ReadonlySet<string>;
 };
 
 /** Returns the comma-separated terms of `source`; a term may have several words. */
 export function defineTerms(source: string): Terms {
   const terms = source.trim().split(/,\s*/);
-  const compoundStarts = terms
-    .filter((term) => term.includes(" "))
-    .map((term) => term.slice(0, term.indexOf(" ")));
-  return Object.assign(new Set(terms), { compoundStarts: new Set(compoundStarts) });
+  const prefixes = new Set<string>();
+  for (const term of terms) {
+    for (let index = term.indexOf(" "); index > 0; index = term.indexOf(" ", index + 1))
+      prefixes.add(term.slice(0, index));
+  }
+  return Object.assign(new Set(terms), { prefixes });
 }
 
 /** Maps each whitespace-separated word of a row to that row's value. */

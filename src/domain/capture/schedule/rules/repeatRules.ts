@@ -40,16 +40,16 @@ const WEEKDAY_LIST: Matcher<number[]> = {
   ...ANY_WEEKDAY,
   getSecondKeys: () => new Set([MATCH_END, ...LIST_SEPARATORS, "every", ...ANY_WEEKDAY.firstKeys]),
   match(first, reference) {
-    const weekdays = new Set<number>();
+    const weekdays: number[] = [];
     let next = first;
-    for (let token = first; ANY_WEEKDAY.match(token, reference) && !weekdays.has(token.value);) {
-      weekdays.add(token.value);
+    for (let token = first; ANY_WEEKDAY.match(token, reference) && !weekdays.includes(token.value);) {
+      weekdays.push(token.value);
       next = token.next;
       token = LIST_SEPARATORS.has(next.word) ? next.next : next;
       if (token.word === "and") token = token.next;
-      if (token.word === "every" && weekdays.size < MAX_LISTED_DAY_COUNT) token = token.next;
+      if (token.word === "every" && weekdays.length < MAX_LISTED_DAY_COUNT) token = token.next;
     }
-    return weekdays.size > 0 ? { value: [...weekdays], next } : null;
+    return weekdays.length > 0 ? { value: weekdays, next } : null;
   },
 };
 

@@ -54,7 +54,7 @@ function endsKnownName({ first, next }: SchedulePhrase): boolean {
   const start = findWordBefore(
     first,
     MAX_NAME_WORD_COUNT,
-    (token) => DATE_LIKE_NAMES.compoundStarts.has(token.word) && matchTerm(token, DATE_LIKE_NAMES) === next,
+    (token) => matchTerm(token, DATE_LIKE_NAMES) === next,
   );
   return start !== null && start.text !== start.word;
 }
@@ -130,14 +130,14 @@ function isInNameOfWork(phrase: SchedulePhrase): boolean {
   // In "Renew Passport Next Week" and "… In 2 Weeks", capitals are only the writer's habit.
   const isAdverbial = first.word === "in" ? isCapitalized(first) : ADVERBIAL_STARTS.has(first.word);
   if (isAdverbial || first.word === "at" || first.word === "by") return false;
-  const isPassage = first.key === TOKEN_CLASS.clock && parts.every(({ reading }) => reading.isAmbiguous);
-  if (!isPassage && !listTokens(phrase).some(isCapitalizedCommonWord)) return false;
   const verb = findWordBefore(
     first,
     MAX_NAME_WORD_COUNT,
     (token) => MEDIA_VERBS.has(token.word) || !(isCapitalized(token) || FUNCTION_WORDS.has(token.word)),
   );
-  return verb !== null && MEDIA_VERBS.has(verb.word);
+  if (!verb || !MEDIA_VERBS.has(verb.word)) return false;
+  const isPassage = first.key === TOKEN_CLASS.clock && parts.every(({ reading }) => reading.isAmbiguous);
+  return isPassage || listTokens(phrase).some(isCapitalizedCommonWord);
 }
 
 export function isInProperName(phrase: SchedulePhrase): boolean {
