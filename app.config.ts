@@ -48,6 +48,7 @@ const config: ExpoConfig = {
     "./plugins/withIosDisplayNames.ts",
     "./plugins/withIosIntents.ts",
     "./plugins/withAndroidEntryPoints.ts",
+    "./plugins/withAndroidIntents.ts",
     [
       "expo-splash-screen",
       {

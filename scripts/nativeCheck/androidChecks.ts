@@ -3,9 +3,11 @@ import { existsSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { type Checks, findAll, listLinkedModules } from "./nativeProjects";
+import appConfig from "../../app.config";
 import { LINKS } from "../../src/domain/system/links";
 
 const MANIFEST = "android/app/src/main/AndroidManifest.xml";
+const MAIN_ACTIVITY = `android/app/src/main/java/${appConfig.android?.package?.replaceAll(".", "/")}/MainActivity.kt`;
 const RESOURCES = "android/app/src/main/res";
 const SYSTEM_MODULE = "modules/offhand-system/android/src/main";
 
@@ -57,6 +59,11 @@ export const ANDROID_CHECKS: Checks = {
       "SEND",
       "SEND_MULTIPLE",
     ]),
+
+  "the activity normalizes each intent before a library reads it": (readFile) => {
+    assert.match(readFile(MAIN_ACTIVITY), /normalizeLaunchIntent\([^}]*super\.onCreate\(/);
+    assert.match(readFile(MAIN_ACTIVITY), /normalizeShareIntent\([^}]*super\.onNewIntent\(/);
+  },
 
   "the widget has a receiver": (readFile) =>
     assert.match(readFile(MANIFEST), /<receiver android:name="\.widget\.TodayWidget"/),
