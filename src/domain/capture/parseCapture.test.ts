@@ -158,7 +158,7 @@ describe("while text is typed", () => {
 describe("pasted text", () => {
   const CLEAN = "Don't forget to call Zoë on Friday\nDad's away Dec 3-5\nPrice the tiles #café refit";
 
-  function summarize(text) {
+  function summarizeItems(text) {
     return parseText(text).map(({ spans, sourceRange, title, person, ...fields }) => ({
       ...fields,
       title: title.toLowerCase().replace(/’/g, "'"),
@@ -181,7 +181,7 @@ describe("pasted text", () => {
       CLEAN.replace(/^/gm, bullet),
     ]),
   ])("with %s gives the same items", (_name, text) => {
-    expect(summarize(text)).toEqual(summarize(CLEAN));
+    expect(summarizeItems(text)).toEqual(summarizeItems(CLEAN));
   });
 
   test("an emoji stays in the title and hides no date", () => {

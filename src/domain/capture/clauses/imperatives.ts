@@ -29,7 +29,7 @@ const PREDICATE_STARTS = defineWords("is are was were has isn't turns turning st
 const NAME_LIKE_PHRASAL_VERBS = new Set(["chip in", "chip away", "max out", "mark out"]);
 const ABSENCE_STARTS = defineWords("away off on in out pto ooo traveling travelling abroad");
 
-function namesOccasion({ word }: Token): boolean {
+function isEventNoun({ word }: Token): boolean {
   return OCCASIONS.has(word) || TRAVEL_NOUNS.has(word) || LEAVE_NOUNS.has(word) || BIRTHDAY_WORDS.has(word);
 }
 
@@ -37,7 +37,7 @@ function isNounLikeUse(token: Token): boolean {
   const { next } = token;
   if (!isFreeWord(next) || next.word === "and" || next.word === "for" || next.word === "of") return true;
   if (PARTICLES.has(next.word)) return false;
-  const isCompound = PRODUCT_NOUNS.has(next.word) || namesOccasion(next) || UTILITY_NOUNS.has(next.word);
+  const isCompound = PRODUCT_NOUNS.has(next.word) || isEventNoun(next) || UTILITY_NOUNS.has(next.word);
   if (GROCERY_MODIFIERS.has(token.word) && matchGrocery(next)) return true;
   const grocery = matchGrocery(token);
   return isCompound || (grocery !== null && grocery !== next);
@@ -49,7 +49,7 @@ export function isImperative(token: Token): boolean {
   if (!isFreeWord(token) || !isVerb(token) || PREDICATE_STARTS.has(next.word)) return false;
   if (PLAIN_VERBS.has(word)) return word !== "meet" || next.word !== "and";
   if (matchTerm(token, COMPOUND_NOUNS)) return false;
-  if (VERB_LIKE_NAMES.has(word) && (ABSENCE_STARTS.has(next.word) || namesOccasion(next))) {
+  if (VERB_LIKE_NAMES.has(word) && (ABSENCE_STARTS.has(next.word) || isEventNoun(next))) {
     return NAME_LIKE_PHRASAL_VERBS.has(`${word} ${next.word}`);
   }
   if (SHARED_ACTIVITIES.has(word) && next.word === "with") return false;

@@ -8,7 +8,8 @@ import {
   type Reference,
 } from "../matching/defineRule";
 import { isUnmarked, markPhrase, TOKEN_CLASS, type TokenRange } from "../tokens/token";
-import { isContentWord, isDescribedNoun, isVerb } from "../tokens/wordClasses";
+import { isContentWord, isVerb } from "../tokens/wordClasses";
+import { isDescribedNoun } from "../tokens/wordContext";
 import { defineWords } from "../vocabulary/defineWords";
 
 /** After these, "never mind" and "scratch that" are words of a title. */

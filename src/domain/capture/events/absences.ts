@@ -17,7 +17,7 @@ export function isAbsence(event: EventReading | null): boolean {
 }
 
 function isPersonal(subject: readonly Token[]): boolean {
-  const last = subject[subject.length - 1];
+  const last = subject.at(-1);
   return !last || isKnownPerson(last) || !(IMPERSONAL_NOUNS.has(last.word) || OCCASIONS.has(last.word));
 }
 
@@ -57,7 +57,7 @@ export function readAbsenceState(words: readonly Token[]): EventReading | null {
 
 /** "Alex's work trip", "Half term holiday". */
 export function readAbsenceNoun(nounPhrase: readonly Token[]): EventReading | null {
-  const head = nounPhrase[nounPhrase.length - 1]?.word ?? "";
+  const head = nounPhrase.at(-1)?.word ?? "";
   if (!TRAVEL_NOUNS.has(head) && !LEAVE_NOUNS.has(head)) return null;
   return {
     kind: TRAVEL_NOUNS.has(head) ? "trip" : "vacation",
@@ -80,7 +80,7 @@ export function readStay(words: readonly Token[]): EventReading | null {
 
   // An unknown word may be a name, unless it looks like the "builders" of "builders in kitchen".
   const hasVerb = subject.length < index;
-  const looksLikeThing = subject.some(({ word }) => word.endsWith("s") || word.endsWith("ing"));
-  const mayBeName = subject.length <= 2 && (hasVerb || isCapitalized(destination) || !looksLikeThing);
+  const looksLikeCommonNoun = subject.some(({ word }) => word.endsWith("s") || word.endsWith("ing"));
+  const mayBeName = subject.length <= 2 && (hasVerb || isCapitalized(destination) || !looksLikeCommonNoun);
   return mayBeName || subject.some(isPersonWord) ? { kind: "trip", person: formatPerson(subject) } : null;
 }

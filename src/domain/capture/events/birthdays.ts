@@ -13,7 +13,7 @@ export function readBirthday(words: readonly Token[], nounPhrase: readonly Token
   if (turnsIndex > 0) return { kind: "birthday", person: formatPerson(readSubject(words, turnsIndex) ?? []) };
 
   const first = nounPhrase[0];
-  const head = nounPhrase[nounPhrase.length - 1];
+  const head = nounPhrase.at(-1);
   if (!first || !head) return null;
   if (
     BIRTHDAY_WORDS.has(first.word) &&

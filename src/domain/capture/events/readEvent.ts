@@ -58,7 +58,7 @@ export function readEvent(titleTokens: readonly Token[], mayLastDays: boolean): 
   const birthday = readBirthday(words, nounPhrase);
   if (birthday) return birthday;
 
-  const head = nounPhrase[nounPhrase.length - 1];
+  const head = nounPhrase.at(-1);
   const isOccasion = namesOccasion(nounPhrase);
   // "Doctor" is an occasion, but "doctor on holiday" is an absence.
   if (isOccasion && !(head && isKnownPerson(head))) return OTHER_EVENT;

@@ -10,7 +10,7 @@ import type { Draft } from "./draft";
 import { completeSpans, listFieldSpans } from "./spans";
 import { formatTitle } from "./title";
 
-export type BuildOptions = {
+type BuildOptions = {
   text: string;
   context: CaptureContext;
   reference: Reference;

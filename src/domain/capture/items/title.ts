@@ -37,7 +37,7 @@ function isDangling(token: Token, titleLength: number, isStatement: boolean): bo
 function removeStrayMarks(tokens: readonly Token[]): Token[] {
   const kept: Token[] = [];
   for (const token of tokens) {
-    const last = kept[kept.length - 1];
+    const last = kept.at(-1);
     const followsGap = last !== token.previous;
     const isStray = isSeparator(token) && (!last || (followsGap && isSeparator(last)));
     if (last && followsGap && BRACKETS.get(last.word) === token.word) kept.pop();
@@ -48,18 +48,18 @@ function removeStrayMarks(tokens: readonly Token[]): Token[] {
 
 /** True for "… tomorrow remind me", and false for "ask Ana to remind me". */
 function endsWithRequest(tokens: readonly Token[]): boolean {
-  if (tokens.length <= 2 || tokens[tokens.length - 1]?.word !== "me") return false;
-  return tokens[tokens.length - 2]?.word === "remind" && tokens[tokens.length - 3]?.word !== "to";
+  if (tokens.length <= 2 || tokens.at(-1)?.word !== "me") return false;
+  return tokens.at(-2)?.word === "remind" && tokens.at(-3)?.word !== "to";
 }
 
 /** Drops the punctuation and the linking words that removing phrases has left without a purpose. */
 export function trimTitleTokens(tokens: readonly Token[], isStatement: boolean): Token[] {
   const kept = tokens.some(({ kind }) => kind !== "word") ? removeStrayMarks(tokens) : tokens.slice();
   if (isStatement && endsWithRequest(kept)) kept.length -= 2;
-  let last = kept[kept.length - 1];
+  let last = kept.at(-1);
   while (last && isDangling(last, kept.length, isStatement)) {
     kept.pop();
-    last = kept[kept.length - 1];
+    last = kept.at(-1);
   }
   return kept;
 }
@@ -78,14 +78,14 @@ function joinTokenTexts(tokens: readonly Token[]): string {
   return /[^ -~]/.test(text) ? text.replace(SPACES_AND_CONTROLS, " ").normalize("NFC") : text;
 }
 
-function capitalize(text: string): string {
+function capitalizeTitle(text: string): string {
   const initial = text.charAt(0).toUpperCase();
   return text.startsWith(initial) || CASE_SENSITIVE_START.test(text) ? text : initial + text.slice(1);
 }
 
 /** Returns the title that `tokens` spell, and as notes whatever does not fit in a title. */
 export function formatTitle(tokens: readonly Token[], isQuestion: boolean): { title: string; notes: string } {
-  const text = capitalize(joinTokenTexts(tokens));
+  const text = capitalizeTitle(joinTokenTexts(tokens));
   const ending = isQuestion ? "?" : "";
   const maxLength = MAX_TITLE_LENGTH - ending.length;
   if (text.length <= maxLength) return { title: text + ending, notes: "" };

@@ -35,7 +35,7 @@ export function readWords(segment: Segment, rejectedRanges: readonly TextRange[]
   return { range: segment, schedules, priority, list: list ?? segment.leadIn.head.listScope, rejectedRanges };
 }
 
-export type TitleOptions = {
+type TitleOptions = {
   /** The free words before this one are the lead-in. */
   start: Token;
   /** The tokens of schedule phrases that leave the title. */

@@ -60,7 +60,7 @@ export function asksForGroceries(titleTokens: readonly Token[], verb: Token | nu
   if (verb?.word === "pick" && !titleTokens.some(({ word }) => word === "up")) return false;
 
   for (const token of titleTokens) {
-    if (token !== verb && isGroceryHead(token, titleTokens[titleTokens.length - 1]?.next)) return true;
+    if (token !== verb && isGroceryHead(token, titleTokens.at(-1)?.next)) return true;
     // What follows "for" or "from" is not what is bought.
     if (!isErrand && PREPOSITIONS.has(token.word) && token.word !== "of" && token.word !== "on") return false;
   }

@@ -6,7 +6,7 @@ import type { CaptureContext, CaptureItemType } from "../types";
 import { asksForGroceries } from "./groceries";
 import type { ListIndex } from "./listIndex";
 
-export type ListClues = {
+type ListGuessInput = {
   type: CaptureItemType;
   title: string;
   titleTokens: readonly Token[];
@@ -15,7 +15,7 @@ export type ListClues = {
 
 /** Returns the list with most words of its name in the title; of several, the one matched first. */
 function findByKeyword(
-  { titleTokens, verb }: ListClues,
+  { titleTokens, verb }: ListGuessInput,
   index: ListIndex,
   rejectedRanges: readonly TextRange[],
 ): string | null {
@@ -48,12 +48,12 @@ function findByEarlierTitle(title: string, { listIdsByTitle, lists }: CaptureCon
 }
 
 /** Returns the list for an item that names none, or null for Inbox. */
-export function guessList(clues: ListClues, index: ListIndex, context: CaptureContext): string | null {
+export function guessList(input: ListGuessInput, index: ListIndex, context: CaptureContext): string | null {
   if (context.lists.length === 0) return null;
   const listId =
-    findByKeyword(clues, index, context.rejectedRanges ?? []) ?? findByEarlierTitle(clues.title, context);
+    findByKeyword(input, index, context.rejectedRanges ?? []) ?? findByEarlierTitle(input.title, context);
   if (listId !== null) return listId;
   const isGrocery =
-    index.groceryListId !== null && clues.type === "task" && asksForGroceries(clues.titleTokens, clues.verb);
+    index.groceryListId !== null && input.type === "task" && asksForGroceries(input.titleTokens, input.verb);
   return isGrocery ? index.groceryListId : null;
 }

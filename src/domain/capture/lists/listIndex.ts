@@ -21,7 +21,7 @@ const NON_LETTERS = /[^0-9a-z\u00c0-\u1fff\u3040-\ud7ff]/g;
 const NAME_MARKS = defineWords("& ' -");
 const MAX_NAME_TOKEN_COUNT = 16;
 const GENERIC_STEMS = new Set([...GENERIC_LIST_WORDS].map(toStem));
-const GROCERY_STEMS = new Set([...GROCERY_LIST_WORDS].map(toStem));
+const GROCERY_LIST_STEMS = new Set([...GROCERY_LIST_WORDS].map(toStem));
 
 /** The parser runs on every keystroke with equal lists. */
 let cache: { lists: readonly CaptureList[]; index: ListIndex } | null = null;
@@ -50,8 +50,11 @@ function createListIndex(lists: readonly CaptureList[]): ListIndex {
     for (const stem of stems) {
       const isDistinctive = stems.size === 1 || !GENERIC_STEMS.has(stem);
       entriesByKeyword.set(stem, [...(entriesByKeyword.get(stem) ?? []), { listId: id, isDistinctive }]);
-      // "Groceries" is a better home for food than an earlier "Christmas shopping".
-      if (GROCERY_STEMS.has(stem) && (groceryListId === null || (stems.size === 1 && stem !== "shopping")))
+      // "Groceries" takes precedence over an earlier "Christmas shopping".
+      if (
+        GROCERY_LIST_STEMS.has(stem) &&
+        (groceryListId === null || (stems.size === 1 && stem !== "shopping"))
+      )
         groceryListId = id;
     }
   }
@@ -93,6 +96,6 @@ function matchWholeName(first: Token, { idsByName, namePrefixes }: ListIndex): N
 export function matchListName(first: Token, index: ListIndex): NameMatch | null {
   const match = matchWholeName(first, index);
   // Any name for the shopping list means the one that the user has.
-  const isGroceryAlias = !match && first.next.word === "list" && GROCERY_STEMS.has(toStem(first.word));
+  const isGroceryAlias = !match && first.next.word === "list" && GROCERY_LIST_STEMS.has(toStem(first.word));
   return isGroceryAlias && index.groceryListId ? { listId: index.groceryListId, next: first.next } : match;
 }

@@ -10,11 +10,12 @@ import {
   type Token,
   type TokenRange,
 } from "../tokens/token";
-import { isContentWord, isDescribedNoun, isVerb } from "../tokens/wordClasses";
+import { isContentWord, isVerb } from "../tokens/wordClasses";
+import { isDescribedNoun } from "../tokens/wordContext";
 import { defineWords } from "../vocabulary/defineWords";
 import { CONNECTORS, DEFINITE_DETERMINERS, DETERMINERS } from "../vocabulary/functionWords";
 
-export type ListOptions = {
+type ListOptions = {
   listIndex: ListIndex;
   rejectedRanges: readonly TextRange[];
   reference: Reference;
@@ -30,7 +31,7 @@ const TRIGGER_WORDS = new Set([...ADD_VERBS, ...INFORMAL_ADD_VERBS, ...DESTINATI
 const RELATIVE_DAYS = defineWords("today tomorrow tonight next");
 const MAX_HEADING_TOKEN_COUNT = 8;
 
-/** Places to add something that are none of the user's lists. */
+/** Destinations that are none of the user's lists. */
 const DEFAULT_DESTINATION = definePhrases(true, [
   "list|calendar|diary|reminders|tasks|inbox|to-dos|todos",
   "to-do|todo|task|reminder list",
@@ -125,7 +126,7 @@ function isScopeOver({ phrase, reach }: Scope, token: Token): boolean {
   return reach === "line" || (token.previous.kind === "lineBreak" && token.previous !== phrase.next);
 }
 
-/** Makes entries of the things before or after the tag in "tofu, rice #groceries". Returns the scope after it. */
+/** Makes entries of the words before or after the tag in "tofu, rice #groceries". Returns the scope after it. */
 function scopeGroceries(phrase: ListPhrase): Scope | null {
   if (isSentenceBoundary(phrase.first.previous)) return { phrase, reach: "sentence" };
   let first = phrase.first;

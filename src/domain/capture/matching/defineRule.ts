@@ -25,7 +25,7 @@ export type Matcher<Value> = {
   match: (token: Token, reference: Reference) => Match<Value> | null;
 };
 
-export type Rule<Value> = Matcher<Value> & { name: string };
+type Rule<Value> = Matcher<Value> & { name: string };
 
 type ValuesOf<Pattern> = Pattern extends readonly [infer Head, ...infer Tail]
   ? Head extends Matcher<infer Value>

@@ -32,7 +32,7 @@ export function getMonth(date: CalendarDate): number {
 /** What moment has computed from one date. */
 type CachedDay = { weekday: number; datesByDayCount: Map<number, CalendarDate> };
 
-/** Each keystroke parses the same phrases against the same today, and a moment costs more than a rule does. */
+/** Each keystroke parses the same phrases against the same today, and creating a moment is slower than matching a rule. */
 const cachedDays = new Map<CalendarDate, CachedDay>();
 
 function getCachedDay(date: CalendarDate): CachedDay {

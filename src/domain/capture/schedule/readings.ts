@@ -1,6 +1,8 @@
 import { findWeekday } from "./calendar";
 import type { Reading, SchedulePart } from "./types";
 
+export const UNSUPPORTED: Reading = { isUnsupported: true };
+
 /** True for "next week" and "on Tuesday". */
 function isDayOfWeek(week: Reading, day: Reading): boolean {
   return week.weekStart !== undefined && day.dayQuery?.weekday !== undefined;

@@ -6,22 +6,18 @@ import {
   MINUTES_PER_DAY,
   MINUTES_PER_HOUR,
   MONDAY,
+  NOON_HOUR,
   shiftDate,
 } from "./calendar";
 import type { Clock, Reading } from "./types";
-import type { CalendarDate, RepeatFrequency, WallClockTime } from "../../../types/entities";
+import type { CalendarDate, WallClockTime } from "../../../types/entities";
 import { toWallClockTime } from "../../calendarDates";
 import type { Reference } from "../matching/defineRule";
 import type { Token } from "../tokens/token";
+import type { CaptureItem } from "../types";
 import { type DayPart, EVENING_WORDS, MORNING_WORDS } from "../vocabulary/calendarWords";
 
-export type Schedule = {
-  date: CalendarDate | null;
-  endDate: CalendarDate | null;
-  time: WallClockTime | null;
-  endTime: WallClockTime | null;
-  repeat: RepeatFrequency | null;
-};
+type Schedule = Pick<CaptureItem, "date" | "endDate" | "time" | "endTime" | "repeat">;
 
 const UNSCHEDULED: Schedule = { date: null, endDate: null, time: null, endTime: null, repeat: null };
 const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
@@ -51,15 +47,15 @@ function resolveStartMinute(
 ): number | null {
   const { clock, endClock, date, repeat } = reading;
   if (!clock) return reading.dayPart ? DEFAULT_HOURS[reading.dayPart] * MINUTES_PER_HOUR : null;
-  const morningMinute = (clock.hour % 12) * MINUTES_PER_HOUR + clock.minute;
+  const morningMinute = (clock.hour % NOON_HOUR) * MINUTES_PER_HOUR + clock.minute;
   const isAfterMidnight = reading.dayPart === "night" && morningMinute < FIRST_NIGHT_HOUR * MINUTES_PER_HOUR;
-  if (isAfterMidnight && clock.hour <= 12)
+  if (isAfterMidnight && clock.hour <= NOON_HOUR)
     return morningMinute === 0 ? MINUTES_PER_DAY - 1 : MINUTES_PER_DAY + morningMinute;
   if (clock.isExact) return clock.hour * MINUTES_PER_HOUR + clock.minute;
   if (endClock?.isExact) return resolveAgainstEnd(morningMinute, endClock);
 
   const dayPart = reading.dayPart ?? inferDayPart(titleTokens);
-  if (dayPart === "morning" && clock.hour !== 12) return morningMinute;
+  if (dayPart === "morning" && clock.hour !== NOON_HOUR) return morningMinute;
   if (dayPart ?? morningMinute < FIRST_MORNING_HOUR * MINUTES_PER_HOUR)
     return morningMinute + HALF_DAY_MINUTES;
   const isToday = !repeat && (date ?? reference.today) === reference.today;

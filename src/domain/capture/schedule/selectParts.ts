@@ -1,3 +1,4 @@
+import { NOON_HOUR } from "./calendar";
 import { canCombine } from "./readings";
 import type { SchedulePart } from "./types";
 import type { TextRange } from "../../../types/entities";
@@ -13,13 +14,13 @@ const RELATIVE_STARTS = defineWords("today tomorrow tmrw tmr tonight in");
 const NOTING_VERBS = defineWords("note remember record mark add");
 const LIST_SEPARATORS = defineWords("or and & /");
 
-export type Selection = {
+type Selection = {
   parts: SchedulePart[];
   /** Corrected parts and the markers that corrected them. */
   discardedRanges: TokenRange[];
 };
 
-export type SelectionOptions = {
+type SelectionOptions = {
   /** The first word of the item's title. */
   head: Token;
   /** The item's imperative verb. */
@@ -66,8 +67,8 @@ function inheritMeridiem(part: SchedulePart, replacedParts: SchedulePart[]): Sch
   const { clock } = part.reading;
   const oldClock = replacedParts.find(({ reading }) => reading.clock)?.reading.clock;
   if (!clock || clock.isExact || !oldClock?.isExact) return part;
-  const morningHour = clock.hour % 12;
-  const hour = Math.abs(morningHour - oldClock.hour) <= 6 ? morningHour : morningHour + 12;
+  const morningHour = clock.hour % NOON_HOUR;
+  const hour = Math.abs(morningHour - oldClock.hour) <= NOON_HOUR / 2 ? morningHour : morningHour + NOON_HOUR;
   return { ...part, reading: { ...part.reading, clock: { hour, minute: clock.minute, isExact: true } } };
 }
 

@@ -14,9 +14,9 @@ export type Segment = TokenRange & {
   carriesDate: boolean;
 };
 
-/** End a capture, so no item is on its way after one of them. */
+/** These end a capture, so no partial item follows one of them. */
 const CLOSING_WORDS = defineWords("thanks you please it all everything now ok okay");
-/** May be turning into a hesitation or into the number of a line: "u", "2". */
+/** May be the prefix of a hesitation or of a line's number: "u", "2". */
 const FIRST_KEYSTROKE = /^(?:[uehx]|\d\d?)$/;
 
 /** A stop inside a phrase ("Tuesday. No, Wednesday") or before a closing parenthesis ends no sentence. */
@@ -42,11 +42,11 @@ function isTag({ phrase }: Token): boolean {
 }
 
 /** True for "Urgent." or "#work" standing alone after an item on the same line. */
-function isAfterthought(segment: Segment): boolean {
+function isTrailingTag(segment: Segment): boolean {
   return segment.first.previous.kind === "stop" && isEmpty(segment) && listTokens(segment).some(isTag);
 }
 
-/** While text is arriving, a row waits out its first keystroke and then stays, even as a mere "Also". */
+/** With `isPartial`, the last segment gets a row from its second character on, even when it is only a lead-in: "Also". */
 function makesRow(segment: Segment, isPartial: boolean): boolean {
   const { first, next } = segment;
   if (!isPartial || next.kind !== "edge") return !isEmpty(segment);
@@ -73,8 +73,8 @@ export function splitItems(range: TokenRange, reference: Reference, context: Cap
         continue;
       }
       const segment = createSegment(piece, piece.leadIn, piece.first !== first);
-      const previous = segments[segments.length - 1];
-      if (previous && (joinedIndexes.includes(piece.first.startIndex) || isAfterthought(segment))) {
+      const previous = segments.at(-1);
+      if (previous && (joinedIndexes.includes(piece.first.startIndex) || isTrailingTag(segment))) {
         previous.next = segment.next;
         previous.isAsked ||= segment.isAsked;
       } else if (makesRow(segment, isPartial)) {

@@ -1,10 +1,10 @@
 import { addPhrase, addWord, type Clause, openClause } from "./clause";
-import { joinsFixedPair, readSeparators, type Separators, startsEntry } from "./entryStarts";
 import { canEndBefore, isTrailingPhrase } from "./itemEnds";
 import { isExplicit, type Link, readLink } from "./link";
-import { startsWithQuestion } from "./questionStarts";
-import { startsWithStatement } from "./statementStarts";
-import { opensWithTaskVerb } from "./verbStarts";
+import { joinsFixedPair, readSeparators, type Separators, startsEntry } from "./starts/entryStarts";
+import { startsWithQuestion } from "./starts/questionStarts";
+import { startsWithStatement } from "./starts/statementStarts";
+import { startsWithTaskVerb } from "./starts/verbStarts";
 import { type LeadIn, readLeadIn } from "../clauses/leadIn";
 import type { Reference } from "../matching/defineRule";
 import { isFreeWord, isQuestionMark, type Token, type TokenRange } from "../tokens/token";
@@ -35,7 +35,7 @@ function startsItem(clause: Clause, leadIn: LeadIn, link: Link, reference: Refer
   if (leadIn.openingPhrase && clause.hasDate && isExplicit(link) && !PREPOSITIONS.has(head.word)) return true;
   return (
     startsWithQuestion(clause, head, link) ||
-    opensWithTaskVerb(clause, head, link) ||
+    startsWithTaskVerb(clause, head, link) ||
     (!isMessage && startsWithStatement(clause, head, link, reference))
   );
 }

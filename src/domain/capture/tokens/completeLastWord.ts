@@ -74,7 +74,7 @@ function isFragment(last: Token): boolean {
   return SHORT_WORD.test(word) && !isKnownPerson(last);
 }
 
-/** Reads a half-typed last word as the word that it is becoming. Its text, and so any title, is unchanged. */
+/** Reads a half-typed last word as its likely completion. Its text, and so any title, is unchanged. */
 export function completeLastWord(last: Token, textLength: number): void {
   if (last.kind !== "word" || last.endIndex !== textLength || last.key !== last.word) return;
   last.isFragment = isFragment(last);

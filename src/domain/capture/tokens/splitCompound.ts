@@ -67,7 +67,7 @@ export function splitCompound(word: string): Piece[] | null {
     const match = PIECE.exec(word);
     if (!match) return null;
     const piece = { word: match[0], key: PIECE_CLASSES[match.indexOf(match[0], 1) - 1] ?? null };
-    if (!isValidPiece(piece, pieces[pieces.length - 1])) return null;
+    if (!isValidPiece(piece, pieces.at(-1))) return null;
     if (piece.key !== null) numberCount += 1;
     pieces.push(piece);
   }

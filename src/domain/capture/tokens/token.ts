@@ -29,7 +29,7 @@ export type Token = {
   startIndex: number;
   endIndex: number;
   hasSpaceBefore: boolean;
-  /** The last word of partial text, too short or too odd to be finished, so no item starts because of it. */
+  /** The last word of partial text, when it is probably a prefix of another word, so no item starts because of it. */
   isFragment: boolean;
   previous: Token;
   next: Token;
@@ -57,10 +57,10 @@ export type PriorityPhrase = TokenRange & { kind: "priority"; priority: Priority
 export type ListPhrase = TokenRange & { kind: "list"; listId: string | null };
 
 /** The "add" of "add … to groceries". */
-export type AddPhrase = TokenRange & { kind: "add" };
+type AddPhrase = TokenRange & { kind: "add" };
 
 /** "Scratch that", which removes the item before it. */
-export type RetractionPhrase = TokenRange & { kind: "retraction" };
+type RetractionPhrase = TokenRange & { kind: "retraction" };
 
 export type Phrase = SchedulePhrase | PriorityPhrase | ListPhrase | AddPhrase | RetractionPhrase;
 

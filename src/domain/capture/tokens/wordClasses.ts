@@ -1,20 +1,8 @@
-import { findWordBefore, isFreeWord, type Token, TOKEN_CLASS } from "./token";
+import { isFreeWord, type Token, TOKEN_CLASS } from "./token";
 import { defineWords, type Terms } from "../vocabulary/defineWords";
-import {
-  DETERMINERS,
-  FUNCTION_WORDS,
-  NOUN_MARKERS,
-  OBJECT_PRONOUNS,
-  PARTICLES,
-} from "../vocabulary/functionWords";
-import { OCCASIONS } from "../vocabulary/occasions";
+import { DETERMINERS, FUNCTION_WORDS, OBJECT_PRONOUNS } from "../vocabulary/functionWords";
 import { GIVEN_NAMES, PERSON_NOUNS } from "../vocabulary/people";
 import { COMMON_VERBS, NOUN_LIKE_VERBS, PLAIN_VERBS } from "../vocabulary/verbs";
-
-/** The word before one of these is the subject of a new statement. */
-const PREDICATE_STARTS = defineWords("is are turns away off");
-/** Content words that follow a date without being described by it: "keep Friday free". */
-const NON_NOUNS = defineWords("p1 p2 p3 urgent called named titled labeled labelled saying free clear");
 
 const VERBS = new Set([...PLAIN_VERBS, ...COMMON_VERBS, ...NOUN_LIKE_VERBS]);
 const DERIVED_VERB = /^(?:re|un|de|pre)-?(.{3,})$|^.{4,}(?:ize|ify)$/;
@@ -24,7 +12,6 @@ const CAPITALIZED = /^[A-ZÀ-Þ](?![A-Z])/;
 /** The "e" that is left of "berries", "tomatoes" and "boxes". */
 const PLURAL_E = /(?:i|o|x|ch|sh|ss)e$/;
 const INFLECTED_ENDINGS = defineWords("s y e");
-const MAX_VERB_DISTANCE = 5;
 
 /** True for "Sam" and "I", and false for "SAM", whose capitals say nothing about it. */
 export function isCapitalized({ text, word }: Token): boolean {
@@ -51,7 +38,7 @@ function removePossessive(word: string): string {
 
 /** Returns a form that a word shares with its plural and its possessive. */
 export function toStem(word: string): string {
-  if (!INFLECTED_ENDINGS.has(word[word.length - 1] ?? "")) return word;
+  if (!INFLECTED_ENDINGS.has(word.at(-1) ?? "")) return word;
   const singular =
     word.endsWith("s") && !word.endsWith("ss") ? word.slice(0, word.endsWith("'s") ? -2 : -1) : word;
   if (singular.endsWith("y")) return `${singular.slice(0, -1)}i`;
@@ -102,35 +89,4 @@ export function matchTerm(first: Token, terms: Terms): Token | null {
     if (terms.has(term)) next = token.next;
   }
   return next;
-}
-
-/**
- * True when `token` looks like the noun that the number or date before it describes, and not like the rest of
- * the sentence or the start of another item.
- */
-export function isDescribedNoun(token: Token): boolean {
-  if (!isContentWord(token) || token.key !== token.word || token.word.startsWith("#")) return false;
-  if (PLAIN_VERBS.has(token.word) || isKnownPerson(token) || isPossessive(token)) return false;
-  if (token.isFragment && isSpelledNumber(token.previous)) return false;
-  const { next } = token;
-  if (next.word === "priority" || NON_NOUNS.has(token.word)) return false;
-  if (isVerb(token) && isFreeWord(next) && (PARTICLES.has(next.word) || isPerson(next))) return false;
-  if (COMMON_VERBS.has(token.word) && (isContentWord(next) || next.word === "to")) return false;
-  if (OCCASIONS.has(token.word) && next.word === "with") return false;
-  return !startsObject(next) && !PREDICATE_STARTS.has(next.word);
-}
-
-function continuesNounPhrase({ previous }: Token): boolean {
-  return isContentWord(previous) || NOUN_MARKERS.has(previous.word);
-}
-
-/** True when `token` is a verb whose object has not begun: the "book" of "book Friday flight". */
-export function awaitsObject(token: Token): boolean {
-  return isVerb(token) && !OCCASIONS.has(token.word) && !continuesNounPhrase(token);
-}
-
-/** True when one of `verbs` opens the clause of `token`; the "Mark" of "call Mark" does not. */
-export function followsVerb(token: Token, verbs: ReadonlySet<string>): boolean {
-  const verb = findWordBefore(token, MAX_VERB_DISTANCE, ({ word }) => verbs.has(word));
-  return verb !== null && !continuesNounPhrase(verb);
 }

@@ -56,7 +56,7 @@ export const DAY_PARTS = defineValues<DayPart>([
   ["night night's nights nite", "night"],
 ]);
 
-export type TimeUnit = "seconds" | "minutes" | "hours" | "days" | "weeks" | "fortnights" | "months" | "years";
+type TimeUnit = "seconds" | "minutes" | "hours" | "days" | "weeks" | "fortnights" | "months" | "years";
 
 export const TIME_UNITS = defineValues<TimeUnit>([
   ["seconds sec secs", "seconds"],

@@ -18,7 +18,7 @@ export const PLAIN_VERBS = defineWords(`
   refinance register rehearse reimburse reinstall remember remind remove rename renew reorder replace replenish reply
   repot reschedule resend reserve resolve respond restart restock restore resubmit retrieve revise rewrite rinse rotate
   rsvp sanitise sanitize save scrub see sell send settle sew sharpen shred soak solve speak sterilise sterilize straighten
-  submit subscribe suggest summarise summarize sweep take teach tell thank thaw throw tidy tighten transcribe translate
+  submit subscribe suggest summarise summarizeItems sweep take teach tell thank thaw throw tidy tighten transcribe translate
   troubleshoot unblock unclog uninstall unload unlock unpack unplug unsubscribe upload validate verify volunteer warn
   wear weigh winterize wipe withdraw write 
   accompany achieve acquire adapt align allow apologise appraise audition authorise automate avoid blanch brainstorm broil

@@ -1,6 +1,7 @@
 import { definePhrases, type Reference } from "../../matching/defineRule";
 import { markPhrase, type SchedulePhrase, type Token, TOKEN_CLASS } from "../../tokens/token";
-import { isContentWord, isDescribedNoun } from "../../tokens/wordClasses";
+import { isContentWord } from "../../tokens/wordClasses";
+import { isDescribedNoun } from "../../tokens/wordContext";
 import { defineWords } from "../../vocabulary/defineWords";
 import { findDay, getMonth } from "../calendar";
 import { mergeReadings } from "../readings";

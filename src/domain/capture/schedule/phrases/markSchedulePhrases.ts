@@ -16,8 +16,9 @@ import { DATE_RULES } from "../rules/dates/dateRules";
 import { REPEAT_RULES } from "../rules/repeatRules";
 import { TIME_AFTER_DATE, TIME_RULES } from "../rules/times/timeRules";
 import type { Reading, SchedulePart } from "../types";
+import { describesNoun, isAttribute } from "../wording/attributes";
 import { isSurname } from "../wording/properNames";
-import { describesNoun, isAttribute, isTitleWording } from "../wording/titleWording";
+import { isTitleWording } from "../wording/titleWording";
 
 /** The "t" is that of "2027-03-04T09:00". */
 const PART_SEPARATORS = defineWords(", - of t");
@@ -99,7 +100,7 @@ function groupParts(parts: SchedulePart[]): SchedulePhrase[] {
 function joinRanges(phrases: SchedulePhrase[]): SchedulePhrase[] {
   const joined: SchedulePhrase[] = [];
   for (const phrase of phrases) {
-    const previous = joined[joined.length - 1];
+    const previous = joined.at(-1);
     const range = previous && joinTimedRange(previous, phrase);
     if (range) joined.pop();
     joined.push(range ?? phrase);
@@ -109,8 +110,8 @@ function joinRanges(phrases: SchedulePhrase[]): SchedulePhrase[] {
 
 /** Drops a last part that turns out to describe the next word, as in "tomorrow weekly report". */
 function trimAmbiguousPart(phrase: SchedulePhrase): void {
-  const last = phrase.parts[phrase.parts.length - 1];
-  const previous = phrase.parts[phrase.parts.length - 2];
+  const last = phrase.parts.at(-1);
+  const previous = phrase.parts.at(-2);
   if (!previous || !last || !describesNoun(last)) return;
   phrase.parts.pop();
   phrase.next = previous.next;

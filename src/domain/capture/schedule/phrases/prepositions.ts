@@ -1,5 +1,5 @@
 import { type Token, TOKEN_CLASS } from "../../tokens/token";
-import { followsVerb } from "../../tokens/wordClasses";
+import { followsVerb } from "../../tokens/wordContext";
 import { defineWords } from "../../vocabulary/defineWords";
 import { NOUN_MARKERS } from "../../vocabulary/functionWords";
 import { MOTION_VERBS } from "../../vocabulary/verbs";

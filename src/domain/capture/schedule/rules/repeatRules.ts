@@ -1,4 +1,5 @@
 import { findDay, FRIDAY, getMonthEnd, LONGEST_MONTH_LENGTH, MONDAY, SATURDAY } from "../calendar";
+import { UNSUPPORTED } from "../readings";
 import { DAY } from "./dates/dayRules";
 import { POSITION } from "./dates/periodRules";
 import {
@@ -29,7 +30,6 @@ import { defineValues } from "../../vocabulary/defineWords";
 import type { Reading } from "../types";
 
 const EVERY = "every|each";
-const UNSUPPORTED: Reading = { isUnsupported: true };
 const LIST_SEPARATORS = new Set([",", "and", "&", "/", "+"]);
 const MAX_LISTED_DAY_COUNT = 7;
 

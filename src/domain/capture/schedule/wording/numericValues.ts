@@ -1,7 +1,8 @@
 /** Decides whether a number such as "8/10", "1:20" or "at 4" is a value of some kind, and so not a date or a time. */
 import type { CalendarDate } from "../../../../types/entities";
 import { findWordBefore, isFreeWord, type SchedulePhrase, type Token, TOKEN_CLASS } from "../../tokens/token";
-import { awaitsObject, followsVerb, isContentWord } from "../../tokens/wordClasses";
+import { isContentWord } from "../../tokens/wordClasses";
+import { awaitsObject, followsVerb } from "../../tokens/wordContext";
 import { ARTICLES, CONNECTORS, LINKING_VERBS, PREPOSITIONS } from "../../vocabulary/functionWords";
 import { OCCASIONS } from "../../vocabulary/occasions";
 import { ADJUSTABLE_DEVICES, SCORED_NOUNS, VALUE_LABELS } from "../../vocabulary/quantityWords";

@@ -7,15 +7,8 @@ import {
   type Token,
   TOKEN_CLASS,
 } from "../../tokens/token";
-import {
-  awaitsObject,
-  followsVerb,
-  isCapitalized,
-  isKnownPerson,
-  isSpelledNumber,
-  isVerb,
-  matchTerm,
-} from "../../tokens/wordClasses";
+import { isCapitalized, isKnownPerson, isSpelledNumber, isVerb, matchTerm } from "../../tokens/wordClasses";
+import { awaitsObject, followsVerb } from "../../tokens/wordContext";
 import { ADVERBIAL_STARTS } from "../../vocabulary/calendarWords";
 import { CONNECTORS, FUNCTION_WORDS, NOUN_MARKERS, PREPOSITIONS } from "../../vocabulary/functionWords";
 import {

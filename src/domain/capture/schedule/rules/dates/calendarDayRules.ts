@@ -12,7 +12,8 @@ import { DETERMINERS } from "../../../vocabulary/functionWords";
 import { NUMBER_LABELS } from "../../../vocabulary/quantityWords";
 import { getYear } from "../../calendar";
 import type { DayQuery } from "../../types";
-import { DAY_NUMBER, MONTH, NEXT, NUMBER, ORDINAL, YEAR } from "../terminals";
+import { DAY_NUMBER, MONTH, NEXT, NUMBER, ORDINAL } from "../terminals";
+import { YEAR } from "./yearRules";
 
 /** After one of these, "may" is a verb. */
 const WORDS_AFTER_AUXILIARY = defineWords("be have not need");

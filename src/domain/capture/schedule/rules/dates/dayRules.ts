@@ -8,17 +8,8 @@ import { TIME_UNITS } from "../../../vocabulary/calendarWords";
 import { defineWords } from "../../../vocabulary/defineWords";
 import { addOffset, findUpcomingDay, findWeekday, getDayOfWeek, shiftDate } from "../../calendar";
 import type { DayQuery } from "../../types";
-import {
-  DATE_OFFSET,
-  DAY_NUMBER,
-  NUMBER,
-  ORDINAL,
-  PLURAL_WEEKDAY,
-  WEEKDAY,
-  NEXT,
-  TOMORROW,
-  WEEK,
-} from "../terminals";
+import { DATE_OFFSET } from "../durations";
+import { DAY_NUMBER, NUMBER, ORDINAL, PLURAL_WEEKDAY, WEEKDAY, NEXT, TOMORROW, WEEK } from "../terminals";
 
 /** After these, "a week" is a duration or a frequency. */
 const DURATION_MARKERS = defineWords("for once twice times every");

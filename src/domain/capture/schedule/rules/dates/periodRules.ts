@@ -20,7 +20,8 @@ import {
   MONDAY,
 } from "../../calendar";
 import type { DayQuery } from "../../types";
-import { DAY_NUMBER, MONTH, ORDINAL, WEEKDAY, YEAR, NEXT, WEEK } from "../terminals";
+import { DAY_NUMBER, MONTH, ORDINAL, WEEKDAY, NEXT, WEEK } from "../terminals";
+import { YEAR } from "./yearRules";
 
 const LAST_POSITION = -1;
 const MAX_WEEKDAY_POSITION = 4;

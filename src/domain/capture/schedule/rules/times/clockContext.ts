@@ -1,13 +1,8 @@
 /** Decides from the words around a number whether it can be a time of day. */
 import type { SpokenClock } from "./clockRules";
 import { findWordBefore, type Token, TOKEN_CLASS, type TokenRange } from "../../../tokens/token";
-import {
-  followsVerb,
-  isContentWord,
-  isKnownPerson,
-  isPlural,
-  isSpelledNumber,
-} from "../../../tokens/wordClasses";
+import { isContentWord, isKnownPerson, isPlural, isSpelledNumber } from "../../../tokens/wordClasses";
+import { followsVerb } from "../../../tokens/wordContext";
 import { DAY_PARTS } from "../../../vocabulary/calendarWords";
 import { defineWords } from "../../../vocabulary/defineWords";
 import { ADJECTIVES } from "../../../vocabulary/functionWords";
@@ -32,7 +27,7 @@ const MAX_LOOKBACK_WORD_COUNT = 5;
 const NOUNS_AFTER_ONE = defineWords("point time go end");
 const QUARTER_HOUR_MINUTES = [15, 30, 45];
 /** Years that would otherwise pass for 24-hour times, such as 2025. */
-const YEAR = /^(?:19|20)[^03]/;
+const YEAR_DIGITS = /^(?:19|20)[^03]/;
 
 export function opensRange({ word }: Token): boolean {
   return word === "from" || word === "between";
@@ -107,7 +102,7 @@ function isPlausibleNumber({ hour, minute }: SpokenClock, token: Token): boolean
   if (isSpelledNumber(token) || token.word.length <= 2) return hour <= NOON_HOUR || followsDayName(token);
   return token.word.length === 3
     ? QUARTER_HOUR_MINUTES.includes(minute)
-    : minute % 5 === 0 && !YEAR.test(token.word);
+    : minute % 5 === 0 && !YEAR_DIGITS.test(token.word);
 }
 
 export function isValidClock(clock: SpokenClock, { first, next }: TokenRange): boolean {

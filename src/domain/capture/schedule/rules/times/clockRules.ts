@@ -21,7 +21,7 @@ const WORDS_BEFORE_TIME = defineWords("at @ from to - by until today tomorrow tm
  * How surely the words are a time. "3pm" is certain; "3:30" is likely; "three thirty" and "3.30" are possible;
  * "3" is just a number until a preposition or a date says otherwise.
  */
-export type Certainty = "certain" | "likely" | "possible" | "number";
+type Certainty = "certain" | "likely" | "possible" | "number";
 
 export type SpokenClock = Clock & { certainty: Certainty };
 

@@ -15,7 +15,8 @@ import { NUMBER_LABELS } from "../../../vocabulary/quantityWords";
 import { findDay, MINUTES_PER_DAY, MINUTES_PER_HOUR, shiftDate } from "../../calendar";
 import type { Clock, Reading } from "../../types";
 import { DAY } from "../dates/dayRules";
-import { DAY_NUMBER, DAY_PART, MINUTE_COUNT, RANGE_WORDS } from "../terminals";
+import { MINUTE_COUNT } from "../durations";
+import { DAY_NUMBER, DAY_PART, RANGE_WORDS } from "../terminals";
 
 /** A smaller number before a date is more often a count or a sequel than an hour. */
 const MIN_UNMARKED_HOUR = 5;
@@ -89,7 +90,7 @@ function readClock(clock: SpokenClock, scope: RuleScope): Reading | null {
   return readUnmarkedClock(clock, scope);
 }
 
-function readRange(clock: SpokenClock, endClock: SpokenClock, scope: RuleScope): Reading | null {
+function readClockRange(clock: SpokenClock, endClock: SpokenClock, scope: RuleScope): Reading | null {
   if (!isValidClockRange(clock, endClock, scope)) return null;
   const isMarked = [clock, endClock].some(
     ({ certainty }) => certainty === "certain" || certainty === "likely",
@@ -116,8 +117,8 @@ function readMinutesFromNow(minuteCount: number, { today, minuteOfDay }: Referen
 
 export const TIME_RULES: Matcher<Reading>[] = [
   defineRule("one time", [CLOCK], readClock),
-  defineRule("time range", ["from?", CLOCK, RANGE_WORDS, CLOCK], readRange),
-  defineRule("time range between", ["between", CLOCK, "and|&|-", CLOCK], readRange),
+  defineRule("time range", ["from?", CLOCK, RANGE_WORDS, CLOCK], readClockRange),
+  defineRule("time range between", ["between", CLOCK, "and|&|-", CLOCK], readClockRange),
   definePhrases({ clock: END_OF_WORKDAY, isAmbiguous: true }, [
     "eod|cob|eob",
     "the? end of the? work|business? day",

@@ -1,18 +1,18 @@
-import type { Clause } from "./clause";
-import { isExplicit, type Link } from "./link";
-import { hasInversion, isQuestionWord, startsQuestion } from "../clauses/questions";
-import type { Token } from "../tokens/token";
-import { isKnownPerson, isPerson, startsObject } from "../tokens/wordClasses";
-import { defineWords } from "../vocabulary/defineWords";
-import { AUXILIARIES, SUBJECT_PRONOUNS } from "../vocabulary/functionWords";
-import { INQUIRY_VERBS } from "../vocabulary/verbs";
+import { hasInversion, isQuestionWord, startsQuestion } from "../../clauses/questions";
+import type { Token } from "../../tokens/token";
+import { isKnownPerson, isPerson, startsObject } from "../../tokens/wordClasses";
+import { defineWords } from "../../vocabulary/defineWords";
+import { AUXILIARIES, SUBJECT_PRONOUNS } from "../../vocabulary/functionWords";
+import { INQUIRY_VERBS } from "../../vocabulary/verbs";
+import type { Clause } from "../clause";
+import { isExplicit, type Link } from "../link";
 
 /** Unlike "is" and "has", these seldom continue a statement. */
 const INTERROGATIVE_AUXILIARIES = defineWords("does did should shall");
 const RELATIVE_PRONOUNS = defineWords("who who's which whose");
 const ANTECEDENTS = defineWords("guy man woman lady person people one ones someone anyone everyone company");
 
-function startsWithQuestionWord(clause: Clause, head: Token, link: Link): boolean {
+function splitsAtQuestionWord(clause: Clause, head: Token, link: Link): boolean {
   const { previous } = head;
   if (head.next.kind !== "word") return false;
   // "Ask when it opens and how much it costs".
@@ -35,7 +35,7 @@ function startsWithQuestionWord(clause: Clause, head: Token, link: Link): boolea
   return hasInversion(head) || (head.word === "who" && !isKnownPerson(previous));
 }
 
-function startsWithAuxiliary(clause: Clause, head: Token, link: Link): boolean {
+function splitsAtAuxiliary(clause: Clause, head: Token, link: Link): boolean {
   const subject = head.next;
   if (clause.awaitsAuxiliary) return false;
   if (isExplicit(link)) return true;
@@ -55,8 +55,8 @@ function startsWithAuxiliary(clause: Clause, head: Token, link: Link): boolean {
 export function startsWithQuestion(clause: Clause, head: Token, link: Link): boolean {
   if (!startsQuestion(head)) return false;
   if (clause.isQuestion && clause.wordCount < 2) return false;
-  if (isQuestionWord(head)) return startsWithQuestionWord(clause, head, link);
+  if (isQuestionWord(head)) return splitsAtQuestionWord(clause, head, link);
   return AUXILIARIES.has(head.word)
-    ? startsWithAuxiliary(clause, head, link)
+    ? splitsAtAuxiliary(clause, head, link)
     : link !== "none" || !clause.isEmbedding;
 }

@@ -1,10 +1,8 @@
-import type { Clause } from "./clause";
-import type { Link } from "./link";
-import { isImperative } from "../clauses/imperatives";
-import { matchGrocery } from "../lists/groceries";
-import { isFreeWord, type Token } from "../tokens/token";
-import { isContentWord, isNumeric, isPerson, isPlural, isVerb, startsObject } from "../tokens/wordClasses";
-import { defineWords } from "../vocabulary/defineWords";
+import { isImperative } from "../../clauses/imperatives";
+import { matchGrocery } from "../../lists/groceries";
+import { isFreeWord, type Token } from "../../tokens/token";
+import { isContentWord, isNumeric, isPerson, isPlural, isVerb, startsObject } from "../../tokens/wordClasses";
+import { defineWords } from "../../vocabulary/defineWords";
 import {
   ADJECTIVES,
   ANAPHORIC_PRONOUNS,
@@ -12,7 +10,7 @@ import {
   LINKING_VERBS,
   PARTICLES,
   PREPOSITIONS,
-} from "../vocabulary/functionWords";
+} from "../../vocabulary/functionWords";
 import {
   CARRYING_VERBS,
   CONTACT_VERBS,
@@ -23,7 +21,9 @@ import {
   PLAIN_VERBS,
   PRODUCT_NOUNS,
   SHOPPING_VERBS,
-} from "../vocabulary/verbs";
+} from "../../vocabulary/verbs";
+import type { Clause } from "../clause";
+import type { Link } from "../link";
 
 /** The FREQUENT_VERBS that hardly ever describe the noun after them. */
 const SELDOM_MODIFIERS = defineWords("call text wash clean walk vacuum empty");
@@ -62,8 +62,8 @@ function continuesClause(clause: Clause, head: Token, link: Link): boolean {
   return !hasOwnObject || (link === "and" && CONTACT_VERBS.has(clause.verb.word) && !isPerson(head.next));
 }
 
-/** True when a word that can be a verb is one more thing in a list: "buy tape and paint rollers". */
-function isListedThing(clause: Clause, head: Token): boolean {
+/** True when a word that can be a verb is one more noun in a list: "buy tape and paint rollers". */
+function isListedNoun(clause: Clause, head: Token): boolean {
   const { word, next } = head;
   if (next.isFragment && NOUN_LIKE_VERBS.has(word)) return true;
   if (PLAIN_VERBS.has(word) || startsObject(next) || isPerson(next) || isPureParticle(next)) return false;
@@ -91,7 +91,7 @@ function followsCompleteNoun({ previous }: Token): boolean {
 }
 
 /** With nothing before it, only a clear verb with a clear object starts an item. */
-function isUnmistakableVerb(clause: Clause, head: Token): boolean {
+function isUnambiguousVerb(clause: Clause, head: Token): boolean {
   const { word, next, previous } = head;
   if (
     !isFreeWord(next) ||
@@ -121,7 +121,7 @@ function isUnmistakableVerb(clause: Clause, head: Token): boolean {
 }
 
 /** True for a verb with no object that is an item all the same: "then stretch", "and swim on Friday". */
-function standsAlone(clause: Clause, head: Token, link: Link): boolean {
+function isIntransitiveTask(clause: Clause, head: Token, link: Link): boolean {
   const { word, next } = head;
   // The object comes after a second verb: "and wash and dry the sheets".
   if (next.word === "and") return clause.hasObject && isVerb(next.next) && startsObject(next.next.next);
@@ -130,11 +130,11 @@ function standsAlone(clause: Clause, head: Token, link: Link): boolean {
 }
 
 /** True when a verb with its object starts a new item at `head`. */
-export function opensWithTaskVerb(clause: Clause, head: Token, link: Link): boolean {
+export function startsWithTaskVerb(clause: Clause, head: Token, link: Link): boolean {
   if (!isImperative(head) && (link === "none" || !isUnlistedVerb(head))) return false;
   if (continuesClause(clause, head, link)) return false;
-  if (link === "none") return !clause.awaitsVerb && !clause.isEmbedding && isUnmistakableVerb(clause, head);
+  if (link === "none") return !clause.awaitsVerb && !clause.isEmbedding && isUnambiguousVerb(clause, head);
   if (clause.awaitsVerb && link === "phrase" && clause.wordCount <= 3) return false;
-  if (!isFreeWord(head.next) || head.next.word === "and") return standsAlone(clause, head, link);
-  return link === "phrase" || link === "connector" || !isListedThing(clause, head);
+  if (!isFreeWord(head.next) || head.next.word === "and") return isIntransitiveTask(clause, head, link);
+  return link === "phrase" || link === "connector" || !isListedNoun(clause, head);
 }

@@ -1,10 +1,8 @@
-import { type Clause, hasDate, hasTime } from "./clause";
-import { isExplicit, type Link } from "./link";
-import { isImperative } from "../clauses/imperatives";
-import { EVENT_INTRODUCTION, readEvent } from "../events/readEvent";
-import type { EventReading } from "../events/types";
-import { definePhrases, type Reference } from "../matching/defineRule";
-import type { SchedulePhrase, Token } from "../tokens/token";
+import { isImperative } from "../../clauses/imperatives";
+import { EVENT_INTRODUCTION, readEvent } from "../../events/readEvent";
+import type { EventReading } from "../../events/types";
+import { definePhrases, type Reference } from "../../matching/defineRule";
+import type { SchedulePhrase, Token } from "../../tokens/token";
 import {
   isContentWord,
   isKnownPerson,
@@ -12,11 +10,13 @@ import {
   isPossessive,
   isVerb,
   startsObject,
-} from "../tokens/wordClasses";
-import { defineWords } from "../vocabulary/defineWords";
-import { CONNECTORS, PREPOSITIONS } from "../vocabulary/functionWords";
-import { MEALS, OCCASIONS, STANDALONE_OCCASIONS } from "../vocabulary/occasions";
-import { ARRANGING_VERBS, CONTACT_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../vocabulary/verbs";
+} from "../../tokens/wordClasses";
+import { defineWords } from "../../vocabulary/defineWords";
+import { CONNECTORS, PREPOSITIONS } from "../../vocabulary/functionWords";
+import { MEALS, OCCASIONS, STANDALONE_OCCASIONS } from "../../vocabulary/occasions";
+import { ARRANGING_VERBS, CONTACT_VERBS, PLAIN_VERBS, SHOPPING_VERBS } from "../../vocabulary/verbs";
+import { type Clause, hasDate, hasTime } from "../clause";
+import { isExplicit, type Link } from "../link";
 
 /** Their object can be a meal, which is also an occasion. */
 const MEAL_VERBS = defineWords("make cook pack");

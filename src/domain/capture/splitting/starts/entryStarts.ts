@@ -1,9 +1,9 @@
-import type { Clause } from "./clause";
-import { isComma, isExplicit, type Link } from "./link";
-import { startsNextGrocery } from "../lists/groceries";
-import { listTokens, type Token, type TokenRange } from "../tokens/token";
-import { isContentWord, isNumeric, isPlural, matchTerm } from "../tokens/wordClasses";
-import { FIXED_PAIRS, PLURAL_MODIFIERS } from "../vocabulary/groceries";
+import { startsNextGrocery } from "../../lists/groceries";
+import { listTokens, type Token, type TokenRange } from "../../tokens/token";
+import { isContentWord, isNumeric, isPlural, matchTerm } from "../../tokens/wordClasses";
+import { FIXED_PAIRS, PLURAL_MODIFIERS } from "../../vocabulary/groceries";
+import type { Clause } from "../clause";
+import { isComma, isExplicit, type Link } from "../link";
 
 /** How a sentence separates the entries that it names for a list. */
 export type Separators = { hasComma: boolean; hasAnd: boolean };
