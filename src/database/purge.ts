@@ -1,7 +1,17 @@
 import { JSON_VALUES } from "./entities";
-import { ENTITY_TABLES } from "./entityTables";
+import { ENTITY_TABLES, ENTITY_TYPES } from "./entityTables";
 import type { EntityType, Instant } from "../types/entities";
-import type { SqlTransaction } from "../types/sql";
+import type { SqlReader, SqlTransaction } from "../types/sql";
+
+/** Returns the types that have an entity deleted at or before `cutoff`. */
+export async function selectExpiredTypes(reader: SqlReader, cutoff: Instant): Promise<EntityType[]> {
+  const selections = ENTITY_TYPES.map(
+    (entityType) =>
+      `SELECT '${entityType}' AS entityType WHERE EXISTS (SELECT 1 FROM ${ENTITY_TABLES[entityType].name} WHERE deletedAt <= ?1)`,
+  );
+  const rows = await reader.selectRows<{ entityType: EntityType }>(selections.join(" UNION ALL "), [cutoff]);
+  return rows.map(({ entityType }) => entityType);
+}
 
 /** Removes up to `limit` entities deleted at or before `cutoff`, with their field timestamps. Returns how many. */
 export async function purgeEntities(

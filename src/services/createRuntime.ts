@@ -57,7 +57,7 @@ function createServices(core: Core): Services {
   const system = createSystemService(core);
   return {
     reminders: createReminderService(core),
-    purge: createPurgeService(core, system),
+    purge: createPurgeService(core, system, attachments),
     attachments,
     sharing: createSharingService(core),
     system,
@@ -101,7 +101,8 @@ export function createRuntime(adapters: Adapters): Runtime {
   }
 
   async function start(): Promise<void> {
-    await core.database.read((reader) => reader.selectRows("SELECT 1"));
+    // The first access opens and migrates the database.
+    await core.database.read(async () => undefined);
     if (subscriptions.length > 0) return;
     subscriptions = [
       core.commits.subscribe(() => void reconcile()),

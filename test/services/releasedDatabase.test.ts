@@ -6,6 +6,7 @@ import { gunzipSync } from "node:zlib";
 import { selectLinksByEntryId } from "../../src/database/calendar/calendarLinks";
 import { applyMigrations } from "../../src/database/migrations/applyMigrations";
 import { INITIAL_SCHEMA } from "../../src/database/migrations/initial";
+import { selectUnrecognizedScans } from "../../src/database/unrecognizedScans";
 import { createTestAdapters, openTestConnection } from "../support/createTestAdapters";
 import { createTestDevice, type TestDevice } from "../support/createTestDevice";
 
@@ -55,4 +56,16 @@ test("a version 1 calendar link keeps its content", async () => {
   expect(await selectLinksByEntryId(connection, ["7"])).toEqual([
     { entryId: "7", eventContent: { title: "Fair" }, entryContent: {}, listId: null, isMovedOut: false },
   ]);
+});
+
+test("a version 1 scan without text is queued for recognition", async () => {
+  const connection = openTestConnection();
+  await applyMigrations(connection, [INITIAL_SCHEMA]);
+  await connection.runStatement(`
+    INSERT INTO attachments SELECT key, '', '', NULL, 'task', '1', 'scan', '', '', '', 1, 1, value
+    FROM json_each('{"withText": "Lease", "withoutText": null}')`);
+
+  await applyMigrations(connection);
+
+  expect(await selectUnrecognizedScans(connection)).toMatchObject([{ id: "withoutText" }]);
 });

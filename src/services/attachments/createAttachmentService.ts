@@ -1,10 +1,11 @@
-import { createFileCleanup, type FileCleanup, subscribeToPurges } from "./fileCleanup";
+import { createFileCleanup, type FileCleanup } from "./fileCleanup";
 import {
   type AttachJob,
   type AttachOutcome,
   createPendingAttachments,
   type PendingAttachments,
 } from "./pendingAttachments";
+import { retryRecognition } from "./retryRecognition";
 import { storeFile } from "./storeFile";
 import { storeScan } from "./storeScan";
 import { addExtension, normalizeFileName } from "../../domain/attachments/fileNames";
@@ -24,6 +25,7 @@ export type AttachmentService = Service &
 export function createAttachmentService(core: Core): AttachmentService {
   const cleanup = createFileCleanup(core);
   const { enqueue, ...pending } = createPendingAttachments();
+  let launchRemoval: Promise<void> | undefined;
 
   function startJob(
     { ownerId }: AttachmentOwner,
@@ -35,13 +37,17 @@ export function createAttachmentService(core: Core): AttachmentService {
     );
   }
 
-  const stop = subscribeToPurges(core, () => void cleanup.removeOrphanedFiles());
+  // The removal lists every stored file, and only a crash leaves one that nothing else removes.
+  async function onForeground(): Promise<void> {
+    launchRemoval ??= cleanup.removeOrphanedFiles();
+    await launchRemoval;
+    await retryRecognition(core);
+  }
 
   return {
     ...cleanup,
     pending,
-    stop,
-    onForeground: cleanup.removeOrphanedFiles,
+    onForeground,
     attachFile: (owner, source) => {
       const name = normalizeFileName(source.name);
       return startJob(owner, name, (job) => storeFile(core, job, owner, { ...source, name }));

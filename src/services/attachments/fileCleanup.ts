@@ -1,34 +1,16 @@
-import { countAttachmentRows, selectUnreferencedPaths } from "../../database/queries/content/attachments";
-import type { Unsubscribe } from "../../types/adapters/device";
+import { selectUnreferencedPaths } from "../../database/queries/content/attachments";
 import { coalesceCalls } from "../coalesceCalls";
 import type { Core } from "../core";
 
 export type FileCleanup = {
   /** Deletes the stored files that no row refers to: purged attachments, and what a crash left behind. */
   removeOrphanedFiles: () => Promise<void>;
-  /** No file is removed while `operation` runs. Write files and then commit their rows inside it. */
+  /**
+   * No file is removed while `operation` runs. Write files and then commit their rows inside it.
+   * If it fails, the files that it left without a row are removed.
+   */
   protectFiles: <Result>(operation: () => Promise<Result>) => Promise<Result>;
 };
-
-/** Calls `listener` when the number of rows may have dropped, so that other changes cost no directory listing. */
-export function subscribeToPurges(
-  { adapters, database, invalidations }: Core,
-  listener: () => void,
-): Unsubscribe {
-  let previousRowCount = Infinity;
-
-  function compareRowCount(rowCount: number): void {
-    if (rowCount < previousRowCount) listener();
-    previousRowCount = rowCount;
-  }
-
-  return invalidations.subscribe((topics) => {
-    if (!topics.includes("attachment")) return;
-    database
-      .read(countAttachmentRows)
-      .then(compareRowCount, (error) => adapters.logError("The attachments could not be counted.", error));
-  });
-}
 
 export function createFileCleanup({ adapters, database }: Core): FileCleanup {
   const { storage } = adapters.attachments;
@@ -58,6 +40,9 @@ export function createFileCleanup({ adapters, database }: Core): FileCleanup {
       // A removal that has started could delete a path that `operation` is about to restore.
       await latestRemoval;
       return await operation();
+    } catch (error) {
+      isRemovalDeferred = true;
+      throw error;
     } finally {
       protectionCount -= 1;
       if (isRemovalDeferred) void removeOrphanedFiles();

@@ -1,7 +1,8 @@
 import type { AttachJob } from "./pendingAttachments";
 import { requireValidSize, storeAttachment } from "./storeAttachment";
+import { insertUnrecognizedScan } from "../../database/unrecognizedScans";
 import { PDF_MIME_TYPE } from "../../domain/attachments/fileTypes";
-import { toSearchableText } from "../../domain/attachments/searchableText";
+import { toScanText } from "../../domain/attachments/searchableText";
 import type { PageImage, RecognizedPage } from "../../types/adapters/attachments";
 import type { AttachmentOwner } from "../../types/attachments";
 import type { Core } from "../core";
@@ -14,22 +15,27 @@ async function recognizePages(
   { adapters }: Core,
   job: AttachJob,
   images: PageImage[],
-): Promise<RecognizedPage[]> {
+): Promise<{ pages: RecognizedPage[]; failureCount: number }> {
   const pages: RecognizedPage[] = [];
+  let failureCount = 0;
   for (const [index, image] of images.entries()) {
     const progress = START_PROGRESS + ((RECOGNIZED_PROGRESS - START_PROGRESS) * index) / images.length;
     const lines = await job.runStep(`Reading page ${index + 1} of ${images.length}…`, progress, () =>
       adapters.attachments.documents.recognizeLines(image).catch((error) => {
         adapters.logError(`Text recognition failed for page index ${index}.`, error);
+        failureCount += 1;
         return [];
       }),
     );
     pages.push({ image, lines: lines.filter((line) => line.text.trim() !== "") });
   }
-  return pages;
+  return { pages, failureCount };
 }
 
-/** Attaches `images` as one searchable PDF. The scan is kept when no text is recognized. */
+/**
+ * Attaches `images` as one searchable PDF. The scan is kept when no text is recognized, and
+ * retryRecognition tries again if recognition failed for every page.
+ */
 export async function storeScan(
   core: Core,
   job: AttachJob,
@@ -37,8 +43,8 @@ export async function storeScan(
   { fileName, images }: { fileName: string; images: PageImage[] },
 ): Promise<void> {
   const { documents, storage } = core.adapters.attachments;
-  const pages = await recognizePages(core, job, images);
-  const text = pages.map(({ lines }) => lines.map((line) => line.text).join("\n")).join("\n\n");
+  const { pages, failureCount } = await recognizePages(core, job, images);
+  const ocrText = toScanText(pages.map(({ lines }) => lines));
   const pdfUri = await job.runStep("Making the PDF…", RECOGNIZED_PROGRESS, () => documents.createPdf(pages));
   try {
     requireValidSize(fileName, await storage.getSourceSize(pdfUri));
@@ -49,9 +55,12 @@ export async function storeScan(
       mimeType: PDF_MIME_TYPE,
       sourceUri: pdfUri,
       progress: 1,
-      readContent: async () => ({ ocrText: toSearchableText(text), pageCount: pages.length }),
+      readContent: async () => ({ ocrText, pageCount: pages.length }),
     });
   } finally {
     documents.deleteTemporaryFile(pdfUri);
+  }
+  if (failureCount === pages.length) {
+    await core.database.transact((transaction) => insertUnrecognizedScan(transaction, job.attachmentId));
   }
 }

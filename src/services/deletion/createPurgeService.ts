@@ -1,7 +1,7 @@
-import { ENTITY_TYPES } from "../../database/entityTables";
-import { purgeEntities, purgeHandledActions } from "../../database/purge";
+import { purgeEntities, purgeHandledActions, selectExpiredTypes } from "../../database/purge";
 import { getRetentionCutoff } from "../../domain/retention";
 import type { EntityType, Instant } from "../../types/entities";
+import type { FileCleanup } from "../attachments/fileCleanup";
 import type { Core, Service } from "../core";
 import type { SystemService } from "../system/createSystemService";
 
@@ -16,27 +16,27 @@ export type PurgeService = Service & {
 export function createPurgeService(
   { adapters, database, invalidations }: Core,
   { updateSearch }: Pick<SystemService, "updateSearch">,
+  { removeOrphanedFiles }: Pick<FileCleanup, "removeOrphanedFiles">,
 ): PurgeService {
-  /** Returns whether it removed any entity. */
-  async function purgeType(entityType: EntityType, cutoff: Instant): Promise<boolean> {
-    for (let totalCount = 0; ;) {
-      const rowCount = await database.transact((transaction) =>
+  async function purgeType(entityType: EntityType, cutoff: Instant): Promise<void> {
+    let rowCount = BATCH_SIZE;
+    while (rowCount === BATCH_SIZE) {
+      rowCount = await database.transact((transaction) =>
         purgeEntities(transaction, entityType, cutoff, BATCH_SIZE),
       );
-      totalCount += rowCount;
-      if (rowCount < BATCH_SIZE) return totalCount > 0;
     }
   }
 
   async function purgeExpired(): Promise<void> {
     const cutoff = getRetentionCutoff(adapters.clock.getNow());
-    const purgedTypes: EntityType[] = [];
-    for (const entityType of ENTITY_TYPES) {
-      if (await purgeType(entityType, cutoff)) purgedTypes.push(entityType);
-    }
-    await database.transact((transaction) => purgeHandledActions(transaction, cutoff));
-    // The attachment service also listens, and removes the files that no longer have a row.
-    if (purgedTypes.length > 0) invalidations.emit(purgedTypes);
+    const expiredTypes = await database.transact(async (transaction) => {
+      await purgeHandledActions(transaction, cutoff);
+      return selectExpiredTypes(transaction, cutoff);
+    });
+    if (expiredTypes.length === 0) return;
+    for (const entityType of expiredTypes) await purgeType(entityType, cutoff);
+    invalidations.emit(expiredTypes);
+    if (expiredTypes.includes("attachment")) await removeOrphanedFiles();
   }
 
   // The purge removes the revisions from which the system's search learns of deletions.

@@ -56,6 +56,28 @@ test("a file that a crash left without a row is removed at launch", async () => 
   expect(device.storage.files.size).toBe(0);
 });
 
+test("returning to the foreground does not list the stored files", async () => {
+  await device.runtime.attachments.onForeground();
+  const listRelativePaths = jest.spyOn(device.storage, "listRelativePaths");
+
+  await device.runtime.attachments.onForeground();
+
+  expect(listRelativePaths).not.toHaveBeenCalled();
+});
+
+test("the files of an operation that failed are removed", async () => {
+  await device.runtime.attachments.removeOrphanedFiles();
+  const deletion = waitForDeletion();
+
+  const restore = device.runtime.attachments.protectFiles(async () => {
+    device.storage.files.set("restored.pdf", new Uint8Array(1));
+    throw new Error("No space left on device.");
+  });
+  await Promise.allSettled([restore, deletion]);
+
+  expect(device.storage.files.size).toBe(0);
+});
+
 test("a file that is being attached is not removed", async () => {
   const extraction = pauseNextCall(device.documents, "readPdf");
   const attaching = device.attach("Lease.pdf", encodeTestPdf(["Lease"]));

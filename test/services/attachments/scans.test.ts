@@ -41,6 +41,46 @@ test("a page whose recognition fails does not lose the other pages' text", async
   expect(await device.getAll("attachment")).toMatchObject([{ pageCount: 2, ocrText: "Second" }]);
 });
 
+describe("a scan that is made while the recognition engine cannot load", () => {
+  let recognizeLines;
+
+  beforeEach(async () => {
+    recognizeLines = jest.spyOn(device.documents, "recognizeLines").mockRejectedValue(new Error("Offline."));
+    await device.scan(["The lease", "Signatures"]);
+  });
+
+  function loadEngine() {
+    recognizeLines.mockClear().mockResolvedValue([{ text: "Page text" }]);
+  }
+
+  test("gets its text on the first foreground on which the engine loads", async () => {
+    await device.runtime.attachments.onForeground();
+    loadEngine();
+
+    await device.runtime.attachments.onForeground();
+
+    expect(await device.getAll("attachment")).toMatchObject([{ ocrText: "Page text\n\nPage text" }]);
+  });
+
+  test("is recognized once", async () => {
+    loadEngine();
+
+    await device.runtime.attachments.onForeground();
+    await device.runtime.attachments.onForeground();
+
+    expect(recognizeLines).toHaveBeenCalledTimes(2);
+  });
+});
+
+test("a scan in which recognition found no text is not recognized again", async () => {
+  await device.scan([" "]);
+  const renderPdfPage = jest.spyOn(device.documents, "renderPdfPage");
+
+  await device.runtime.attachments.onForeground();
+
+  expect(renderPdfPage).not.toHaveBeenCalled();
+});
+
 test("progress names each page", async () => {
   const { pending } = device.runtime.attachments;
   const statusTexts: string[] = [];

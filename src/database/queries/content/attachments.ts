@@ -31,12 +31,6 @@ export async function selectAttachment(
   return attachment ?? null;
 }
 
-/** Includes deleted attachments. */
-export async function countAttachmentRows(reader: SqlReader): Promise<number> {
-  const [row] = await reader.selectRows<{ rowCount: number }>("SELECT count(*) AS rowCount FROM attachments");
-  return row?.rowCount ?? 0;
-}
-
 /** Returns those of `relativePaths` that no row refers to. A soft-deleted row still refers to its file. */
 export async function selectUnreferencedPaths(reader: SqlReader, relativePaths: string[]): Promise<string[]> {
   const rows = await reader.selectRows<{ value: string }>(
