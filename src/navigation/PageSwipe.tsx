@@ -1,5 +1,6 @@
+import { useNavigationState, useRoute } from "@react-navigation/native";
 import type { PropsWithChildren, ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 /** Larger than a row's own swipe offset, so that a swipeable row claims the gesture first. */
@@ -14,6 +15,10 @@ type Props = PropsWithChildren<{
 }>;
 
 export function PageSwipe({ isEnabled, onSwipe, children }: Props): ReactElement {
+  const { key } = useRoute();
+  const isCurrentPage = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  // In a browser the other pages stay below the current one, where the Tab key would reach them.
+  const webProps = Platform.OS === "web" && { inert: !isCurrentPage };
   const pan = Gesture.Pan()
     .enabled(isEnabled)
     .runOnJS(true)
@@ -24,7 +29,7 @@ export function PageSwipe({ isEnabled, onSwipe, children }: Props): ReactElement
     });
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false} style={styles.page}>
+      <View {...webProps} collapsable={false} style={styles.page}>
         {children}
       </View>
     </GestureDetector>

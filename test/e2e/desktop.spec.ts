@@ -110,3 +110,14 @@ test("resizing across the breakpoint keeps the open details and their draft", as
   await page.getByRole("navigation").waitFor();
   await expect(titleInput).toHaveValue("Piano recital");
 });
+
+test("the Tab key does not reach a tab that was left", async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openApp(page, { profile: "sample" });
+  await page.getByRole("tab", { name: "Notes" }).click();
+  await page.getByRole("button", { name: "Search" }).focus();
+
+  await page.keyboard.press("Shift+Tab");
+
+  await expect(page.locator("[aria-hidden=true] :focus")).toHaveCount(0);
+});

@@ -4,8 +4,8 @@ import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 type Props = ViewProps & { isHidden: boolean };
 
 /**
- * Hides its children and keeps their state. Under display "none" iOS destroys native views, and a note's
- * editor would come back with the text that it was opened with.
+ * Hides its children and keeps their state and size. Under display "none" iOS destroys native views, such as
+ * a note's editor, and FlashList measures every row as zero high, so it mounts them all.
  */
 export function HideableView({ isHidden, style, ...props }: Props): ReactElement {
   return (
@@ -14,8 +14,10 @@ export function HideableView({ isHidden, style, ...props }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  hidden:
-    Platform.OS === "web"
-      ? { display: "none" }
-      : { position: "absolute", width: "100%", height: "100%", opacity: 0, pointerEvents: "none" },
+  hidden: {
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    ...(Platform.OS === "web" ? { visibility: "hidden" } : { opacity: 0, pointerEvents: "none" }),
+  },
 });

@@ -64,6 +64,14 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
     );
   }
 
+  function renderLayers(routes: StackRoute[], visibleRoute: StackRoute | undefined): ReactElement[] {
+    return routes.map((route) => (
+      <HideableView key={route.key} isHidden={route !== visibleRoute} style={styles.fill}>
+        {renderScreen(route)}
+      </HideableView>
+    ));
+  }
+
   const mainDescriptors = Object.fromEntries(
     mainRoutes.map((route) => [route.key, { ...descriptors[route.key], render: () => renderScreen(route) }]),
   ) as Props["descriptors"];
@@ -75,11 +83,16 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
         <SafeAreaInsetsContext
           value={isWide ? { ...insets, left: 0, right: isPaneOpen ? 0 : insets.right } : insets}
         >
-          <NativeStackView
-            {...stackProps}
-            state={{ ...state, routes: mainRoutes, index: mainRoutes.length - 1 }}
-            descriptors={mainDescriptors}
-          />
+          {/* In a browser, NativeStackView hides a covered screen with display "none". */}
+          {Platform.OS === "web" ? (
+            renderLayers(mainRoutes, mainRoute)
+          ) : (
+            <NativeStackView
+              {...stackProps}
+              state={{ ...state, routes: mainRoutes, index: mainRoutes.length - 1 }}
+              descriptors={mainDescriptors}
+            />
+          )}
         </SafeAreaInsetsContext>
       </HideableView>
       <HideableView
@@ -89,11 +102,7 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
         style={isWide ? [styles.pane, { width: paneWidth }] : styles.fill}
       >
         <SafeAreaInsetsContext value={isWide ? { ...insets, left: 0 } : insets}>
-          {paneRoutes.map((route) => (
-            <HideableView key={route.key} isHidden={route !== visiblePaneRoute} style={styles.fill}>
-              {renderScreen(route)}
-            </HideableView>
-          ))}
+          {renderLayers(paneRoutes, visiblePaneRoute)}
         </SafeAreaInsetsContext>
       </HideableView>
     </View>
