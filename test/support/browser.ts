@@ -33,16 +33,25 @@ export async function openApp(page: Page, { path = "", profile = "empty" } = {})
   await page.getByRole("button").first().waitFor({ timeout: 60_000 });
 }
 
-/** Creates an entity through the write path and returns its id. */
+/** Creates entities through the write path, in one transaction, and returns their ids. */
+export async function addEntities<Type extends EntityType>(
+  page: Page,
+  entityType: Type,
+  fieldSets: NewEntityFields<Type>[],
+) {
+  const now = new Date(await page.evaluate(() => simulator.adapters.clock.getNow().toISOString()));
+  const changes = fieldSets.map((fields) => createEntityChange(entityType, randomUUID(), fields, now));
+  await page.evaluate((newChanges) => simulator.runtime.executeCommand(async () => newChanges), changes);
+  return changes.map((change) => change.entityId);
+}
+
 export async function addEntity<Type extends EntityType>(
   page: Page,
   entityType: Type,
   fields: NewEntityFields<Type>,
 ) {
-  const now = new Date(await page.evaluate(() => simulator.adapters.clock.getNow().toISOString()));
-  const change = createEntityChange(entityType, randomUUID(), fields, now);
-  await page.evaluate((changes) => simulator.runtime.executeCommand(async () => changes), [change]);
-  return change.entityId;
+  const [entityId] = await addEntities(page, entityType, [fields]);
+  return entityId;
 }
 
 export async function advanceClock(page: Page, minuteCount: number) {

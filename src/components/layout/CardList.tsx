@@ -6,11 +6,15 @@ import Animated, { css } from "react-native-reanimated";
 
 import { RowDivider } from "./Card";
 import type { CardListItem, CardSection } from "./cardListItems";
-import { useScreenContentStyle } from "./Screen";
+import { getReadingOrderStyle } from "./readingOrder";
+import { useScreenScrollStyles } from "./Screen";
 import { type ItemTransitions, TRANSITION_DURATION_MS, useItemTransitions } from "./useItemTransitions";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";
 
 export type { CardSection };
+
+/** FlashList's default on phones. In a browser it would mount twice as many rows outside the viewport. */
+const DRAW_DISTANCE = 250;
 
 const TransitionsContext = createContext<ItemTransitions>({ items: [], isTransitioning: false });
 
@@ -27,7 +31,11 @@ function SlidingCell({
   return (
     <Animated.View
       {...props}
-      style={[style, isTransitioning && settledKey === itemKey && motionStyles.sliding]}
+      style={[
+        style,
+        getReadingOrderStyle(index),
+        isTransitioning && settledKey === itemKey && motionStyles.sliding,
+      ]}
     />
   );
 }
@@ -48,7 +56,7 @@ type Props = {
 /** The virtualized body of a screen. Rows fade in and out, and the others slide to make room. */
 export function CardList({ sections, hasInput = false, onEndReached }: Props): ReactElement {
   const styles = useStyles();
-  const contentStyle = useScreenContentStyle();
+  const scrollStyles = useScreenScrollStyles();
   const transitions = useItemTransitions(sections);
   const { items } = transitions;
 
@@ -84,7 +92,8 @@ export function CardList({ sections, hasInput = false, onEndReached }: Props): R
         keyboardDismissMode="interactive"
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
-        contentContainerStyle={contentStyle}
+        drawDistance={DRAW_DISTANCE}
+        {...scrollStyles}
       />
     </TransitionsContext>
   );

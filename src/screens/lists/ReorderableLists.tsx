@@ -7,7 +7,7 @@ import { Icon } from "../../components/base/Icon";
 import { IconBadge } from "../../components/base/IconBadge";
 import { Text } from "../../components/base/Text";
 import { getListIcon } from "../../components/entityIcons";
-import { useScreenContentStyle } from "../../components/layout/Screen";
+import { useScreenScrollStyles } from "../../components/layout/Screen";
 import type { MenuAction } from "../../components/overlays/ActionSheet";
 import { useFeedback } from "../../hooks/useFeedback";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";
@@ -66,7 +66,7 @@ export function ReorderableLists({ lists, onReorder }: Props): ReactElement {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const { playHaptic } = useFeedback();
   return (
-    <Animated.ScrollView ref={scrollViewRef} contentContainerStyle={useScreenContentStyle()}>
+    <Animated.ScrollView ref={scrollViewRef} {...useScreenScrollStyles()}>
       <Text variant="detail" color="textSecondary" style={styles.hint}>
         Drag the handles to change the order.
       </Text>

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { Text } from "../../../components/base/Text";
-import { useScreenContentStyle } from "../../../components/layout/Screen";
+import { useScreenScrollStyles } from "../../../components/layout/Screen";
 import { QueryContent } from "../../../components/states/QueryContent";
 import { MAX_SEARCHABLE_TEXT_LENGTH } from "../../../domain/attachments/limits";
 import { splitIntoPassages } from "../../../domain/attachments/searchableText";
@@ -23,7 +23,7 @@ function Passages({ text }: { text: string }): ReactElement {
       initialNumToRender={2}
       renderItem={({ item }) => <Text selectable>{item}</Text>}
       ListFooterComponent={text.length >= MAX_SEARCHABLE_TEXT_LENGTH ? truncationNotice : null}
-      contentContainerStyle={[useScreenContentStyle(), styles.content]}
+      contentContainerStyle={[useScreenScrollStyles().contentContainerStyle, styles.content]}
     />
   );
 }
