@@ -1,8 +1,10 @@
+import { NavigationContext } from "@react-navigation/native";
 import {
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
   type RefObject,
+  useContext,
   useEffect,
   useState,
 } from "react";
@@ -33,8 +35,25 @@ type Props = PropsWithChildren<{
   onClose: () => void;
 }>;
 
-/** A bottom sheet on a phone and a centered dialog on a large screen. Render it only while it is open. */
-export function Sheet({ title, header, footer, initialFocusRef, onClose, children }: Props): ReactElement {
+/**
+ * A bottom sheet on a phone and a centered dialog on a large screen. Render it only while it is open.
+ * While a notification or link has opened another screen over its own, it unmounts `children`, so keep
+ * typed text in the component that renders the Sheet.
+ */
+export function Sheet(props: Props): ReactElement | null {
+  return useHasScreenBlurred() ? null : <VisibleSheet {...props} />;
+}
+
+/** Unlike useIsFocused, it starts as false: an unfocused screen can open a sheet beside its details. */
+function useHasScreenBlurred(): boolean {
+  const navigation = useContext(NavigationContext);
+  const [hasBlurred, setHasBlurred] = useState(false);
+  useEffect(() => navigation?.addListener("blur", () => setHasBlurred(true)), [navigation]);
+  useEffect(() => navigation?.addListener("focus", () => setHasBlurred(false)), [navigation]);
+  return hasBlurred;
+}
+
+function VisibleSheet({ title, header, footer, initialFocusRef, onClose, children }: Props): ReactElement {
   const Frame = useIsWide() ? DialogFrame : BottomSheetFrame;
   const [isShown, setIsShown] = useState(false);
 
