@@ -7,6 +7,7 @@ import { showToast } from "../store/feedbackSlice";
 import type { HapticEffect } from "../types/adapters/device";
 
 export const SAVE_FAILED_MESSAGE = "That couldn’t be saved. Check your free storage and try again.";
+export const SETTING_FAILED_MESSAGE = "That setting couldn’t be saved.";
 
 type Feedback = {
   showMessage: (message: string) => void;

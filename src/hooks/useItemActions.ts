@@ -1,7 +1,6 @@
+import { useDeleteEntity } from "./deletion/useDeleteEntity";
 import { useFeedback } from "./useFeedback";
-import { useRunCommand } from "./useRunCommand";
 import { useRuntime } from "./useRuntime";
-import { deleteEntity } from "../services/commands/entityCommands";
 import { loadItemTitle, loadTaskSummary } from "../services/loadItems";
 import type { EntityReference } from "../types/entities";
 import type { TaskSummary } from "../types/summaries";
@@ -16,7 +15,7 @@ type ItemActions = {
 /** Actions on an item that is known only by its id, such as the selection. Neither rejects. */
 export function useItemActions(): ItemActions {
   const runtime = useRuntime();
-  const runCommand = useRunCommand();
+  const deleteEntity = useDeleteEntity();
   const { showError } = useFeedback();
 
   function reportFailure(error: unknown): null {
@@ -27,9 +26,7 @@ export function useItemActions(): ItemActions {
   return {
     deleteItem: async (entity) => {
       const title = await loadItemTitle(runtime, entity).catch(reportFailure);
-      if (title === null) return false;
-      const message = title === "" ? `Deleted the ${entity.entityType}` : `Deleted “${title}”`;
-      return runCommand(deleteEntity(entity.entityType, entity.entityId), message);
+      return title !== null && deleteEntity(entity.entityType, entity.entityId, title);
     },
     runWithTask: async (taskId, action) => {
       const task = await loadTaskSummary(runtime, taskId).catch(reportFailure);

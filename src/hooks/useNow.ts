@@ -4,7 +4,7 @@ import { useRuntime } from "./useRuntime";
 
 const MINUTE_MS = 60_000;
 
-/** Returns the current time, renewed at the start of each minute and on foreground. */
+/** Returns the current time, updated at the start of each minute and on foreground. */
 export function useNow(): Date {
   const { clock, lifecycle } = useRuntime().adapters;
   const [now, setNow] = useState(clock.getNow);

@@ -1,13 +1,8 @@
 import { useMemo } from "react";
 
-type InfiniteQueryResult<Row> = {
-  data?: { pages: Row[][] };
-  isError: boolean;
-  isFetching: boolean;
-  hasNextPage: boolean;
-  fetchNextPage: () => unknown;
-  refetch: () => unknown;
-};
+import type { PagesResult } from "./resultSelectors";
+
+type InfiniteQueryResult<Row> = PagesResult<Row> & { fetchNextPage: () => unknown; refetch: () => unknown };
 
 export type PagedRows<Row> = {
   /** Undefined until the first page has loaded. */

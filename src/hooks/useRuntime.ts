@@ -1,8 +1,6 @@
 import { createContext, useContext } from "react";
-import { useSelector } from "react-redux";
 
 import type { Runtime } from "../services/createRuntime";
-import type { RootState } from "../store/createStore";
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
@@ -12,5 +10,3 @@ export function useRuntime(): Runtime {
   if (runtime === null) throw new Error("useRuntime was called outside RuntimeContext.");
   return runtime;
 }
-
-export const useStoreSelector = useSelector.withTypes<RootState>();

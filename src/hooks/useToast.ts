@@ -2,7 +2,7 @@ import { useCallback } from "react";
 import { useDispatch } from "react-redux";
 
 import { useRunCommand } from "./useRunCommand";
-import { useStoreSelector } from "./useRuntime";
+import { useStoreSelector } from "./useStoreSelector";
 import { undoCommand } from "../services/commands/undoCommand";
 import { hideToast, showToast, type Toast } from "../store/feedbackSlice";
 

@@ -13,7 +13,7 @@ export const TASK_SUMMARY_TOPICS: Topic[] = ["task", "list", "question", "attach
 
 type QueryError = { message: string };
 type QueryResult<Result> = { data: Result } | { error: QueryError };
-type QueryApi = { extra: unknown };
+type QueryApi = { extra: unknown; endpoint: string };
 
 type QueryDefinition<Result, Argument> = {
   providesTags: Topic[];
@@ -51,7 +51,7 @@ export function defineRuntimeQuery<Result, Argument = void>(
       try {
         return { data: await load(runtime, argument) };
       } catch (error) {
-        runtime.adapters.logError(`A query on ${topics.join(", ")} failed.`, error);
+        runtime.adapters.logError(`The query ${queryApi.endpoint} failed.`, error);
         return { error: { message: String(error) } };
       }
     },

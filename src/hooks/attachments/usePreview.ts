@@ -5,11 +5,11 @@ import type { AttachmentSummary } from "../../types/attachments";
 import { useRuntime } from "../useRuntime";
 
 export type PreviewState = (Preview | { status: "loading" }) & {
-  /** For an image that turns out not to decode. */
+  /** For an image that fails to decode. */
   reportFailure: () => void;
 };
 
-/** Returns a picture of the attachment. After `pageIndex` changes, the earlier page stays until the next is ready. */
+/** Returns an image of the attachment. After `pageIndex` changes, the earlier page stays until the next is ready. */
 export function usePreview(attachment: AttachmentSummary, width: number, pageIndex = 0): PreviewState {
   const { attachments, logError } = useRuntime().adapters;
   const { relativePath, mimeType } = attachment;

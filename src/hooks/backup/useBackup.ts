@@ -5,7 +5,7 @@ import type { AutomaticBackupSettings } from "../../services/backup/automaticBac
 import { useGetBackupSettingsQuery } from "../../store/queries/backup";
 import type { BackupDestination } from "../../types/adapters/backup";
 import type { BackupActivity } from "../../types/backup";
-import { useFeedback } from "../useFeedback";
+import { SETTING_FAILED_MESSAGE, useFeedback } from "../useFeedback";
 import { useRuntime } from "../useRuntime";
 
 export { useGetBackupSettingsQuery };
@@ -33,7 +33,7 @@ export function useBackupActions(): BackupActions {
   const { backup } = useRuntime();
   const { showError, showMessage } = useFeedback();
 
-  function reportFailure(action: Promise<void>, message = "That setting couldn’t be saved."): void {
+  function reportFailure(action: Promise<void>, message = SETTING_FAILED_MESSAGE): void {
     action.catch((error) => showError(error, message));
   }
 

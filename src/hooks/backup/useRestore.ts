@@ -18,7 +18,7 @@ type Restore = {
   cancelRestore: () => void;
 };
 
-/** A restore goes on when the user leaves the screen, and then reports its end as a toast. */
+/** A restore continues when the user leaves the screen, and then reports its outcome as a toast. */
 export function useRestore(): Restore {
   const { adapters, backup } = useRuntime();
   const navigation = useNavigation();

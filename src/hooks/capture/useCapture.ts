@@ -11,7 +11,8 @@ import { captureActions, type CaptureNotice, type CaptureView } from "../../stor
 import { showToast } from "../../store/feedbackSlice";
 import { useLists } from "../lists/useLists";
 import { SAVE_FAILED_MESSAGE, useFeedback } from "../useFeedback";
-import { useRuntime, useStoreSelector } from "../useRuntime";
+import { useRuntime } from "../useRuntime";
+import { useStoreSelector } from "../useStoreSelector";
 
 export type { CaptureNotice };
 

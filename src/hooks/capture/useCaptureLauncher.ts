@@ -4,7 +4,7 @@ import { useDispatch } from "react-redux";
 import type { CaptureRowType } from "../../domain/captureDraft/draft";
 import { captureActions, type DictationTrigger } from "../../store/captureSlice";
 import { useFeedback } from "../useFeedback";
-import { useStoreSelector } from "../useRuntime";
+import { useStoreSelector } from "../useStoreSelector";
 
 type CaptureLauncher = {
   isOpen: boolean;

@@ -5,7 +5,8 @@ import { useDispatch } from "react-redux";
 import { runDictation } from "../../services/capture/runDictation";
 import { captureActions, type Dictation } from "../../store/captureSlice";
 import { useLists } from "../lists/useLists";
-import { useRuntime, useStoreSelector } from "../useRuntime";
+import { useRuntime } from "../useRuntime";
+import { useStoreSelector } from "../useStoreSelector";
 
 const LEVEL_EASING_MS = 140;
 

@@ -7,7 +7,7 @@ import { captureActions } from "../../store/captureSlice";
 import type { RootState } from "../../store/createStore";
 import { useRuntime } from "../useRuntime";
 
-/** Restores the stored draft once, then stores every change, so that a crash loses no word. */
+/** Restores the stored draft once, then stores every change, so that a crash loses no text. */
 export function useDraftPersistence(): void {
   const { keyValueStore, logError } = useRuntime().adapters;
   const store = useStore<RootState>();

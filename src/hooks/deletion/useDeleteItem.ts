@@ -1,9 +1,8 @@
-import { deleteEntity } from "../../services/commands/entityCommands";
+import { useDeleteEntity } from "./useDeleteEntity";
 import type { EntityType } from "../../types/entities";
-import { useRunCommand } from "../useRunCommand";
 
-/** Returns a function that deletes an entity of `entityType` and offers Undo. */
+/** Returns an event handler that deletes an entity of `entityType` and offers Undo. */
 export function useDeleteItem(entityType: EntityType): (entityId: string, title: string) => void {
-  const runCommand = useRunCommand();
-  return (entityId, title) => void runCommand(deleteEntity(entityType, entityId), `Deleted “${title}”`);
+  const deleteEntity = useDeleteEntity();
+  return (entityId, title) => void deleteEntity(entityType, entityId, title);
 }

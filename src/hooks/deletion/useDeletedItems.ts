@@ -3,6 +3,7 @@ import { useState } from "react";
 import { getRetentionCutoff } from "../../domain/retention";
 import { discardEntity, restoreEntity } from "../../services/deletion/restoreEntity";
 import { type DeletedItem, useGetDeletedItemsInfiniteQuery } from "../../store/queries/deletedItems";
+import { selectPages } from "../resultSelectors";
 import { useFeedback } from "../useFeedback";
 import { type PagedRows, usePagedRows } from "../usePagedRows";
 import { useRunCommand } from "../useRunCommand";
@@ -13,7 +14,7 @@ export type { DeletedItem };
 export function useDeletedItems(now: Date): PagedRows<DeletedItem> {
   // A new cutoff would be a new query, which starts again at the first page.
   const [cutoff] = useState(() => getRetentionCutoff(now));
-  return usePagedRows(useGetDeletedItemsInfiniteQuery(cutoff));
+  return usePagedRows(useGetDeletedItemsInfiniteQuery(cutoff, { selectFromResult: selectPages }));
 }
 
 type DeletedItemActions = {

@@ -8,6 +8,7 @@ import type { ExternalEvent } from "../../types/calendar";
 import type { CalendarDate } from "../../types/entities";
 import type { EventSummary } from "../../types/summaries";
 import { useExternalEvents } from "../calendar/useExternalEvents";
+import { selectPages } from "../resultSelectors";
 import { type PagedRows, usePagedRows } from "../usePagedRows";
 
 /** A work calendar's repeating meetings would otherwise outnumber the app's own events in later months. */
@@ -17,7 +18,7 @@ export type AgendaEvent = EventSummary | ExternalEvent;
 
 /** Returns the events that end today or later, with those of the user's other calendars among them. */
 export function useUpcomingEvents(today: CalendarDate): PagedRows<AgendaEvent> {
-  const ownEvents = usePagedRows(useGetUpcomingEventsInfiniteQuery(today));
+  const ownEvents = usePagedRows(useGetUpcomingEventsInfiniteQuery(today, { selectFromResult: selectPages }));
   const externalEvents = useExternalEvents({ startDate: today, endDate: addDays(today, EXTERNAL_DAY_COUNT) });
   if (ownEvents.data === undefined) return ownEvents;
   // An external event waits for the page that it belongs in, so that loading a page only appends rows.
@@ -29,5 +30,5 @@ export function useUpcomingEvents(today: CalendarDate): PagedRows<AgendaEvent> {
 }
 
 export function usePastEvents(today: CalendarDate): PagedRows<EventSummary> {
-  return usePagedRows(useGetPastEventsInfiniteQuery(today));
+  return usePagedRows(useGetPastEventsInfiniteQuery(today, { selectFromResult: selectPages }));
 }

@@ -1,8 +1,9 @@
 import { useMemo } from "react";
 
-import { deleteEntity, updateEntity } from "../../services/commands/entityCommands";
+import { updateEntity } from "../../services/commands/entityCommands";
 import { createList, editList, type ListDetails, reorderLists } from "../../services/commands/listCommands";
 import type { List } from "../../types/entities";
+import { useDeleteEntity } from "../deletion/useDeleteEntity";
 import { useRunCommand } from "../useRunCommand";
 import { useRuntime } from "../useRuntime";
 
@@ -19,6 +20,7 @@ type ListActions = {
 
 export function useListActions(): ListActions {
   const runCommand = useRunCommand();
+  const deleteEntity = useDeleteEntity();
   const { createId } = useRuntime().adapters;
   return useMemo(
     () => ({
@@ -29,8 +31,8 @@ export function useListActions(): ListActions {
       editList: (list, details) => runCommand(editList(list.id, details)),
       toggleFavorite: (list) => runCommand(updateEntity("list", list.id, { isFavorite: !list.isFavorite })),
       reorderLists: (orderedLists) => runCommand(reorderLists(orderedLists.map((list) => list.id))),
-      deleteList: (list) => runCommand(deleteEntity("list", list.id), `Deleted “${list.name}”`),
+      deleteList: (list) => deleteEntity("list", list.id, list.name),
     }),
-    [runCommand, createId],
+    [runCommand, deleteEntity, createId],
   );
 }

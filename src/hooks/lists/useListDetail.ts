@@ -9,6 +9,7 @@ import {
 } from "../../store/queries/planning/listContents";
 import type { CalendarDate } from "../../types/entities";
 import type { EventSummary, TaskSummary } from "../../types/summaries";
+import { selectData, selectPages } from "../resultSelectors";
 import { usePagedRows } from "../usePagedRows";
 
 /** Rows that are loaded only while their section is expanded. */
@@ -31,11 +32,16 @@ type ListDetailQuery = {
 export function useListDetail(listId: string, today: CalendarDate): ListDetailQuery {
   const [showsDoneTasks, setShowsDoneTasks] = useState(false);
   const [showsPastEvents, setShowsPastEvents] = useState(false);
-  const contents = useGetListContentsQuery({ listId, today });
-  const openTasks = usePagedRows(useGetOpenListTasksInfiniteQuery(listId));
-  const doneTasks = usePagedRows(useGetDoneListTasksInfiniteQuery(listId, { skip: !showsDoneTasks }));
+  const contents = useGetListContentsQuery({ listId, today }, { selectFromResult: selectData });
+  const openTasks = usePagedRows(useGetOpenListTasksInfiniteQuery(listId, { selectFromResult: selectPages }));
+  const doneTasks = usePagedRows(
+    useGetDoneListTasksInfiniteQuery(listId, { skip: !showsDoneTasks, selectFromResult: selectPages }),
+  );
   const pastEvents = usePagedRows(
-    useGetPastListEventsInfiniteQuery({ listId, today }, { skip: !showsPastEvents }),
+    useGetPastListEventsInfiniteQuery(
+      { listId, today },
+      { skip: !showsPastEvents, selectFromResult: selectPages },
+    ),
   );
   const pagedQueries = [
     openTasks,

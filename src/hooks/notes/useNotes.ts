@@ -3,6 +3,7 @@ import { convertNote, type NoteContent, saveNote } from "../../services/notes/no
 import { useGetNotePreviewsInfiniteQuery } from "../../store/queries/content/notes";
 import type { List } from "../../types/entities";
 import type { NotePreview } from "../../types/notes";
+import { selectPages } from "../resultSelectors";
 import { type PagedRows, usePagedRows } from "../usePagedRows";
 import { useRunCommand } from "../useRunCommand";
 import { useRuntime } from "../useRuntime";
@@ -10,7 +11,7 @@ import { useRuntime } from "../useRuntime";
 export { useGetNoteQuery } from "../../store/queries/content/notes";
 
 export function useNotePreviews(): PagedRows<NotePreview> {
-  return usePagedRows(useGetNotePreviewsInfiniteQuery());
+  return usePagedRows(useGetNotePreviewsInfiniteQuery(undefined, { selectFromResult: selectPages }));
 }
 
 /** Returns a function that gives the id for a new note. Nothing is stored until the note has content. */

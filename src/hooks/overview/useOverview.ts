@@ -7,6 +7,7 @@ import {
 import type { CalendarDate } from "../../types/entities";
 import type { EventSummary, ListSummary, QuestionSummary, TaskSummary } from "../../types/summaries";
 import { useGetListsQuery } from "../lists/useLists";
+import { selectData, selectPages } from "../resultSelectors";
 import { usePagedRows } from "../usePagedRows";
 
 const UPCOMING_DAY_COUNT = 7;
@@ -24,21 +25,19 @@ export type Overview = {
 type OverviewQuery = { data?: Overview; isError: boolean; refetch: () => void; loadMore: () => void };
 
 export function useOverview(today: CalendarDate): OverviewQuery {
-  const dueTasks = usePagedRows(useGetDueTasksInfiniteQuery(today));
-  const summary = useGetDaySummaryQuery(today);
-  const events = useGetEventsInRangeQuery({
-    startDate: today,
-    endDate: addDays(today, UPCOMING_DAY_COUNT - 1),
-  });
-  const lists = useGetListsQuery();
+  const dueTasks = usePagedRows(useGetDueTasksInfiniteQuery(today, { selectFromResult: selectPages }));
+  const summary = useGetDaySummaryQuery(today, { selectFromResult: selectData });
+  const range = { startDate: today, endDate: addDays(today, UPCOMING_DAY_COUNT - 1) };
+  const events = useGetEventsInRangeQuery(range, { selectFromResult: selectData });
+  const lists = useGetListsQuery(undefined, { selectFromResult: selectData });
   const queries = [dueTasks, summary, events, lists];
 
   function combineData(): Overview | undefined {
     if (!dueTasks.data || !summary.data || !events.data || !lists.data) return undefined;
-    const { doneTasks, ...counts } = summary.data;
+    const { doneTasks, ...daySummary } = summary.data;
     // The two queries refresh one after the other, so for a moment a task can be in both.
     const tasksById = new Map([...dueTasks.data, ...doneTasks].map((task) => [task.id, task]));
-    return { ...counts, tasks: [...tasksById.values()], events: events.data, lists: lists.data };
+    return { ...daySummary, tasks: [...tasksById.values()], events: events.data, lists: lists.data };
   }
 
   return {

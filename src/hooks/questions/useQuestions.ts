@@ -13,17 +13,18 @@ import {
 } from "../../store/queries/content/questions";
 import type { Question } from "../../types/entities";
 import type { QuestionSummary } from "../../types/summaries";
+import { selectPages } from "../resultSelectors";
 import { type PagedRows, usePagedRows } from "../usePagedRows";
 import { useRunCommand } from "../useRunCommand";
 
 export { useGetQuestionQuery, useGetTaskQuestionsQuery } from "../../store/queries/content/questions";
 
 export function useOpenQuestions(): PagedRows<QuestionSummary> {
-  return usePagedRows(useGetOpenQuestionsInfiniteQuery());
+  return usePagedRows(useGetOpenQuestionsInfiniteQuery(undefined, { selectFromResult: selectPages }));
 }
 
 export function useAnsweredQuestions(): PagedRows<QuestionSummary> {
-  return usePagedRows(useGetAnsweredQuestionsInfiniteQuery());
+  return usePagedRows(useGetAnsweredQuestionsInfiniteQuery(undefined, { selectFromResult: selectPages }));
 }
 
 export function useAddTaskQuestion(taskId: string): (text: string) => Promise<boolean> {

@@ -1,6 +1,6 @@
 import { type Appearance, writeAppearance } from "../../services/preferences";
 import { useGetAppearanceQuery } from "../../store/queries/preferences";
-import { useFeedback } from "../useFeedback";
+import { SETTING_FAILED_MESSAGE, useFeedback } from "../useFeedback";
 import { useRuntime } from "../useRuntime";
 
 export type { Appearance };
@@ -17,9 +17,7 @@ export function useAppearance(): AppearanceState {
   const { data: appearance = "system", isLoading } = useGetAppearanceQuery();
 
   function setAppearance(nextAppearance: Appearance): void {
-    writeAppearance(runtime, nextAppearance).catch((error) =>
-      showError(error, "That setting couldn’t be saved."),
-    );
+    writeAppearance(runtime, nextAppearance).catch((error) => showError(error, SETTING_FAILED_MESSAGE));
   }
 
   return { appearance, isLoading, setAppearance };

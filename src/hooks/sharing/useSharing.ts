@@ -4,10 +4,15 @@ import {
   useGetShareSummariesQuery,
   useGetSharingSettingsQuery,
 } from "../../store/queries/sharing";
+import { selectData } from "../resultSelectors";
 
 export { useCheckInviteQuery, useGetShareSummariesQuery, useGetSharingSettingsQuery };
 
 /** Returns null for a private list, and while loading. */
 export function useShareSummary(listId: string): ShareSummary | null {
-  return useGetShareSummariesQuery().data?.find((summary) => summary.listId === listId) ?? null;
+  return (
+    useGetShareSummariesQuery(undefined, { selectFromResult: selectData }).data?.find(
+      (summary) => summary.listId === listId,
+    ) ?? null
+  );
 }

@@ -48,7 +48,7 @@ export function useIncomingShare(): IncomingShare {
   const [isSaving, setIsSaving] = useState(false);
   const [savedTaskId, setSavedTaskId] = useState<string | null>(null);
   // A second tap can arrive before `isSaving` has disabled the button.
-  const hasSaveStarted = useRef(false);
+  const hasSaveStartedRef = useRef(false);
 
   useEffect(
     () =>
@@ -65,8 +65,8 @@ export function useIncomingShare(): IncomingShare {
   }
 
   async function saveDraft(): Promise<void> {
-    if (draft === null || hasSaveStarted.current) return;
-    hasSaveStarted.current = true;
+    if (draft === null || hasSaveStartedRef.current) return;
+    hasSaveStartedRef.current = true;
     setIsSaving(true);
     const taskId = adapters.createId();
     if (await runCommand(createTaskFromDraft(taskId, draft))) {
@@ -74,7 +74,7 @@ export function useIncomingShare(): IncomingShare {
       incomingShares?.clearContent();
       setSavedTaskId(taskId);
     } else {
-      hasSaveStarted.current = false;
+      hasSaveStartedRef.current = false;
       setIsSaving(false);
     }
   }

@@ -2,15 +2,15 @@ import { useMemo } from "react";
 import { useDispatch } from "react-redux";
 
 import type { TaskScheduleEdit } from "../../domain/tasks/taskSchedule";
-import { deleteEntity } from "../../services/commands/entityCommands";
 import { completeTask, reopenTask } from "../../services/commands/taskCompletion";
 import { rescheduleTask } from "../../services/commands/taskEdits";
 import { type PendingCompletion, setPendingCompletion } from "../../store/feedbackSlice";
 import type { Task } from "../../types/entities";
 import type { TaskSummary } from "../../types/summaries";
+import { useDeleteEntity } from "../deletion/useDeleteEntity";
 import { useFeedback } from "../useFeedback";
 import { useRunCommand } from "../useRunCommand";
-import { useStoreSelector } from "../useRuntime";
+import { useStoreSelector } from "../useStoreSelector";
 
 /** Each action resolves to whether it changed the task. */
 type TaskActions = {
@@ -27,6 +27,7 @@ function describeCompletion(title: string): string {
 export function useTaskActions(): TaskActions {
   const dispatch = useDispatch();
   const runCommand = useRunCommand();
+  const deleteEntity = useDeleteEntity();
   const { playHaptic } = useFeedback();
   return useMemo(
     () => ({
@@ -38,10 +39,10 @@ export function useTaskActions(): TaskActions {
         dispatch(setPendingCompletion({ taskId: task.id, title: task.title, openSubtaskCount }));
         return false;
       },
-      deleteTask: (task) => runCommand(deleteEntity("task", task.id), `Deleted “${task.title}”`),
+      deleteTask: (task) => deleteEntity("task", task.id, task.title),
       changeSchedule: (task, edit, undoMessage) => runCommand(rescheduleTask(task.id, edit), undoMessage),
     }),
-    [dispatch, runCommand, playHaptic],
+    [dispatch, runCommand, deleteEntity, playHaptic],
   );
 }
 

@@ -11,6 +11,7 @@ import {
 import type { CalendarDate, CalendarEvent } from "../../types/entities";
 import type { TaskSummary } from "../../types/summaries";
 import { useExternalEvents } from "../calendar/useExternalEvents";
+import { selectPages } from "../resultSelectors";
 import { type PagedRows, usePagedRows } from "../usePagedRows";
 
 export type PlannerEvent = Pick<CalendarEvent, "id" | "title" | "kind" | "schedule"> & {
@@ -37,7 +38,7 @@ export function useWeekEvents(weekStart: CalendarDate): WeekEvents {
 }
 
 export function useDayTasks(date: CalendarDate): PagedRows<TaskSummary> {
-  return usePagedRows(useGetDayTasksInfiniteQuery(date));
+  return usePagedRows(useGetDayTasksInfiniteQuery(date, { selectFromResult: selectPages }));
 }
 
 export function useUnplannedTasks(
@@ -45,7 +46,9 @@ export function useUnplannedTasks(
   weekStart: CalendarDate,
 ): Record<"overdue" | "undated", PagedRows<TaskSummary>> {
   return {
-    overdue: usePagedRows(useGetOverdueTasksInfiniteQuery({ today, weekStart })),
-    undated: usePagedRows(useGetUndatedTasksInfiniteQuery()),
+    overdue: usePagedRows(
+      useGetOverdueTasksInfiniteQuery({ today, weekStart }, { selectFromResult: selectPages }),
+    ),
+    undated: usePagedRows(useGetUndatedTasksInfiniteQuery(undefined, { selectFromResult: selectPages })),
   };
 }

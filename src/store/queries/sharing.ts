@@ -35,6 +35,6 @@ export const { useGetShareSummariesQuery, useGetSharingSettingsQuery, useCheckIn
       getSharingSettings: build.query<SharingSettings, void>(
         defineRuntimeQuery(["preferences"], loadSettings),
       ),
-      checkInvite: build.query({ ...defineRuntimeQuery([], checkInvite), keepUnusedDataFor: 0 }),
+      checkInvite: build.query(defineRuntimeQuery([], checkInvite)),
     }),
   });
