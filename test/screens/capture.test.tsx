@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 
+import { findButton, makeDatabaseReadOnly, pickDate } from "./screenTestSupport";
 import { INBOX_ID } from "../../src/domain/newEntities";
 import { createTestDevice } from "../support/createTestDevice";
 import { renderApp } from "../support/renderApp";
 
 const SENTENCE = "Buy milk tomorrow, Dad away Dec 3 to 5";
 
-const findButton = (name) => screen.findByRole("button", { name });
 const findRow = async (title) => within(await screen.findByLabelText(title));
 
 async function typeInCapture(device, text) {
@@ -16,7 +16,7 @@ async function typeInCapture(device, text) {
   return user;
 }
 
-/** Holds the add button, and returns the function that lets go. */
+/** Holds the add button, and returns the function that releases it. */
 async function holdAddButton() {
   const addButton = await findButton("Add");
   fireEvent(addButton, "longPress");
@@ -37,9 +37,9 @@ async function expectSentencePreview() {
 test("acceptance check 1: a held dictation previews a task and a trip", async () => {
   await renderApp(await createTestDevice());
 
-  const letGo = await holdAddButton();
+  const release = await holdAddButton();
   await screen.findByText(SENTENCE);
-  letGo();
+  release();
 
   await screen.findByText("Here’s what I heard");
   await expectSentencePreview();
@@ -52,19 +52,27 @@ test("acceptance check 1: typed text previews a task and a trip", async () => {
 });
 
 describe("saving", () => {
-  test("stores every row and says where they went", async () => {
+  test("stores every row", async () => {
     const device = await createTestDevice();
     const user = await typeInCapture(device, SENTENCE);
 
     await user.press(await findButton("Save 2 items"));
 
-    await screen.findByText("Saved 2 items to Inbox");
+    await findButton("Undo");
     expect(await device.getAll("task")).toMatchObject([
       { title: "Buy milk", dueDate: "2027-01-14", listId: INBOX_ID },
     ]);
     expect(await device.getAll("event")).toMatchObject([
       { kind: "trip", person: "Dad", schedule: { startDate: "2027-12-03", endDate: "2027-12-05" } },
     ]);
+  });
+
+  test("says where the rows went", async () => {
+    const user = await typeInCapture(await createTestDevice(), SENTENCE);
+
+    await user.press(await findButton("Save 2 items"));
+
+    expect(await screen.findByText("Saved 2 items to Inbox")).toBeOnTheScreen();
   });
 
   test("can be undone", async () => {
@@ -94,9 +102,7 @@ describe("saving", () => {
   test("that fails shows an error and keeps the text", async () => {
     const device = await createTestDevice();
     const user = await typeInCapture(device, "Call Sam");
-    await device.runtime.database.read(() =>
-      device.adapters.connection.runScript("PRAGMA query_only = true"),
-    );
+    await makeDatabaseReadOnly(device);
 
     await user.press(await findButton("Save task"));
 
@@ -124,9 +130,7 @@ describe("editing the preview", () => {
     await user.press(await findButton("Date, No date"));
     await user.press(await findButton("Date, None"));
 
-    act(() =>
-      screen.UNSAFE_getByType("DateTimePicker").props.onValueChange({}, new Date("2027-03-04T12:00")),
-    );
+    pickDate("2027-03-04T12:00");
     await user.press(await findButton("Done"));
 
     expect(await findButton("Date, Mar 4")).toBeOnTheScreen();
@@ -223,13 +227,21 @@ describe("dictation", () => {
     await expectSentencePreview();
   });
 
-  test("a screen reader's action starts it, with the list names as hints", async () => {
+  test("a screen reader's action starts it", async () => {
+    await renderApp(await createTestDevice());
+
+    fireEvent(await findButton("Add"), "accessibilityAction", { nativeEvent: { actionName: "dictate" } });
+
+    expect(await screen.findByText(SENTENCE)).toBeOnTheScreen();
+  });
+
+  test("the recognizer gets the list names as hints", async () => {
     const device = await createTestDevice();
     await device.add("list", { name: "Allotment", sortIndex: 0 });
     await renderApp(device);
     await screen.findByText("Nothing due today");
 
-    fireEvent(await findButton("Add"), "accessibilityAction", { nativeEvent: { actionName: "dictate" } });
+    await holdAddButton();
 
     await screen.findByText(SENTENCE);
     expect(device.adapters.speech.getState().hints).toContain("Allotment");

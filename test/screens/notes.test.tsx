@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
+import { findButton, makeDatabaseReadOnly } from "./screenTestSupport";
 import { createBlocksFromText } from "../../src/domain/notes/plainText";
 import { createTestDevice } from "../support/createTestDevice";
 import { renderApp } from "../support/renderApp";
 
 const findEditor = () => screen.findByLabelText("Note text");
-const findButton = (name: string | RegExp) => screen.findByRole("button", { name });
 
 async function openNote(text: string) {
   const device = await createTestDevice();
@@ -89,8 +89,7 @@ test("leaving right after typing saves the text", async () => {
 
 test("leaving asks first when the text cannot be saved", async () => {
   const { device, editor } = await openNote("Tent");
-  const { connection } = await device.adapters.openConnection();
-  await connection.runScript("PRAGMA query_only = true");
+  await makeDatabaseReadOnly(device);
 
   fireEvent(editor, "typeHtml", "<html><p>Tent and pegs</p></html>");
   fireEvent.press(screen.getByRole("button", { name: "Back" }));

@@ -1,5 +1,6 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { findButton } from "./screenTestSupport";
 import { createAllDaySchedule } from "../../src/domain/events/eventSchedule";
 import { TODAY } from "../support/createTestAdapters";
 import { createTestDevice } from "../support/createTestDevice";
@@ -16,9 +17,7 @@ test("an overdue task says which day it is from", async () => {
   await device.add("task", { title: "Send the lease", dueDate: "2027-01-12" });
   await renderApp(device);
 
-  expect(
-    await screen.findByRole("button", { name: "Send the lease, From yesterday, Inbox" }),
-  ).toBeOnTheScreen();
+  expect(await findButton("Send the lease, From yesterday, Inbox")).toBeOnTheScreen();
 });
 
 test("events show through the sixth day after today", async () => {
@@ -37,7 +36,7 @@ test("a favorite list shows its open count", async () => {
   await device.add("task", { title: "Eggs", listId });
   await renderApp(device);
 
-  expect(await screen.findByRole("button", { name: "Groceries, 1 open" })).toBeOnTheScreen();
+  expect(await findButton("Groceries, 1 open")).toBeOnTheScreen();
 });
 
 test("a completed task stays visible", async () => {
@@ -58,7 +57,7 @@ test("Undo reopens a completed task", async () => {
   const user = await renderApp(device);
   await user.press(await screen.findByRole("checkbox", { name: "Call the dentist" }));
 
-  await user.press(await screen.findByRole("button", { name: "Undo" }));
+  await user.press(await findButton("Undo"));
 
   await waitFor(async () => expect(await device.get("task", taskId)).toMatchObject({ status: "open" }));
 });
@@ -73,6 +72,21 @@ test("the day rolls over on foreground", async () => {
   act(() => device.adapters.lifecycle.setVisibility("foreground"));
 
   expect(await screen.findByText("Buy milk")).toBeOnTheScreen();
+});
+
+test("a change to a task that is not due does not render the Overview again", async () => {
+  const device = await createTestDevice();
+  const taskId = await device.add("task", { title: "Paint the shed" });
+  const user = await renderApp(device, { path: `task/${taskId}` });
+  const message = await screen.findByText("Nothing due today", { includeHiddenElements: true });
+  const starButton = await findButton("Star this task");
+  // A host element has a new props object after each render of its owner.
+  const propsBefore = message.props;
+
+  await user.press(starButton);
+
+  await findButton("Unstar this task");
+  expect(message.props === propsBefore).toBe(true);
 });
 
 describe("as time passes", () => {
@@ -96,7 +110,7 @@ describe("as time passes", () => {
     await device.add("task", { title: "Call the dentist", dueDate: TODAY });
     const user = await renderApp(device);
     await user.press(await screen.findByRole("checkbox", { name: "Call the dentist" }));
-    await screen.findByRole("button", { name: "Undo" });
+    await findButton("Undo");
 
     await act(() => jest.advanceTimersByTimeAsync(5_000));
 

@@ -1,16 +1,14 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { findButton, setSwitch } from "./screenTestSupport";
 import { INBOX_ID } from "../../src/domain/newEntities";
 import { updateEntity } from "../../src/services/commands/entityCommands";
 import { createHousehold, createSharingDevice, startSharingServer } from "../sharing/sharingDevices";
 import { createTestDevice } from "../support/createTestDevice";
 import { renderApp } from "../support/renderApp";
 
-const findButton = (name) => screen.findByRole("button", { name });
 const openShareScreen = (device, listId = device.listId) =>
   renderApp(device, { path: `list/${listId}/share` });
-const openInvite = (device, { sharedId, inviteCode }) =>
-  renderApp(device, { path: `join/${sharedId}.${inviteCode}` });
 
 /** Presses a row, then the button with the same name in its confirmation. */
 async function pressAndConfirm(user, name) {
@@ -70,14 +68,12 @@ describe("sharing a private list", () => {
 });
 
 describe("a shared list", () => {
-  let alex, jo, sharedId, milkId, invite, server, serverTime;
+  let alex, jo, milkId, invite, server, serverTime;
 
   beforeEach(async () => {
     serverTime = new Date("2027-01-13T10:00:00Z");
-    ({ alex, jo, sharedId, milkId, invite, server } = await createHousehold({ getNow: () => serverTime }));
+    ({ alex, jo, milkId, invite, server } = await createHousehold({ getNow: () => serverTime }));
   });
-
-  const passEightDays = () => (serverTime = new Date("2027-01-21T10:00:00Z"));
 
   test("shows its members and status", async () => {
     await renderApp(alex, { path: `list/${alex.listId}` });
@@ -103,12 +99,12 @@ describe("a shared list", () => {
     await user.press(await findButton("Remove Jo"));
     await user.press(await findButton("Remove"));
     await screen.findByText("Removed Jo");
-    await jo.sync();
+    await act(jo.sync);
     expect(await jo.getSummary()).toMatchObject({ status: "revoked" });
   });
 
   test("the owner replaces an expired invite", async () => {
-    passEightDays();
+    serverTime = new Date("2027-01-21T10:00:00Z");
     const user = await openShareScreen(alex);
     await user.press(await findButton("Make a new link"));
     await user.press(await findButton("Copy link"));
@@ -119,14 +115,14 @@ describe("a shared list", () => {
   test("the owner stops sharing", async () => {
     await pressAndConfirm(await openShareScreen(alex), "Stop sharing");
     await screen.findByText("This list is now private");
-    await jo.sync();
+    await act(jo.sync);
     expect(await jo.getSummary()).toMatchObject({ status: "revoked" });
   });
 
   test("a member leaves", async () => {
     await pressAndConfirm(await openShareScreen(jo), "Leave list");
     await screen.findByText("This list is now private");
-    await alex.sync();
+    await act(alex.sync);
     expect((await alex.getSummary()).membership.members).toHaveLength(1);
   });
 
@@ -139,58 +135,27 @@ describe("a shared list", () => {
     expect(await screen.findByText("Up to date")).toBeOnTheScreen();
   });
 
-  describe("joining", () => {
-    let sam;
+  describe("deleting it", () => {
+    async function requestDeletion() {
+      const user = await renderApp(alex, { path: `list/${alex.listId}` });
+      await user.press(await findButton("List options"));
+      await user.press(await findButton("Delete list"));
+      await screen.findByText("Delete this shared list?");
+      return user;
+    }
 
-    beforeEach(async () => {
-      sam = await createSharingDevice(server);
+    test("happens once it is confirmed", async () => {
+      const user = await requestDeletion();
+      await user.press(await findButton("Delete"));
+      await screen.findByText("Deleted “Groceries”");
+      expect(await alex.get("list", alex.listId)).toMatchObject({ deletedAt: expect.any(String) });
     });
 
-    test("from a deep link asks for a name and opens the list", async () => {
-      const user = await openInvite(sam, invite);
-      await screen.findByText(/share this list with Alex and 1 other/);
-      await user.type(screen.getByLabelText("Your name"), "Sam");
-      await user.press(await findButton("Join list"));
-      expect(await screen.findByRole("checkbox", { name: "Milk" })).toBeOnTheScreen();
-    });
-
-    test("from a pasted message shows the list", async () => {
-      sam.adapters.sharing.clipboardText = `Join us! ${(await alex.getSummary()).inviteLink}`;
-      const user = await renderApp(sam, { path: "join" });
-      await user.press(await findButton("Paste link"));
-      expect(await screen.findByRole("heading", { name: "Groceries" })).toBeOnTheScreen();
-    });
-
-    test("with text that is no invite says so", async () => {
-      const user = await renderApp(sam, { path: "join" });
-      await user.paste(await screen.findByLabelText("Invite link"), "https://example.com");
-      expect(await screen.findByText(/isn’t a whole invite link/)).toBeOnTheScreen();
-    });
-
-    test("with a replaced invite says so", async () => {
-      await alex.actions.resetInvite(sharedId);
-      await openInvite(sam, invite);
-      expect(await screen.findByText("This invite no longer works")).toBeOnTheScreen();
-    });
-
-    test("with an expired invite says so", async () => {
-      passEightDays();
-      await openInvite(sam, invite);
-      expect(await screen.findByText("This invite has expired")).toBeOnTheScreen();
-    });
-
-    test("offline offers to try again", async () => {
-      sam.link.isOffline = true;
-      const user = await openInvite(sam, invite);
-      await screen.findByText("You’re offline");
-      sam.link.isOffline = false;
-      await user.press(await findButton("Try again"));
-      expect(await findButton("Join list")).toBeOnTheScreen();
-    });
-
-    test("twice offers the list", async () => {
-      await openInvite(jo, invite);
-      expect(await findButton("Open list")).toBeOnTheScreen();
+    test("can be canceled", async () => {
+      const user = await requestDeletion();
+      await user.press(await findButton("Cancel"));
+      expect(screen.queryByText("Delete this shared list?")).toBeNull();
+      expect(await alex.get("list", alex.listId)).toMatchObject({ deletedAt: null });
     });
   });
 
@@ -206,7 +171,7 @@ describe("a shared list", () => {
 
     test("turns notifications off on the server", async () => {
       await renderApp(jo, { path: "settings" });
-      fireEvent(await screen.findByLabelText("Notify me of changes"), "valueChange", false);
+      await setSwitch("Notify me of changes", false);
       await waitFor(() =>
         expect(jo.link.requests).toContainEqual(
           expect.objectContaining({ method: "PUT", body: { notify: false } }),

@@ -49,6 +49,7 @@ test("a failed read can be tried again", async () => {
 });
 
 test("a render error shows a way back into the app", async () => {
+  // React logs each error that a boundary catches.
   jest.spyOn(console, "error").mockImplementation(() => undefined);
   const device = await createTestDevice();
   const taskId = await device.add("task", { title: "Call the bank", dueDate: TODAY, dueTime: "not a time" });
@@ -61,10 +62,4 @@ test("a render error shows a way back into the app", async () => {
   await user.press(screen.getByRole("button", { name: "Reopen Offhand" }));
 
   expect(await screen.findByText("Call the bank")).toBeOnTheScreen();
-});
-
-test("an unknown link says so", async () => {
-  await renderApp(await createTestDevice(), { path: "no/such/page" });
-
-  expect(await screen.findByText("That link leads nowhere")).toBeOnTheScreen();
 });

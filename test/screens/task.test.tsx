@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { findButton } from "./screenTestSupport";
 import { deleteEntity } from "../../src/services/commands/entityCommands";
 import { createTestDevice, type TestDevice } from "../support/createTestDevice";
 import { renderApp } from "../support/renderApp";
@@ -13,7 +14,6 @@ beforeEach(async () => {
 });
 
 const renderTask = (id = taskId) => renderApp(device, { path: `task/${id}` });
-const findButton = (name) => screen.findByRole("button", { name });
 const expectTask = (fields) =>
   waitFor(async () => expect(await device.get("task", taskId)).toMatchObject(fields));
 
@@ -103,22 +103,40 @@ describe("with an open subtask", () => {
     await expectTask({ status: "open" });
   });
 
-  test("the subtask links to its parent and takes no subtasks", async () => {
+  test("the subtask links to its parent", async () => {
+    const user = await renderTask(subtaskId);
+
+    await user.press(await findButton("Part of Pack"));
+
+    expect(await screen.findByDisplayValue("Pack")).toBeOnTheScreen();
+  });
+
+  test("the subtask takes no subtasks", async () => {
     await renderTask(subtaskId);
 
-    expect(await findButton("Part of Pack")).toBeOnTheScreen();
+    await screen.findByDisplayValue("Books");
     expect(screen.queryByLabelText("Add a subtask")).toBeNull();
   });
 });
 
-test("deleting a task leaves its screen and offers Undo", async () => {
-  const user = await renderTask();
-  await user.press(await findButton("Task options"));
+describe("deleting a task", () => {
+  async function deleteTask() {
+    const user = await renderTask();
+    await user.press(await findButton("Task options"));
+    await user.press(await findButton("Delete task"));
+  }
 
-  await user.press(await findButton("Delete task"));
+  test("leaves its screen", async () => {
+    await deleteTask();
 
-  expect(await findButton("Undo")).toBeOnTheScreen();
-  expect(screen.getByText("Nothing due today")).toBeOnTheScreen();
+    expect(await screen.findByText("Nothing due today")).toBeOnTheScreen();
+  });
+
+  test("offers Undo", async () => {
+    await deleteTask();
+
+    expect(await findButton("Undo")).toBeOnTheScreen();
+  });
 });
 
 test("a link to a deleted task says that it is gone", async () => {

@@ -1,5 +1,5 @@
 import { render, screen, userEvent } from "@testing-library/react-native";
-import { Dimensions, Linking } from "react-native";
+import { Dimensions, Linking, ScrollView } from "react-native";
 
 import type { TestDevice } from "./createTestDevice";
 import { App } from "../../App";
@@ -7,11 +7,19 @@ import { App } from "../../App";
 export const PHONE_SIZE = { width: 390, height: 844 };
 export const TABLET_SIZE = { width: 1180, height: 820 };
 
-/** Renders the whole app on `device`, launched by a link to `path`, and returns a user to drive it. */
-export async function renderApp(device: TestDevice, { path = "", size = PHONE_SIZE } = {}) {
+const SCROLL_VIEW_TAG = 1;
+
+export function setWindowSize(size: typeof PHONE_SIZE) {
   const dimensions = { ...size, scale: 2, fontScale: 1 };
   Dimensions.set({ window: dimensions, screen: dimensions });
+}
+
+/** Renders the whole app on `device`, launched by a link to `path`, and returns a user to drive it. */
+export async function renderApp(device: TestDevice, { path = "", size = PHONE_SIZE } = {}) {
+  setWindowSize(size);
   jest.spyOn(Linking, "getInitialURL").mockResolvedValue(`offhand://${path}`);
+  // React Native's mock has no native tag, which Reanimated needs to observe the scroll offset.
+  jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(SCROLL_VIEW_TAG);
   render(<App runtime={device.runtime} />);
   await screen.findAllByRole("button");
   return userEvent.setup();

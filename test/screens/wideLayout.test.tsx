@@ -1,0 +1,94 @@
+import { act, screen, within } from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
+
+import { createDeviceWithNoteAttachment, findButton } from "./screenTestSupport";
+import { createTestDevice } from "../support/createTestDevice";
+import { PHONE_SIZE, renderApp, setWindowSize, TABLET_SIZE } from "../support/renderApp";
+
+function findCard(title: string, container = screen) {
+  return container.findByRole("button", { name: new RegExp(`^${title},`) });
+}
+
+/** Opens the planner on a tablet, with a task on Tuesday for each of `titles`. */
+async function renderWeek(titles: string[]) {
+  const device = await createTestDevice();
+  for (const title of titles) await device.add("task", { title, dueDate: "2027-01-12" });
+  const user = await renderApp(device, { path: "week", size: TABLET_SIZE });
+  await findCard(titles[0]);
+  return user;
+}
+
+/** iOS destroys the native views under an ancestor with display "none". */
+function listAncestorDisplays(element) {
+  if (element === null) return [];
+  return [StyleSheet.flatten(element.props.style)?.display, ...listAncestorDisplays(element.parent)];
+}
+
+test("details open beside the planner", async () => {
+  const user = await renderWeek(["Pack"]);
+
+  await user.press(await findCard("Pack"));
+
+  expect(await within(screen.getByLabelText("Details")).findByDisplayValue("Pack")).toBeVisible();
+  expect(await findCard("Pack", within(screen.getByLabelText("Tuesday")))).toBeVisible();
+});
+
+test("opening another task replaces the details", async () => {
+  const user = await renderWeek(["Pack", "Buy stamps"]);
+  await user.press(await findCard("Pack"));
+  await user.press(await findCard("Buy stamps"));
+
+  await user.press(await findButton("Close"));
+
+  expect(screen.queryByLabelText("Details")).toBeNull();
+});
+
+test("the sidebar collapses when the planner needs the room", async () => {
+  const user = await renderWeek(["Pack"]);
+  expect(screen.getByText("Overview")).toBeOnTheScreen();
+
+  await user.press(await findCard("Pack"));
+
+  expect(screen.queryByText("Overview")).toBeNull();
+});
+
+test("the sidebar opens a list", async () => {
+  const user = await renderWeek(["Pack"]);
+
+  await user.press(await findButton("Inbox, 1"));
+
+  expect(await screen.findByRole("heading", { name: "Inbox" })).toBeOnTheScreen();
+});
+
+test("the sidebar asks before it closes an unsaved event", async () => {
+  const user = await renderApp(await createTestDevice(), { path: "new-event", size: TABLET_SIZE });
+  await user.paste(await screen.findByLabelText("Event title"), "Piano recital");
+
+  await user.press(screen.getByRole("button", { name: "Week" }));
+
+  expect(await findButton("Discard")).toBeOnTheScreen();
+});
+
+test.each([
+  ["narrowing", TABLET_SIZE, PHONE_SIZE],
+  ["widening", PHONE_SIZE, TABLET_SIZE],
+])("%s the window keeps an unsaved event", async (_name, size, nextSize) => {
+  const user = await renderApp(await createTestDevice(), { path: "new-event", size });
+  await user.paste(await screen.findByLabelText("Event title"), "Piano recital");
+
+  act(() => setWindowSize(nextSize));
+
+  expect(screen.getByDisplayValue("Piano recital")).toBeVisible();
+});
+
+test("a note under its attachment in the side pane keeps its native editor", async () => {
+  const { device, path } = await createDeviceWithNoteAttachment();
+  const user = await renderApp(device, { path, size: TABLET_SIZE });
+  const editor = await screen.findByLabelText("Note text");
+
+  await user.press(await findButton(/^Map\.jpg/));
+
+  await screen.findByRole("heading", { name: "Map.jpg" });
+  expect(editor).not.toBeVisible();
+  expect(listAncestorDisplays(editor)).not.toContain("none");
+});
