@@ -17,7 +17,10 @@ export const DATE_LIKE_GIVEN_NAMES = defineWords("jan april may june august mon 
 
 /** Before "2:14", these make it a chapter and a verse. Books whose names are common nouns are left out. */
 export const SCRIPTURE_BOOKS = defineWords(`
-  genesis exodus leviticus deuteronomy joshua ruth samuel chronicles ezra nehemiah esther psalm psalms proverbs
-  ecclesiastes isaiah jeremiah lamentations ezekiel daniel hosea joel amos jonah micah habakkuk zechariah malachi matthew
-  mark luke john acts romans corinthians galatians ephesians philippians colossians thessalonians timothy titus hebrews
-  james peter jude revelation quran surah gita`);
+  genesis exodus leviticus deuteronomy chronicles nehemiah psalm psalms proverbs ecclesiastes lamentations habakkuk acts
+  romans corinthians galatians ephesians philippians colossians thessalonians hebrews revelation quran surah gita`);
+
+/** Books of scripture that are also given names, so that a time may follow them. */
+export const NAME_LIKE_SCRIPTURE_BOOKS = defineWords(`
+  joshua ruth samuel ezra esther isaiah jeremiah ezekiel daniel hosea joel amos jonah micah zechariah malachi matthew
+  mark luke john timothy titus james peter jude`);

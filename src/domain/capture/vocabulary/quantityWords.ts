@@ -42,7 +42,7 @@ export const ADJUSTABLE_DEVICES = defineWords(`
 
 /** After these, "7/10" is a score. */
 export const SCORED_NOUNS = defineWords(`
-  pain ache headache migraine backache toothache cramps nausea dizziness fatigue tiredness anxiety stress mood energy
+  pain ache headache migraine backache toothache cramps nausea dizziness fatigue tiredness anxiety stress mood
   sleep severity intensity difficulty effort quality`);
 
 /** After these, "5:30" and "12-24-36" are measurements or codes. */

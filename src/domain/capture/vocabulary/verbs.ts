@@ -165,22 +165,27 @@ export const MEDIA_VERBS = defineWords(
 );
 
 /** After these and a device, "at 4" is a setting. */
-export const ADJUSTING_VERBS = defineWords("set leave put run");
+export const ADJUSTING_VERBS = defineWords("set leave put");
 
 /** After these, "at 4" is an amount: "cap the guest list at 12". */
-export const LIMITING_VERBS = defineWords("keep maintain cap limit value");
+export const LIMITING_VERBS = defineWords("keep maintain cap limit");
 
 /** After these, "to 12:40" is a position. */
-export const SEEKING_VERBS = defineWords("skip rewind fast-forward jump seek scrub trim tune retune");
+export const SEEKING_VERBS = defineWords("skip rewind fast-forward jump seek scrub tune retune");
 
 /** Their object can be a passage of scripture: "study Luke 2:15". */
 export const STUDY_VERBS = defineWords(
-  "read reread study memorize memorise recite learn quote look preach copy translate",
+  "read reread study memorize memorise recite learn quote preach copy translate",
 );
 
 /** Need a person as their object, so the "Mon" of "email Mon about rent" is a name. */
 export const ADDRESSING_VERBS = defineWords(
   "call ring phone email e-mail text message ping dm whatsapp ask tell thank invite remind congratulate",
+);
+
+/** Select one of several objects, so "the 3rd" after one of these is no day. */
+export const SELECTING_VERBS = defineWords(
+  "buy get order pick choose take use try read watch play borrow skip",
 );
 
 /** Take a person and then an amount: "give May 20 back". */

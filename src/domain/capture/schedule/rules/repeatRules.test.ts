@@ -72,3 +72,10 @@ test("a plural weekday before 'with' repeats", () => {
     repeat: "weekly",
   });
 });
+
+test.each([
+  ["Gym at 4 Mondays", "weekly"],
+  ["Gym from 4 to 6 weekdays", "weekdays"],
+])("a number before a plural day is a time in %s", (text, repeat) => {
+  expect(parseItem(text)).toMatchObject({ title: "Gym", time: "16:00", repeat });
+});

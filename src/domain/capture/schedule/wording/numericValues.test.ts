@@ -60,7 +60,7 @@ test.each(["Buy the 3rd in the series", "Pick the 2nd from the left"])(
   },
 );
 
-test.each(["Pay rent the 20th", "Pay the 20th", "Call on the 20th about rent"])(
+test.each(["Pay rent the 20th", "Pay the 20th", "Fly the 20th to Rome", "Call on the 20th about rent"])(
   "an ordinal is a day in %s",
   (text) => {
     expect(parseItem(text).date).toBe("2027-01-20");
@@ -80,6 +80,7 @@ test.each([
   "Turn on the oven at 4",
   "Keep the appointment at 4",
   "Keep Friday free at 4",
+  "Keep Gran company at 4",
 ])("a time is no setting in %s", (text) => {
   expect(parseItem(text).time).toBe("16:00");
 });
@@ -97,4 +98,8 @@ test("a version number is no date", () => {
 
 test("a dotted date that is still ahead is no version number", () => {
   expect(parseItem("Test release 2.10.27").date).toBe("2027-02-10");
+});
+
+test("the fraction of a mixed number is no date", () => {
+  expect(parseItem("Shoes are a 5 1/2")).toMatchObject({ title: "Shoes are a 5 1/2", date: null });
 });

@@ -1,8 +1,8 @@
 /** Decides whether a number such as "8/10", "1:20" or "at 4" is a value of some kind, and so not a date or a time. */
 import type { CalendarDate } from "../../../../types/entities";
 import { findWordBefore, isFreeWord, type SchedulePhrase, type Token, TOKEN_CLASS } from "../../tokens/token";
-import { isContentWord } from "../../tokens/wordClasses";
-import { awaitsObject, followsVerb } from "../../tokens/wordContext";
+import { isContentWord, isKnownPerson } from "../../tokens/wordClasses";
+import { followsVerb } from "../../tokens/wordContext";
 import { ARTICLES, CONNECTORS, LINKING_VERBS, PREPOSITIONS } from "../../vocabulary/functionWords";
 import { OCCASIONS } from "../../vocabulary/occasions";
 import { ADJUSTABLE_DEVICES, SCORED_NOUNS, VALUE_LABELS } from "../../vocabulary/quantityWords";
@@ -12,6 +12,7 @@ import {
   MIXING_VERBS,
   SCORING_VERBS,
   SEEKING_VERBS,
+  SELECTING_VERBS,
 } from "../../vocabulary/verbs";
 
 const NUMBER_PAIR = /^(\d+)([/:])(\d+)$/;
@@ -41,10 +42,15 @@ function isLabelledValue({ first, next }: SchedulePhrase): boolean {
 function isOrdinalObject({ first, next }: SchedulePhrase): boolean {
   const isBareOrdinal =
     first.word === "the" && first.next.key === TOKEN_CLASS.ordinal && first.next.next === next;
-  return isBareOrdinal && isFreeWord(next) && !CONNECTORS.has(next.word) && awaitsObject(first.previous);
+  return (
+    isBareOrdinal &&
+    isFreeWord(next) &&
+    !CONNECTORS.has(next.word) &&
+    SELECTING_VERBS.has(first.previous.word)
+  );
 }
 
-/** True for "rate it 8/10", "dilute bleach 1:10" and "fill the tank to 3/4". Any preposition but "to" marks a date. */
+/** True for "rate it 8/10", "dilute bleach 1:10", "5 1/2" and "fill it to 3/4". Any preposition but "to" marks a date. */
 function isRatio({ first, next }: SchedulePhrase): boolean {
   const pair = first.word === "to" ? first.next : first;
   const match = pair.next === next ? NUMBER_PAIR.exec(pair.word) : null;
@@ -53,9 +59,11 @@ function isRatio({ first, next }: SchedulePhrase): boolean {
   const denominator = Number(match[3]);
   if (match[2] === ":") return numerator === 1 && followsVerb(first, MIXING_VERBS);
   if (numerator > denominator) return false;
+  const mayBeFraction =
+    first.word === "to" || (first.previous.key === TOKEN_CLASS.number && numerator < denominator);
   const isScored = SCORED_NOUNS.has(findLabel(first).word) || followsVerb(first, SCORING_VERBS);
   return (
-    (first.word === "to" && FRACTION_DENOMINATORS.includes(denominator)) ||
+    (mayBeFraction && FRACTION_DENOMINATORS.includes(denominator)) ||
     (isScored && SCORE_DENOMINATORS.includes(denominator)) ||
     followsVerb(first, MIXING_VERBS)
   );
@@ -70,7 +78,7 @@ function isSetting({ first, next }: SchedulePhrase): boolean {
   const namesTimedObject = findWordBefore(
     first,
     MAX_OBJECT_WORD_COUNT,
-    ({ word, phrase }) => OCCASIONS.has(word) || word === "free" || phrase !== null,
+    (token) => OCCASIONS.has(token.word) || isKnownPerson(token) || token.phrase !== null,
   );
   return !namesTimedObject && followsVerb(first, LIMITING_VERBS);
 }

@@ -28,12 +28,15 @@ test.each(["Shop at Five Below", "Get milk from 7-11", "Park at 7-Eleven"])(
   },
 );
 
-test.each(["Watch Friday the 13th", "Watch Tomorrow Never Dies", "Play Tomorrow Never Knows"])(
-  "a date word opens the name of a work in %s",
-  (text) => {
-    expect(parseItem(text)).toMatchObject({ title: text, date: null });
-  },
-);
+test.each([
+  "Watch Friday the 13th",
+  "Watch Tomorrow Never Dies",
+  "Play Tomorrow Never Knows",
+  "Play Tomorrow Belongs to Me",
+  "Listen to Friday I'm in Love",
+])("a date word opens the name of a work in %s", (text) => {
+  expect(parseItem(text)).toMatchObject({ title: text, date: null });
+});
 
 test.each([
   "Cancel USA Today Friday",
@@ -88,19 +91,26 @@ test.each(["Pay May 20", "Pay rent May 20 for Jo", "Call May 20 for results"])(
   },
 );
 
-test.each(["Study Luke 2:14", "Read John 3:15", "Mark 10:14", "Sermon notes on Romans 12:15"])(
-  "a chapter and a verse are no time in %s",
-  (text) => {
-    expect(parseItem(text)).toMatchObject({ title: text, date: null });
-  },
-);
+test.each([
+  "Study Luke 2:14",
+  "Read John 3:15",
+  "Look up Mark 10:14",
+  "Mark 10:14",
+  "Sermon notes on Romans 12:15",
+])("a chapter and a verse are no time in %s", (text) => {
+  expect(parseItem(text)).toMatchObject({ title: text, date: null });
+});
 
-test.each(["Pick up Luke 3:20", "Luke 3:20", "Study with Luke at 3:20"])(
-  "a time after a person's name is kept in %s",
-  (text) => {
-    expect(parseItem(text).time).toBe("15:20");
-  },
-);
+test.each([
+  "Pick up Luke 3:20",
+  "Collect Esther 3:20",
+  "Read with Daniel 3:20",
+  "Study Luke 3:20pm",
+  "Luke 3:20",
+  "Study with Luke at 3:20",
+])("a time after a person's name is kept in %s", (text) => {
+  expect(parseItem(text).time).toBe("15:20");
+});
 
 test.each(["Finish reading tuesdays with morrie", "Buy Tomorrow Never Dies on DVD"])(
   "a known title keeps its date word in %s",

@@ -7,17 +7,25 @@ import {
   type Token,
   TOKEN_CLASS,
 } from "../../tokens/token";
-import { isCapitalized, isKnownPerson, isSpelledNumber, isVerb, matchTerm } from "../../tokens/wordClasses";
-import { awaitsObject, followsVerb } from "../../tokens/wordContext";
+import {
+  isCapitalized,
+  isKnownPerson,
+  isNumeric,
+  isSpelledNumber,
+  isVerb,
+  matchTerm,
+} from "../../tokens/wordClasses";
+import { awaitsObject } from "../../tokens/wordContext";
 import { ADVERBIAL_STARTS } from "../../vocabulary/calendarWords";
 import { CONNECTORS, FUNCTION_WORDS, NOUN_MARKERS, PREPOSITIONS } from "../../vocabulary/functionWords";
 import {
   DATE_LIKE_GIVEN_NAMES,
   DATE_LIKE_NAMES,
   DATE_LIKE_TITLES,
+  NAME_LIKE_SCRIPTURE_BOOKS,
   SCRIPTURE_BOOKS,
 } from "../../vocabulary/names";
-import { AMBIGUOUS_HONORIFICS, HONORIFICS, VERB_LIKE_NAMES } from "../../vocabulary/people";
+import { AMBIGUOUS_HONORIFICS, HONORIFICS } from "../../vocabulary/people";
 import {
   ADDRESSING_VERBS,
   MEDIA_VERBS,
@@ -71,12 +79,13 @@ function namesRecipient({ first, next }: SchedulePhrase): boolean {
 }
 
 /** True for "Romans 8:28" and "study Luke 2:15", and false for "pick up Luke 3:20". */
-function isVerse({ first, parts }: SchedulePhrase): boolean {
+function isVerse({ first, next, parts }: SchedulePhrase): boolean {
+  if (first.key !== TOKEN_CLASS.clock || parts.length > 1 || !isNumeric(next.previous)) return false;
   const book = first.previous;
-  if (first.key !== TOKEN_CLASS.clock || !SCRIPTURE_BOOKS.has(book.word)) return false;
-  if (!isKnownPerson(book) && !VERB_LIKE_NAMES.has(book.word)) return parts.length === 1;
-  const isUnusualTime = parts.every(({ reading }) => reading.isAmbiguous);
-  return followsVerb(book, STUDY_VERBS) || (isUnusualTime && book.previous.kind !== "word");
+  if (!NAME_LIKE_SCRIPTURE_BOOKS.has(book.word)) return SCRIPTURE_BOOKS.has(book.word);
+  const before = book.previous;
+  if (before.kind !== "word") return parts.every(({ reading }) => reading.isAmbiguous);
+  return STUDY_VERBS.has(before.word) || (before.word === "up" && before.previous.word === "look");
 }
 
 /** True for "at Five Below" and "get milk from 7-11", and false for "babysit from 7-11". */
@@ -100,7 +109,8 @@ function isNumberInBusinessName(phrase: SchedulePhrase): boolean {
 /** True when the phrase opens the object of a media verb: "watch Friday the 13th", "play Tomorrow Never Knows". */
 function startsNameOfWork({ first, next, parts }: SchedulePhrase): boolean {
   const verb = first.previous.word;
-  if (!MEDIA_VERBS.has(verb) || !isCapitalized(first)) return false;
+  const start = verb === "listen" && first.word === "to" ? first.next : first;
+  if (!MEDIA_VERBS.has(verb) || !isCapitalized(start)) return false;
   const isWholeName =
     VIEWING_VERBS.has(verb) && first.next !== next && !parts.some(({ reading }) => reading.clock);
   return isWholeName || (isFreeWord(next) && isCapitalized(next) && !isVerb(next));

@@ -27,6 +27,7 @@ test.each([
   "Raise the dose from 5 to 10",
   "Buy an 8 by 10 frame",
   "Plan from 3 to 5 years",
+  "Rent from 4 to 6 bikes",
   "Ask at 3 different shops",
   "The 3rd may be better",
   "Watch 28 Days Later",

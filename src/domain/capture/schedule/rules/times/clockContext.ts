@@ -82,16 +82,23 @@ function isUnit({ word, next }: Token): boolean {
   return UNITS.has(word) && !(AMBIGUOUS_UNITS.has(word) && next.kind === "word");
 }
 
+/** True for the "shops" of "at 3 shops", and false for the repeat of "at 3 Mondays". */
+function isCountedNoun(token: Token): boolean {
+  return isPlural(token) && token.key !== TOKEN_CLASS.pluralWeekday && token.word !== "weekdays";
+}
+
 /** True when the number before `next` is an amount, a house number or part of a code. */
 function isQuantity(next: Token): boolean {
   const isAttached = !next.hasSpaceBefore && (next.kind === "word" || next.word === "-");
   const opensAmountRange =
-    next.word === "to" && next.next.key === TOKEN_CLASS.number && isUnit(next.next.next);
+    next.word === "to" &&
+    next.next.key === TOKEN_CLASS.number &&
+    (isUnit(next.next.next) || isCountedNoun(next.next.next));
   if (isUnit(next) || isAttached || opensAmountRange || next.word === "of") return true;
   if (!isContentWord(next) || isKnownPerson(next)) return false;
   const second = next.next;
   return (
-    isPlural(next) ||
+    isCountedNoun(next) ||
     (ADJECTIVES.has(next.word) && isPlural(second)) ||
     (isContentWord(second) && (STREET_SUFFIXES.has(second.word) || STREET_SUFFIXES.has(second.next.word)))
   );
