@@ -1,4 +1,4 @@
-import { countDaysBetween, toMoment } from "./calendarDates";
+import { countDaysBetween } from "./calendarDates";
 import type { DeviceLocale } from "../types/adapters/device";
 import type { CalendarDate, EventSchedule, WallClockTime } from "../types/entities";
 
@@ -40,7 +40,7 @@ export function createDateFormatter(locale: DeviceLocale, today: CalendarDate): 
   }
 
   function formatParts(date: CalendarDate, options: Intl.DateTimeFormatOptions): string {
-    return formatUtc(toMoment(date).toDate(), options);
+    return formatUtc(new Date(`${date}T00:00:00Z`), options);
   }
 
   function getDateOptions(date: CalendarDate): Intl.DateTimeFormatOptions {

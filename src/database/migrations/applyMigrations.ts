@@ -3,10 +3,11 @@ import type { SqlConnection } from "../../types/sql";
 import { runInTransaction } from "../createDatabase";
 import { CALENDAR_LINK_LISTS } from "./calendarLinkLists";
 import { INITIAL_SCHEMA } from "./initial";
+import { TIMED_EVENT_INDEXES } from "./timedEventIndexes";
 import { UNRECOGNIZED_SCANS } from "./unrecognizedScans";
 
 /** Entry N takes the schema from version N to N + 1. Append to this list; never edit a released entry. */
-const MIGRATIONS = [INITIAL_SCHEMA, CALENDAR_LINK_LISTS, UNRECOGNIZED_SCANS];
+const MIGRATIONS = [INITIAL_SCHEMA, CALENDAR_LINK_LISTS, UNRECOGNIZED_SCANS, TIMED_EVENT_INDEXES];
 
 /** Runs the pending migrations in one transaction, so that a failure leaves the database as it was. */
 export async function applyMigrations(

@@ -1,10 +1,9 @@
-import { v5 as createNameBasedId } from "uuid";
-
 import type { ScheduledNotification } from "../../types/adapters/notifications";
 import type { CalendarDate, CalendarEvent, Task, WallClockTime } from "../../types/entities";
 import type { TaskSummary } from "../../types/summaries";
 import { toLocalInstant } from "../calendarDates";
 import type { DateFormatter } from "../dateFormatter";
+import { hashText } from "../text/hashText";
 
 /** iOS keeps 64 pending notifications and drops the rest. */
 export const MAX_SCHEDULED_COUNT = 60;
@@ -12,10 +11,15 @@ export const DEFAULT_REMINDER_TIME: WallClockTime = "09:00";
 export const SNOOZE_DURATION_MS = 60 * 60_000;
 export const EVENT_LEAD_TIME_MS = 30 * 60_000;
 
+export type ReminderTask = Pick<
+  TaskSummary,
+  "id" | "title" | "dueDate" | "dueTime" | "snoozedUntil" | "listName"
+>;
+
 /** The id starts with the fire time and changes with the content, so equal ids mean nothing to reschedule. */
 function addId(reminder: Omit<ScheduledNotification, "id">): ScheduledNotification {
-  const contentHash = createNameBasedId(JSON.stringify(reminder), createNameBasedId.URL);
-  return { ...reminder, id: `${reminder.fireAt.getTime()}_${contentHash}` };
+  const { fireAt, target, title, body } = reminder;
+  return { ...reminder, id: `${fireAt.getTime()}_${target.entityId}_${hashText(`${title}\n${body}`)}` };
 }
 
 export function getFireTime(reminderId: string): number {
@@ -31,7 +35,7 @@ export function isTaskDue({ status, dueDate, dueTime }: Task, now: Date): boolea
   return status === "open" && dueDate !== null && getDueInstant(dueDate, dueTime) <= now;
 }
 
-function planTaskReminder(task: TaskSummary, now: Date, formatter: DateFormatter): ScheduledNotification[] {
+function planTaskReminder(task: ReminderTask, now: Date, formatter: DateFormatter): ScheduledNotification[] {
   if (task.dueDate === null) return [];
   const snoozedUntil =
     task.snoozedUntil !== null && task.snoozedUntil > now.toISOString() ? new Date(task.snoozedUntil) : null;
@@ -63,7 +67,7 @@ function planEventReminder(
   ];
 }
 
-export type ReminderSources = { tasks: TaskSummary[]; events: CalendarEvent[] };
+export type ReminderSources = { tasks: ReminderTask[]; events: CalendarEvent[] };
 
 /** Returns the nearest reminders that are still ahead of `now`. */
 export function planReminders(

@@ -7,18 +7,20 @@ import type { DateFormatter } from "../dateFormatter";
 
 export const MAX_WIDGET_TASK_COUNT = 10;
 
-function formatDueLabel(task: AgendaTask, date: CalendarDate, formatter: DateFormatter): string {
+type DayContext = { date: CalendarDate; previousDate: CalendarDate; formatter: DateFormatter };
+
+function formatDueLabel(task: AgendaTask, { date, previousDate, formatter }: DayContext): string {
   if (task.status === "done") return "";
   if (task.dueDate === date) return task.dueTime === null ? "" : formatter.formatTime(task.dueTime);
-  return task.dueDate === addDays(date, -1) ? "From yesterday" : `From ${formatter.formatDate(task.dueDate)}`;
+  return task.dueDate === previousDate ? "From yesterday" : `From ${formatter.formatDate(task.dueDate)}`;
 }
 
-function createWidgetTask(task: AgendaTask, date: CalendarDate, formatter: DateFormatter): WidgetTask {
+function createWidgetTask(task: AgendaTask, context: DayContext): WidgetTask {
   return {
     id: task.id,
     title: task.title,
-    dueLabel: formatDueLabel(task, date, formatter),
-    isOverdue: task.dueDate < date,
+    dueLabel: formatDueLabel(task, context),
+    isOverdue: task.dueDate < context.date,
     isDone: task.status === "done",
     hasOpenSubtasks: task.openSubtaskCount > 0,
     actionId: `widget/${task.id}/${task.revision}`,
@@ -28,6 +30,7 @@ function createWidgetTask(task: AgendaTask, date: CalendarDate, formatter: DateF
 
 export function createWidgetDay(day: AgendaDay, formatter: DateFormatter): WidgetDay {
   const { date, openTasks, doneTasks, isCountCapped } = day;
+  const context = { date, previousDate: addDays(date, -1), formatter };
   return {
     startsAtMs: toLocalInstant(date).getTime(),
     endsAtMs: toLocalInstant(addDays(date, 1)).getTime(),
@@ -36,6 +39,6 @@ export function createWidgetDay(day: AgendaDay, formatter: DateFormatter): Widge
     isCountCapped,
     tasks: [...openTasks, ...doneTasks]
       .slice(0, MAX_WIDGET_TASK_COUNT)
-      .map((task) => createWidgetTask(task, date, formatter)),
+      .map((task) => createWidgetTask(task, context)),
   };
 }

@@ -23,10 +23,11 @@ export function completeTask(taskId: string): Command {
     if (task?.status !== "open") return [];
     const subtasks = await selectSubtasks(transaction, taskId);
     const openTasks = [task, ...subtasks.filter((subtask) => subtask.status === "open")];
-    const hasSuccessor = (await selectEntity(transaction, "task", getSuccessorId(taskId))) !== null;
+    const needsSuccessor =
+      task.repeatRule !== null && (await selectEntity(transaction, "task", getSuccessorId(taskId))) === null;
     return [
       ...openTasks.map((openTask) => markTaskDone(openTask, now)),
-      ...(hasSuccessor ? [] : createSuccessor(task, subtasks, now)),
+      ...(needsSuccessor ? createSuccessor(task, subtasks, now) : []),
     ];
   };
 }

@@ -1,4 +1,8 @@
-import { selectPastEvents, selectUpcomingEvents } from "../../../src/database/queries/content/events";
+import {
+  selectEventsInRange,
+  selectPastEvents,
+  selectUpcomingEvents,
+} from "../../../src/database/queries/content/events";
 import { createAllDaySchedule } from "../../../src/domain/events/eventSchedule";
 import type { EventKind } from "../../../src/types/entities";
 import { TODAY } from "../../support/createTestAdapters";
@@ -39,6 +43,28 @@ test("a birthday on 29 February shows on the 28th", async () => {
   await addEvent("birthday", "2024-02-29");
 
   expect(await selectStartDates(selectUpcomingEvents)).toEqual(["2027-02-28"]);
+});
+
+test.each([
+  ["across the new year", ["2019-01-02"], { startDate: "2027-12-28", endDate: "2028-01-03" }, "2028-01-02"],
+  [
+    "that ends on the first of a month",
+    ["2019-03-01"],
+    { startDate: "2027-01-31", endDate: "2027-03-01" },
+    "2027-03-01",
+  ],
+  [
+    "in the month before its last day",
+    ["2019-01-31", "2019-02-01"],
+    { startDate: "2027-01-25", endDate: "2027-01-31" },
+    "2027-01-31",
+  ],
+])("a birthday is found by a range %s", async (_description, dates, range, expectedDate) => {
+  await addEvent("birthday", ...dates);
+
+  const events = await device.runtime.database.read((reader) => selectEventsInRange(reader, range));
+
+  expect(events).toMatchObject([{ schedule: { startDate: expectedDate } }]);
 });
 
 test("pages keep birthdays in order among other events", async () => {
