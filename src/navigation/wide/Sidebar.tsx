@@ -8,6 +8,7 @@ import { SidebarItem } from "./SidebarItem";
 import { ColorDot } from "../../components/base/ColorDot";
 import { Icon } from "../../components/base/Icon";
 import { Text } from "../../components/base/Text";
+import { Tooltip } from "../../components/base/Tooltip";
 import { Touchable } from "../../components/base/Touchable";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import { getProgressPercent } from "../../domain/tasks/progress";
@@ -131,7 +132,9 @@ export function Sidebar({ activeSectionId, isCollapsed }: Props): ReactElement {
   };
   return (
     <View role="navigation" aria-label="Sidebar" style={[styles.sidebar, frameStyle]}>
-      <SidebarAddButton isCollapsed={isCollapsed} />
+      <Tooltip text={isCollapsed ? "Add" : undefined}>
+        <SidebarAddButton isCollapsed={isCollapsed} />
+      </Tooltip>
       <ScrollView showsVerticalScrollIndicator={!isCollapsed} contentContainerStyle={styles.content}>
         {MAIN_SECTIONS.map((name) => renderSection(name))}
         {renderListGroup("Lists", "list")}

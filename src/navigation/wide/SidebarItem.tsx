@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Text } from "../../components/base/Text";
+import { Tooltip } from "../../components/base/Tooltip";
 import type { MenuAction } from "../../components/overlays/ActionSheet";
 import { ItemTouchable } from "../../components/selection/ItemTouchable";
 import { createThemedStyles, radii, sizes, spacing } from "../../theme";
@@ -28,33 +29,35 @@ export function SidebarItem({
 }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <ItemTouchable
-      menuTitle={label}
-      actions={actions}
-      label={badgeText === undefined ? label : `${label}, ${badgeText}`}
-      aria-current={isActive ? "page" : undefined}
-      accessibilityState={{ selected: isActive }}
-      onPress={onPress}
-      style={[styles.item, isActive && styles.active]}
-      hoverStyle={!isActive && styles.hovered}
-    >
-      <View style={styles.leading}>{leading}</View>
-      {!isCollapsed && (
-        <>
-          <Text
-            variant={isActive ? "bodyMedium" : "body"}
-            color={isActive ? "primary" : "text"}
-            numberOfLines={1}
-            style={styles.label}
-          >
-            {label}
-          </Text>
-          <Text variant="detail" color={isActive ? "primary" : "textSecondary"}>
-            {badgeText}
-          </Text>
-        </>
-      )}
-    </ItemTouchable>
+    <Tooltip text={isCollapsed ? label : undefined}>
+      <ItemTouchable
+        menuTitle={label}
+        actions={actions}
+        label={badgeText === undefined ? label : `${label}, ${badgeText}`}
+        aria-current={isActive ? "page" : undefined}
+        accessibilityState={{ selected: isActive }}
+        onPress={onPress}
+        style={[styles.item, isActive && styles.active]}
+        hoverStyle={!isActive && styles.hovered}
+      >
+        <View style={styles.leading}>{leading}</View>
+        {!isCollapsed && (
+          <>
+            <Text
+              variant={isActive ? "bodyMedium" : "body"}
+              color={isActive ? "primary" : "text"}
+              numberOfLines={1}
+              style={styles.label}
+            >
+              {label}
+            </Text>
+            <Text variant="detail" color={isActive ? "primary" : "textSecondary"}>
+              {badgeText}
+            </Text>
+          </>
+        )}
+      </ItemTouchable>
+    </Tooltip>
   );
 }
 
