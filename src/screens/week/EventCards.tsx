@@ -8,6 +8,7 @@ import { Text } from "../../components/base/Text";
 import { EVENT_KIND_BADGES } from "../../components/entityIcons";
 import { ItemTouchable } from "../../components/selection/ItemTouchable";
 import { useIsSelected } from "../../components/selection/selectionStore";
+import { useHover } from "../../components/selection/useHover";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import type { WeekLayout } from "../../domain/events/weekLayout";
 import { useDeleteItem } from "../../hooks/deletion/useDeleteItem";
@@ -15,8 +16,8 @@ import type { PlannerEvent } from "../../hooks/week/useWeek";
 import { getTint, radii, sizes, spacing, TONES, useTheme } from "../../theme";
 import { createDeleteAction } from "../common/createDeleteAction";
 
-const BAR_HEIGHT = 30;
-const BAR_ROW_HEIGHT = BAR_HEIGHT + spacing.xs;
+/** A bar's touch target is its whole row, including the margin around the bar. */
+const BAR_ROW_HEIGHT = sizes.touchTarget;
 /** Further rows scroll. The half row shows that there are more. */
 const MAX_VISIBLE_BAR_ROWS = 3.5;
 
@@ -29,28 +30,25 @@ function getTone({ kind, calendarName }: PlannerEvent): (typeof TONES)[keyof typ
   return kind === "birthday" ? TONES.danger : TONES.accent;
 }
 
-type FrameProps = PropsWithChildren<{ event: PlannerEvent; style: ViewStyle }>;
+type FrameProps = PropsWithChildren<{ event: PlannerEvent; style: ViewStyle; targetStyle?: ViewStyle }>;
 
 /** Opens its event when pressed, unless that belongs to another calendar. */
-function EventFrame({ event, style, children }: FrameProps): ReactElement {
+function EventFrame({ event, style, targetStyle, children }: FrameProps): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const deleteEvent = useDeleteItem("event");
   const isSelected = useIsSelected(event.id);
+  const { isHovered, hoverProps } = useHover();
   const label = `${event.title}, ${useDateFormatter().formatSchedule(event.schedule)}`;
   const entity = { entityType: "event", entityId: event.id } as const;
   const backgroundColor = colors[getTone(event).background];
   const borderColor = getTint(colors[getTone(event).foreground]);
+  const frameStyle = [styles.frame, style, { backgroundColor, borderColor }];
 
   if (event.calendarName !== undefined) {
     return (
-      <View
-        accessible
-        role="note"
-        aria-label={`${label}, from ${event.calendarName}`}
-        style={[styles.frame, style, { backgroundColor, borderColor }]}
-      >
-        {children}
+      <View accessible role="note" aria-label={`${label}, from ${event.calendarName}`} style={targetStyle}>
+        <View style={frameStyle}>{children}</View>
       </View>
     );
   }
@@ -61,14 +59,18 @@ function EventFrame({ event, style, children }: FrameProps): ReactElement {
       entity={entity}
       actions={[createDeleteAction(() => deleteEvent(event.id, event.title))]}
       onPress={() => navigation.navigate("Event", { eventId: event.id })}
-      style={[
-        styles.frame,
-        style,
-        { backgroundColor, borderColor: isSelected ? colors.primary : borderColor },
-      ]}
-      hoverStyle={{ borderColor: colors.controlBorder }}
+      style={[styles.target, targetStyle]}
     >
-      {children}
+      <View
+        {...hoverProps}
+        style={[
+          frameStyle,
+          isHovered && { borderColor: colors.controlBorder },
+          isSelected && { borderColor: colors.primary },
+        ]}
+      >
+        {children}
+      </View>
     </ItemTouchable>
   );
 }
@@ -102,8 +104,9 @@ export function EventBars({ layout, columnWidth }: BarsProps): ReactElement {
         <EventFrame
           key={event.id}
           event={event}
-          style={{
-            ...styles.bar,
+          style={styles.bar}
+          targetStyle={{
+            ...styles.barTarget,
             top: rowIndex * BAR_ROW_HEIGHT,
             left: BOARD_PADDING + startIndex * columnPitch + COLUMN_PADDING,
             width: (endIndex - startIndex) * columnPitch + columnWidth - 2 * COLUMN_PADDING,
@@ -126,17 +129,18 @@ export function EventBars({ layout, columnWidth }: BarsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingHorizontal: 6, borderWidth: 1, outlineOffset: -1 },
+  target: { borderRadius: radii.control, outlineOffset: -1 },
+  frame: { paddingHorizontal: 6, borderWidth: 1 },
   card: { minHeight: sizes.touchTarget, paddingVertical: 6, borderRadius: radii.control },
   time: { fontSize: 12 },
   barArea: { position: "absolute", top: COLUMN_HEADER_HEIGHT, left: 0, right: 0 },
+  barTarget: { position: "absolute", height: BAR_ROW_HEIGHT, paddingBottom: 6 },
   bar: {
-    position: "absolute",
-    height: BAR_HEIGHT,
+    flex: 1,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
-    borderRadius: spacing.sm,
+    borderRadius: radii.control,
   },
   barTitle: { flex: 1 },
 });
