@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ItemRow, type ItemRowProps } from "./ItemRow";
+import { ItemRow, itemRowLayout, type ItemRowProps } from "./ItemRow";
 import { type RowDetail, RowDetails } from "./RowDetails";
 import { countDaysBetween } from "../../domain/calendarDates";
 import type { DateFormatter } from "../../domain/dateFormatter";
-import { sizes, spacing } from "../../theme";
 import type { ExternalEvent } from "../../types/calendar";
 import type { CalendarDate, EventSchedule } from "../../types/entities";
 import type { EventSummary } from "../../types/summaries";
@@ -78,9 +77,9 @@ export function EventRow({ event, showsList = true, showsDate = false, ...rowPro
 export function ExternalEventRow({ event }: { event: ExternalEvent }): ReactElement {
   const schedule = describeSchedule(event.schedule, useDateFormatter());
   return (
-    <View accessible style={styles.externalRow}>
+    <View accessible style={itemRowLayout.body}>
       <DateBlock date={event.schedule.startDate} />
-      <View style={styles.externalTexts}>
+      <View style={itemRowLayout.texts}>
         <Text color="textSecondary" numberOfLines={3}>
           {event.title}
         </Text>
@@ -94,13 +93,4 @@ const styles = StyleSheet.create({
   date: { minWidth: 32, marginLeft: -5, marginRight: -5, alignItems: "center" },
   weekday: { fontSize: 10.5, lineHeight: 14, letterSpacing: 0.4 },
   day: { fontSize: 22, marginBottom: -3 },
-  externalRow: {
-    minHeight: sizes.row,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    paddingHorizontal: 14,
-    paddingVertical: 9,
-  },
-  externalTexts: { flex: 1, gap: 1 },
 });

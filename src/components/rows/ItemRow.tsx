@@ -51,13 +51,14 @@ export function ItemRow(props: ItemRowProps): ReactElement {
         actions={actions}
         onPress={onPress}
         style={[
-          styles.body,
+          itemRowLayout.body,
+          styles.pressable,
           props.leadingControl && styles.afterControl,
           props.trailingControl && styles.beforeControl,
         ]}
       >
         {props.leading}
-        <View style={styles.texts}>
+        <View style={itemRowLayout.texts}>
           {titleContent ?? (
             <Text color={isDone ? "textSecondary" : "text"} numberOfLines={3} style={isDone && styles.done}>
               {title}
@@ -73,23 +74,26 @@ export function ItemRow(props: ItemRowProps): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: "row", alignItems: "center", backgroundColor: colors.surface },
-  selected: { backgroundColor: colors.primaryContainer },
-  hovered: { backgroundColor: colors.hover, pointerEvents: "none" },
-  control: { paddingHorizontal: 2 },
+/** Also lays out a row that cannot be pressed, so that it lines up with its neighbors. */
+export const itemRowLayout = StyleSheet.create({
   body: {
-    flex: 1,
     minHeight: sizes.row,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.md,
     paddingHorizontal: 14,
     paddingVertical: 9,
-    outlineOffset: -2,
   },
+  texts: { flex: 1, gap: 1 },
+});
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { flexDirection: "row", alignItems: "center", backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.primaryContainer },
+  hovered: { backgroundColor: colors.hover, pointerEvents: "none" },
+  control: { paddingHorizontal: 2 },
+  pressable: { flex: 1, outlineOffset: -2 },
   afterControl: { paddingLeft: 0 },
   beforeControl: { paddingRight: 0 },
-  texts: { flex: 1, gap: 1 },
   done: { textDecorationLine: "line-through" },
 }));
