@@ -50,6 +50,17 @@ test.each([
   await expectTask(expected);
 });
 
+test("clearing the date makes a task undated", async () => {
+  const user = await renderTask();
+  await user.press(await findButton("Due, No date"));
+  await user.press(screen.getByRole("radio", { name: "Tomorrow" }));
+  await expectTask({ dueDate: "2027-01-14" });
+
+  await user.press(await findButton("Clear date"));
+
+  await expectTask({ dueDate: null });
+});
+
 test("a task moves to another list", async () => {
   const listId = await device.add("list", { name: "Move", sortIndex: 0 });
   const user = await renderTask();

@@ -7,7 +7,7 @@ import { Card } from "../layout/Card";
 import { useDateFormatter } from "../useDateFormatter";
 import { DateRow, TimeRow } from "./PickerRows";
 
-function listQuickDates(today: CalendarDate): { text: string; date: CalendarDate | null }[] {
+function listQuickDates(today: CalendarDate): { text: string; date: CalendarDate }[] {
   const monday = getWeekStart(today);
   const choices = [
     { text: "Today", date: today },
@@ -15,8 +15,7 @@ function listQuickDates(today: CalendarDate): { text: string; date: CalendarDate
     { text: "Weekend", date: addDays(monday, 5) },
     { text: "Next week", date: addDays(monday, 7) },
   ];
-  const distinctChoices = choices.filter(({ date }, index) => index < 2 || date > addDays(today, 1));
-  return [...distinctChoices, { text: "No date", date: null }];
+  return choices.filter(({ date }, index) => index < 2 || date > addDays(today, 1));
 }
 
 type Props = {
@@ -43,7 +42,7 @@ export function DueDateFields({ date, onDateChange, time = null, onTimeChange }:
         ))}
       </ChipGroup>
       <Card>
-        <DateRow label="Date" value={date} onChange={onDateChange} />
+        <DateRow label="Date" value={date} onChange={onDateChange} onClear={() => onDateChange(null)} />
         {onTimeChange && (
           <TimeRow label="Time" value={time} onChange={onTimeChange} onClear={() => onTimeChange(null)} />
         )}
