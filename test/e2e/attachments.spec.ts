@@ -105,6 +105,18 @@ test("recognized text that looks like markup stays text in the print HTML", asyn
   expect(await extractPageTexts(pdf)).toEqual([text]);
 });
 
+test("the browser's back button asks before it discards a scan", async ({ page }) => {
+  await openApp(page, { profile: "sample" });
+  await page.getByRole("button", { name: /^Call the dentist/ }).tap();
+  await chooseSource(page, "Scan a document");
+  await page.getByText("Page 1").waitFor();
+
+  await page.goBack();
+  await page.getByRole("button", { name: "Keep scanning" }).tap();
+
+  await expect(page.getByText("Page 1")).toBeVisible();
+});
+
 test("the text of an attached PDF finds its task", async ({ page }) => {
   await openNewTask(page);
   const pdf = await printHtml(page, "<p>The boiler is serviced every autumn.</p>");

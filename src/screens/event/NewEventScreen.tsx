@@ -6,7 +6,7 @@ import { type EventDetails, EventForm } from "./EventForm";
 import { Button } from "../../components/base/Button";
 import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
-import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
+import { DiscardSheet } from "../../components/overlays/DiscardSheet";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import { createAllDaySchedule } from "../../domain/events/eventSchedule";
 import { findTextError, personSchema, titleSchema } from "../../domain/text/textFields";
@@ -21,19 +21,19 @@ export function NewEventScreen({ route, navigation }: ScreenProps<"NewEvent">): 
   const [title, setTitle] = useState("");
   const [person, setPerson] = useState("");
   // The parameters can come from a link, so the date and the list may not exist.
-  const [details, setDetails] = useState<EventDetails>(() => ({
+  const [initialDetails] = useState<EventDetails>(() => ({
     kind: "other",
     schedule: createAllDaySchedule(z.iso.date().catch(today).parse(route.params?.date)),
     listId: route.params?.listId ?? null,
   }));
+  const [details, setDetails] = useState(initialDetails);
   const [status, setStatus] = useState<"editing" | "rejected" | "saving" | "saved">("editing");
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const titleError = findTextError(titleSchema, title);
   const personError = findTextError(personSchema, person);
+  const hasEdits = `${title}${person}`.trim() !== "" || details !== initialDetails;
 
-  usePreventRemove(status !== "saved" && `${title}${person}`.trim() !== "", ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(status !== "saved" && hasEdits, ({ data }) => setBlockedAction(data.action));
 
   useEffect(() => {
     if (status === "saved") navigation.goBack();
@@ -75,13 +75,9 @@ export function NewEventScreen({ route, navigation }: ScreenProps<"NewEvent">): 
         />
       </ScreenScrollView>
       {blockedAction && (
-        <ConfirmSheet
-          title="Discard this event?"
-          message="It hasn’t been saved yet."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={() => navigation.dispatch(blockedAction)}
+        <DiscardSheet
+          noun="event"
+          onDiscard={() => navigation.dispatch(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />
       )}

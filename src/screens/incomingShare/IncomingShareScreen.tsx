@@ -4,7 +4,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { ShareDraftForm } from "./ShareDraftForm";
 import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
-import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
+import { DiscardSheet } from "../../components/overlays/DiscardSheet";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
 import { useIncomingShare } from "../../hooks/system/useIncomingShare";
 import type { ScreenProps } from "../../types/navigation";
@@ -47,13 +47,9 @@ export function IncomingShareScreen({ navigation }: ScreenProps<"IncomingShare">
         onSave={() => void saveDraft()}
       />
       {blockedAction && (
-        <ConfirmSheet
-          title="Discard this task?"
-          message="It hasn’t been saved yet."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={() => {
+        <DiscardSheet
+          noun="task"
+          onDiscard={() => {
             discardDraft();
             navigation.dispatch(blockedAction);
           }}

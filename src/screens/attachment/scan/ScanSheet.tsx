@@ -1,3 +1,4 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -19,11 +20,27 @@ type Props = { draft: ScanDraft; pickers: AttachmentPickers };
 
 /** Reviews the pages of a scan before they become a PDF. */
 export function ScanSheet({ draft, pickers }: Props): ReactElement {
+  const navigation = useNavigation();
   const { formatParts, today } = useDateFormatter();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { pages, name, error, isPreparing } = draft;
   const defaultName = `Scan ${formatParts(today, { year: "numeric", month: "short", day: "numeric" })}`;
   const nameError = findTextError(optionalTitleSchema, name);
+  const hasPages = pages.length > 0 || isPreparing;
+
+  // The browser's back button leaves the screen without closing the sheet first.
+  usePreventRemove(hasPages, ({ data }) => setBlockedAction(data.action));
+
+  function discard(): void {
+    draft.discard();
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  function closeConfirmation(): void {
+    setIsConfirmingDiscard(false);
+    setBlockedAction(null);
+  }
 
   function renderAddButton(
     label: string,
@@ -34,7 +51,7 @@ export function ScanSheet({ draft, pickers }: Props): ReactElement {
     return <Button variant="pill" label={label} icon={icon} disabled={isPreparing} onPress={addPages} />;
   }
 
-  if (isConfirmingDiscard) {
+  if (isConfirmingDiscard || blockedAction) {
     return (
       <ConfirmSheet
         isDestructive
@@ -42,8 +59,8 @@ export function ScanSheet({ draft, pickers }: Props): ReactElement {
         message="Its pages haven’t been saved yet."
         confirmLabel="Discard"
         cancelLabel="Keep scanning"
-        onConfirm={draft.discard}
-        onClose={() => setIsConfirmingDiscard(false)}
+        onConfirm={discard}
+        onClose={closeConfirmation}
       />
     );
   }
@@ -59,7 +76,7 @@ export function ScanSheet({ draft, pickers }: Props): ReactElement {
     <Sheet
       title="New scan"
       footer={saveButton}
-      onClose={pages.length > 0 || isPreparing ? () => setIsConfirmingDiscard(true) : draft.discard}
+      onClose={hasPages ? () => setIsConfirmingDiscard(true) : draft.discard}
     >
       {error !== null && <Banner tone="danger" icon="alert-circle-outline" title={error} />}
       <ScanPages pages={pages} isPreparing={isPreparing} onRemove={draft.removePage} />
