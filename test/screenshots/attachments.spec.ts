@@ -1,5 +1,3 @@
-import type { Page } from "@playwright/test";
-
 import {
   attachFiles,
   chooseSource,
@@ -8,17 +6,13 @@ import {
   openNewTask,
 } from "../attachments/browser";
 import { addEntity, openApp } from "../support/browser";
-import { saveScreenshots, test } from "../support/screenshots";
+import { PHONE_WIDTHS, saveScreenshots, tapButton, test, WIDE_WIDTHS } from "../support/screenshots";
 
 const LONG_NAME = "Inventory and schedule of condition, signed by both tenants and the landlord (final).xlsx";
 
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name }).tap();
-}
-
 test("attachments, scanning", async ({ page }) => {
   await openNewTask(page);
-  await page.getByRole("button", { name: "Attach", exact: true }).tap();
+  await tapButton(page, "Attach");
   await saveScreenshots(page, "attachments-menu");
 
   await page.getByText("Scan a document").tap();
@@ -30,6 +24,10 @@ test("attachments, scanning", async ({ page }) => {
   await tapButton(page, "Save 2 pages as PDF");
   await page.getByRole("dialog").getByText("There isn’t room").waitFor({ timeout: 90_000 });
   await saveScreenshots(page, "attachments-scan-failed");
+
+  await tapButton(page, "Close");
+  await page.getByText("Discard this scan?").waitFor();
+  await saveScreenshots(page, "attachments-scan-discard");
 });
 
 test("attachments, camera denied", async ({ page }) => {
@@ -64,7 +62,7 @@ test("attachment viewer, PDF", async ({ page }) => {
 
   await tapButton(page, /^Lease.pdf/);
   await page.getByRole("img", { name: "Page 1 of Lease.pdf" }).waitFor();
-  await saveScreenshots(page, "attachment-pdf", [390, 320, 1440]);
+  await saveScreenshots(page, "attachment-pdf", [...PHONE_WIDTHS, ...WIDE_WIDTHS]);
 
   await tapButton(page, "Zoom in");
   await saveScreenshots(page, "attachment-zoomed", [390]);
@@ -82,7 +80,7 @@ test("attachment viewer, photo", async ({ page }) => {
   await chooseSource(page, "Take a photo");
   await tapButton(page, /^Photo.jpg/);
   await page.getByText("Attached 1 file").waitFor({ state: "hidden" });
-  await saveScreenshots(page, "attachment-photo");
+  await saveScreenshots(page, "attachment-photo", [...PHONE_WIDTHS, 1024]);
 });
 
 test("attachment viewer, damaged and missing", async ({ page }) => {

@@ -1,15 +1,9 @@
-import type { Page } from "@playwright/test";
-
 import { createAllDaySchedule } from "../../src/domain/events/eventSchedule";
 import { addEntity, openApp } from "../support/browser";
-import { saveScreenshots, test } from "../support/screenshots";
+import { saveScreenshots, tapButton, test } from "../support/screenshots";
 
 const LONG_TEXT =
   "Meet the letting agent and the landlord’s surveyor about the damp in the back bedroom before the inventory";
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).tap();
-}
 
 test("events, empty and new", async ({ page }) => {
   await openApp(page, { path: "events" });

@@ -3,17 +3,13 @@ import path from "node:path";
 import type { Page } from "@playwright/test";
 
 import { openApp } from "../support/browser";
-import { saveScreenshots, test } from "../support/screenshots";
+import { saveScreenshots, tapButton, test } from "../support/screenshots";
 
 const FIXTURE_PATH = path.join(__dirname, "../backup/fixtures/format-1.zip");
 
 async function capture(page: Page, visibleText: string | RegExp, name: string) {
   await page.getByText(visibleText).last().scrollIntoViewIfNeeded();
   await saveScreenshots(page, name);
-}
-
-function tapButton(page: Page, name: string) {
-  return page.getByRole("button", { name, exact: true }).tap();
 }
 
 async function pickFile(page: Page, filePath: string) {

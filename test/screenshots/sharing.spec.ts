@@ -8,7 +8,7 @@ import {
   submitName,
 } from "../sharing/browserDevices";
 import { addEntity } from "../support/browser";
-import { saveScreenshots, test as screenshotTest } from "../support/screenshots";
+import { saveScreenshots, tapButton, test as screenshotTest } from "../support/screenshots";
 
 const test = screenshotTest.extend(sharingFixtures);
 
@@ -44,6 +44,11 @@ test("sharing, as the owner", async ({ page, secondPage, serverUrl }) => {
 
   await openAppWithServer(page, serverUrl, "lists");
   await saveWhenVisible(page, "Shared with", "share-lists");
+  await tapButton(page, /^Groceries,/);
+  await tapButton(page, "List options");
+  await tapButton(page, "Delete list");
+  await saveWhenVisible(page, "Delete this shared list?", "share-delete");
+
   await openAppWithServer(page, serverUrl, "settings");
   await saveWhenVisible(page, "Share ID", "share-settings");
 

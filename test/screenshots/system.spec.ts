@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
 import { openApp } from "../support/browser";
-import { saveScreenshots, test } from "../support/screenshots";
+import { PHONE_WIDTHS, saveScreenshots, test, WIDE_WIDTHS } from "../support/screenshots";
 
 async function openSimulator(page: Page, profile = "sample") {
   await page.goto(`/?profile=${profile}&now=2027-01-13T10:00`);
@@ -17,7 +17,7 @@ for (const [name, label] of Object.entries({
     await openSimulator(page);
     await page.getByRole("button", { name: label }).click();
     await page.getByText("New task").waitFor();
-    await saveScreenshots(page, `incoming-share-${name}`);
+    await saveScreenshots(page, `incoming-share-${name}`, [...PHONE_WIDTHS, ...WIDE_WIDTHS]);
 
     await page.getByRole("button", { name: "Save" }).tap();
     await page.getByRole("checkbox", { name: "Completed" }).waitFor();

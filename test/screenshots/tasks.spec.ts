@@ -1,12 +1,12 @@
+import type { Page } from "@playwright/test";
+
 import { addEntity, openApp, startTouch } from "../support/browser";
-import { saveScreenshots, test } from "../support/screenshots";
+import { saveScreenshots, tapButton, test } from "../support/screenshots";
 
 const LONG_TITLE =
   "Ask the building manager whether the service lift can be reserved for the whole of Saturday morning, and who has the key to the loading bay";
 
-const tapButton = (page, name) => page.getByRole("button", { name, exact: true }).tap();
-
-async function openMove(page) {
+async function openMove(page: Page) {
   await openApp(page, { profile: "sample", path: "projects" });
   await page.getByRole("button", { name: /^Move\b/ }).tap();
   await page.getByText("Book the van").waitFor();

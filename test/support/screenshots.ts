@@ -2,6 +2,7 @@ import AxeBuilder from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
 import { test as browserTest, expect } from "./browser";
+import { scaleText } from "./largeText";
 
 const SIZES = {
   320: { width: 320, height: 640 },
@@ -28,10 +29,15 @@ export const test = browserTest.extend({
   },
 });
 
+export function tapButton(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).tap();
+}
+
 /** Resolves once the page has drawn the same picture twice in a row, and saves that picture. */
-async function saveStableScreenshot(page: Page, path: string) {
+async function saveStableScreenshot(page: Page, path: string, preparePage?: (page: Page) => Promise<void>) {
   let previous = Buffer.alloc(0);
   await expect(async () => {
+    await preparePage?.(page);
     const current = await page.screenshot({ path, animations: "disabled" });
     const isStable = current.equals(previous);
     previous = current;
@@ -59,5 +65,13 @@ export async function saveScreenshots(page: Page, name: string, widths = PHONE_W
       await saveStableScreenshot(page, `screenshots/${name}.${width}.${colorScheme}.png`);
       if (width === widths[0]) await checkAccessibility(page, `${name} in ${colorScheme}`);
     }
+  }
+}
+
+/** Writes the current state at 200% text to screenshots/NAME.WIDTH.light.png. The test calls overrideFontScale first. */
+export async function saveLargeTextScreenshots(page: Page, name: string, height?: number) {
+  for (const width of [...PHONE_WIDTHS].reverse()) {
+    await page.setViewportSize({ width, height: height ?? SIZES[width].height });
+    await saveStableScreenshot(page, `screenshots/${name}.${width}.light.png`, scaleText);
   }
 }
