@@ -14,6 +14,9 @@ export const shadows = {
 /** The layouts hold up to this font scale. iOS offers more than 3.5. */
 export const MAX_FONT_SCALE = 2;
 
+/** Above this font scale, a phone has no room for two texts side by side. */
+export const LARGE_FONT_SCALE = 1.4;
+
 export const fontFamilies = {
   serif: "Newsreader_500Medium",
   serifSemiBold: "Newsreader_600SemiBold",

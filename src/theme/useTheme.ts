@@ -2,7 +2,7 @@ import { createContext, useContext } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { type Colors, DARK_COLORS, DARK_LIST_COLORS, LIGHT_COLORS, LIGHT_LIST_COLORS } from "./colors";
-import { sizes } from "./tokens";
+import { LARGE_FONT_SCALE, sizes } from "./tokens";
 import type { ListColor } from "../types/entities";
 
 export type ColorScheme = "light" | "dark";
@@ -33,4 +33,9 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
 /** True on tablets and desktops, where a sidebar replaces the tab bar. */
 export function useIsWide(): boolean {
   return useWindowDimensions().width >= sizes.wideBreakpoint;
+}
+
+/** True when the user's text size calls for stacked layouts and for dropping decorations. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
 }

@@ -28,9 +28,8 @@ export function scaleText(page: Page) {
       return fontScale;
     }
 
-    const elements = [...document.querySelectorAll<HTMLElement>("[dir], input, textarea")].filter(
-      (element) => element !== document.documentElement,
-    );
+    const textSelector = "[dir]:not(html), [dir]:not(html) span, input, textarea, [contenteditable] *";
+    const elements = [...document.querySelectorAll<HTMLElement>(textSelector)];
     // An animation overrides an element's style without replacing the values that React set.
     elements.forEach((element) => element.getAnimations().forEach((animation) => animation.cancel()));
     const keyframes = elements.map((element) => {

@@ -4,11 +4,22 @@ import { ActivityIndicator } from "react-native";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
-import { type ColorName, createThemedStyles, radii, sizes, spacing, useTheme } from "../../theme";
+import {
+  type ColorName,
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  useTheme,
+} from "../../theme";
 
 type Variant = "primary" | "secondary" | "danger" | "pill" | "link";
 
 type Props = Omit<TouchableProps, "children"> & { variant?: Variant; icon?: IconName; isBusy?: boolean };
+
+/** A pill shares a header with icon buttons, and has to fit between them. */
+const MAX_PILL_FONT_SCALE = 1.5;
 
 const FOREGROUNDS: Record<Variant, ColorName> = {
   primary: "buttonForeground",
@@ -35,6 +46,7 @@ export function Button({ variant = "primary", icon, isBusy = false, style, ...pr
       <Text
         variant={isCompact ? "bodyMedium" : "button"}
         color={color}
+        maxFontSizeMultiplier={variant === "pill" ? MAX_PILL_FONT_SCALE : MAX_FONT_SCALE}
         style={[styles.label, isCompact && styles.compactLabel]}
       >
         {props.label}

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { ScrollView, StyleSheet, View, type ViewProps } from "react-native";
 
 import { ColorDot } from "./ColorDot";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
-import { radii, sizes, spacing, type Tone, TONES, useTheme } from "../../theme";
+import { radii, sizes, spacing, type Tone, TONES, useTheme, useHasLargeText } from "../../theme";
 import type { ListColor } from "../../types/entities";
 
 type Props = {
@@ -25,6 +25,7 @@ type Props = {
 export function Chip(props: Props): ReactElement {
   const { text, label = text, tone = "neutral", icon, dotColor, trailingIcon, isSelected, onPress } = props;
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { foreground, background } = TONES[isSelected ? "selected" : tone];
   const pill = (
     <View style={[styles.pill, { backgroundColor: colors[background] }]}>
@@ -33,7 +34,7 @@ export function Chip(props: Props): ReactElement {
       <Text
         variant="detailMedium"
         color={dotColor ? "text" : foreground}
-        numberOfLines={1}
+        numberOfLines={hasLargeText ? 2 : 1}
         style={styles.text}
       >
         {text}
@@ -54,11 +55,28 @@ export function ChipGroup({ style, ...props }: ViewProps): ReactElement {
   return <View {...props} style={[styles.group, style]} />;
 }
 
+/** Keeps its chips on one line, which scrolls through the screen's margins when they do not fit. */
+export function ScrollingChipGroup(props: ViewProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.scrollView}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <ChipGroup {...props} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
   target: {
     minHeight: sizes.touchTarget,
     maxWidth: "100%",
     justifyContent: "center",
+    paddingVertical: 3,
     borderRadius: radii.control,
   },
   pill: {
@@ -68,8 +86,10 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: spacing.md - 1,
     paddingVertical: spacing.xs,
-    borderRadius: radii.pill,
+    borderRadius: radii.sheet,
   },
   text: { flexShrink: 1 },
   group: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+  scrollView: { marginHorizontal: -spacing.screen },
+  scrollContent: { paddingHorizontal: spacing.screen },
 });

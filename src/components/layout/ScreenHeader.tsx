@@ -32,6 +32,7 @@ export function ScreenHeader({ title, overline, actions }: Props): ReactElement 
     typography.display.fontSize,
     (width - MARGINS_AND_BUTTONS_WIDTH) / LONGEST_TITLE_EMS,
   );
+  const lineHeight = (fontSize * typography.display.lineHeight) / typography.display.fontSize;
   return (
     <View style={styles.header}>
       {placement === "stack" && (
@@ -39,7 +40,7 @@ export function ScreenHeader({ title, overline, actions }: Props): ReactElement 
       )}
       <View style={[styles.titles, placement === "stack" && styles.afterBackButton]}>
         {overline !== undefined && (
-          <Text variant="label" color="accent" numberOfLines={1}>
+          <Text variant="label" color="accent" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {overline}
           </Text>
         )}
@@ -48,7 +49,7 @@ export function ScreenHeader({ title, overline, actions }: Props): ReactElement 
             role="heading"
             variant={isRoot ? "display" : "title"}
             numberOfLines={2}
-            style={[styles.title, isRoot && { fontSize }]}
+            style={[styles.title, isRoot && { fontSize, lineHeight }]}
           >
             {title}
           </Text>

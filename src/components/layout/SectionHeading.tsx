@@ -31,9 +31,11 @@ const styles = StyleSheet.create({
   heading: {
     minHeight: 42,
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.md,
+    alignContent: "center",
+    columnGap: spacing.md,
     paddingHorizontal: 2,
   },
-  title: { flex: 1, paddingTop: spacing.xs },
+  title: { flexGrow: 1, flexShrink: 1, paddingTop: spacing.xs },
 });

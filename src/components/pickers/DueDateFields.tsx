@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { addDays, getWeekStart } from "../../domain/calendarDates";
 import type { CalendarDate, WallClockTime } from "../../types/entities";
-import { Chip, ChipGroup } from "../base/Chip";
+import { Chip, ScrollingChipGroup } from "../base/Chip";
 import { Card } from "../layout/Card";
 import { useDateFormatter } from "../useDateFormatter";
 import { DateRow, TimeRow } from "./PickerRows";
@@ -31,7 +31,7 @@ export function DueDateFields({ date, onDateChange, time = null, onTimeChange }:
   const { today } = useDateFormatter();
   return (
     <>
-      <ChipGroup role="radiogroup" aria-label="Quick dates">
+      <ScrollingChipGroup role="radiogroup" aria-label="Quick dates">
         {listQuickDates(today).map((choice) => (
           <Chip
             key={choice.text}
@@ -40,7 +40,7 @@ export function DueDateFields({ date, onDateChange, time = null, onTimeChange }:
             onPress={() => onDateChange(choice.date)}
           />
         ))}
-      </ChipGroup>
+      </ScrollingChipGroup>
       <Card>
         <DateRow label="Date" value={date} onChange={onDateChange} onClear={() => onDateChange(null)} />
         {onTimeChange && (

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { EVENT_KIND_LABELS } from "../../domain/events/occurrences";
-import { createThemedStyles, radii, spacing } from "../../theme";
+import { createThemedStyles, radii, spacing, useHasLargeText } from "../../theme";
 import type { EventKind } from "../../types/entities";
 import { IconBadge } from "../base/IconBadge";
 import { Text } from "../base/Text";
@@ -13,9 +13,10 @@ const EVENT_KINDS = Object.keys(EVENT_KIND_LABELS) as EventKind[];
 
 type Props = { value: EventKind; onChange: (kind: EventKind) => void };
 
-/** One row of tiles, which wraps only with large text. */
+/** One row of tiles, or two with large text. */
 export function EventKindChips({ value, onChange }: Props): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <View role="radiogroup" aria-label="Kind of event" style={styles.group}>
       {EVENT_KINDS.map((kind) => {
@@ -27,10 +28,15 @@ export function EventKindChips({ value, onChange }: Props): ReactElement {
             label={label}
             aria-checked={kind === value}
             onPress={() => onChange(kind)}
-            style={[styles.tile, kind === value && styles.selected]}
+            style={[styles.tile, hasLargeText && styles.halfWidth, kind === value && styles.selected]}
           >
             <IconBadge {...EVENT_KIND_BADGES[kind]} />
-            <Text variant="detailMedium" color={kind === value ? "primary" : "textSecondary"}>
+            <Text
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              variant="detailMedium"
+              color={kind === value ? "primary" : "textSecondary"}
+            >
               {label}
             </Text>
           </Touchable>
@@ -44,7 +50,7 @@ const useStyles = createThemedStyles((colors) => ({
   group: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
   tile: {
     flexGrow: 1,
-    minWidth: "22%",
+    flexBasis: "22%",
     alignItems: "center",
     gap: spacing.xs,
     paddingHorizontal: 2,
@@ -54,5 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  halfWidth: { flexBasis: "45%" },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryContainer },
 }));

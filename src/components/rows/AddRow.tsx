@@ -54,6 +54,7 @@ export function AddRow({ label, text, error, onChangeText, onSubmit }: Props): R
             variant="plain"
             color="primary"
             onPress={submitAndFocus}
+            style={styles.save}
           />
         )}
       </View>
@@ -69,9 +70,10 @@ export function AddRow({ label, text, error, onChangeText, onSubmit }: Props): R
 const ICON_WIDTH = 48;
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingRight: spacing.xs },
+  row: { flexDirection: "row", alignItems: "center" },
   icon: { width: ICON_WIDTH, minHeight: sizes.row, alignItems: "center", justifyContent: "center" },
-  input: { flex: 1, minWidth: 0, minHeight: sizes.row },
+  input: { flex: 1, minWidth: 0, minHeight: sizes.row, paddingVertical: spacing.md },
+  save: { marginRight: spacing.xs },
   placeholder: { fontFamily: fontFamilies.medium },
   error: { paddingLeft: ICON_WIDTH, paddingRight: spacing.lg, paddingBottom: spacing.md },
 });

@@ -14,6 +14,8 @@ import { EVENT_KIND_BADGES } from "../entityIcons";
 import { useDateFormatter } from "../useDateFormatter";
 
 const MAX_COUNTDOWN_DAYS = 14;
+/** The date keeps to its column, so that the titles stay aligned. */
+const MAX_DATE_FONT_SCALE = 1.2;
 
 function describeSchedule(schedule: EventSchedule, formatter: DateFormatter): RowDetail {
   const { startDate, endDate, startTime, endTime } = schedule;
@@ -34,10 +36,10 @@ function DateBlock({ date }: { date: CalendarDate }): ReactElement {
   const { formatParts } = useDateFormatter();
   return (
     <View style={styles.date}>
-      <Text variant="label" color="accent" style={styles.weekday}>
+      <Text variant="label" color="accent" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE} style={styles.weekday}>
         {formatParts(date, { weekday: "short" })}
       </Text>
-      <Text variant="heading" style={styles.day}>
+      <Text variant="heading" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE} style={styles.day}>
         {Number(date.slice(8))}
       </Text>
     </View>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { type RowDetail, RowDetails } from "./RowDetails";
-import { createThemedStyles, sizes, spacing } from "../../theme";
+import { createThemedStyles, sizes, spacing, useHasLargeText } from "../../theme";
 import type { EntityReference } from "../../types/entities";
 import { Text } from "../base/Text";
 import type { MenuAction } from "../overlays/ActionSheet";
@@ -37,6 +37,7 @@ export type ItemRowProps = {
 export function ItemRow(props: ItemRowProps): ReactElement {
   const { title, entity, titleContent, isDone, details = [], actions = [], onPress } = props;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isSelected = useIsSelected(entity?.entityId);
   const { isHovered, hoverProps } = useHover();
 
@@ -60,7 +61,11 @@ export function ItemRow(props: ItemRowProps): ReactElement {
         {props.leading}
         <View style={itemRowLayout.texts}>
           {titleContent ?? (
-            <Text color={isDone ? "textSecondary" : "text"} numberOfLines={3} style={isDone && styles.done}>
+            <Text
+              color={isDone ? "textSecondary" : "text"}
+              numberOfLines={hasLargeText ? 6 : 3}
+              style={isDone && styles.done}
+            >
               {title}
             </Text>
           )}

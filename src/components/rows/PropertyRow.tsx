@@ -1,8 +1,8 @@
-import type { ReactElement } from "react";
+import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useCardRowStyles } from "./useCardRowStyles";
-import type { ColorName } from "../../theme";
+import { type ColorName, useHasLargeText } from "../../theme";
 import { Icon, type IconName } from "../base/Icon";
 import { Text } from "../base/Text";
 import { Touchable } from "../base/Touchable";
@@ -10,7 +10,14 @@ import { Toggle } from "../inputs/Toggle";
 
 type LabelProps = { icon: IconName; label: string; detail?: string; isDestructive?: boolean };
 
-function RowLabel({ icon, label, detail, isDestructive }: LabelProps): ReactElement {
+/** `children` are drawn below the label and its detail. */
+function RowLabel({
+  icon,
+  label,
+  detail,
+  isDestructive,
+  children,
+}: PropsWithChildren<LabelProps>): ReactElement {
   return (
     <>
       <Icon name={icon} color={isDestructive ? "danger" : "textSecondary"} />
@@ -21,6 +28,7 @@ function RowLabel({ icon, label, detail, isDestructive }: LabelProps): ReactElem
             {detail}
           </Text>
         )}
+        {children}
       </View>
     </>
   );
@@ -35,7 +43,7 @@ type Props = LabelProps & {
   onPress: () => void;
 };
 
-/** A row of a Card: an icon, a label and an optional value. */
+/** A row of a Card: an icon, a label and an optional value, which large text moves below the label. */
 export function PropertyRow({
   value,
   valueColor = "primary",
@@ -44,7 +52,18 @@ export function PropertyRow({
   ...labelProps
 }: Props): ReactElement {
   const rowStyles = useCardRowStyles();
+  const hasLargeText = useHasLargeText();
   const label = value === undefined ? labelProps.label : `${labelProps.label}, ${value}`;
+  const valueText = value !== undefined && (
+    <Text
+      variant="bodyMedium"
+      color={valueColor}
+      numberOfLines={2}
+      style={[styles.value, !hasLargeText && styles.trailingValue]}
+    >
+      {value}
+    </Text>
+  );
   return (
     <Touchable
       label={label}
@@ -53,12 +72,8 @@ export function PropertyRow({
       style={rowStyles.row}
       hoverStyle={rowStyles.hovered}
     >
-      <RowLabel {...labelProps} />
-      {value !== undefined && (
-        <Text variant="bodyMedium" color={valueColor} numberOfLines={2} style={styles.value}>
-          {value}
-        </Text>
-      )}
+      <RowLabel {...labelProps}>{hasLargeText && valueText}</RowLabel>
+      {!hasLargeText && valueText}
       {opensScreen && <Icon name="chevron-forward" size={16} color="controlBorder" />}
     </Touchable>
   );
@@ -76,7 +91,8 @@ export function SwitchRow({ isOn, disabled, onChange, ...labelProps }: SwitchRow
 }
 
 const styles = StyleSheet.create({
-  shortLabel: { flexGrow: 1, flexShrink: 1, minWidth: "30%" },
+  shortLabel: { flexGrow: 1, flexShrink: 1, minWidth: "20%" },
   longLabel: { flex: 1, gap: 1 },
-  value: { flexShrink: 1, textAlign: "right", fontSize: 15 },
+  value: { fontSize: 15 },
+  trailingValue: { flexShrink: 1, textAlign: "right" },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type ColorName, spacing } from "../../theme";
+import { type ColorName, spacing, useHasLargeText } from "../../theme";
 import type { ListColor } from "../../types/entities";
 import { ColorDot } from "../base/ColorDot";
 import { Icon, type IconName } from "../base/Icon";
@@ -18,6 +18,7 @@ export type RowDetail = {
 
 /** The small line under a row's title. */
 export function RowDetails({ details }: { details: RowDetail[] }): ReactElement | null {
+  const hasLargeText = useHasLargeText();
   if (details.length === 0) return null;
   return (
     <View style={styles.details}>
@@ -25,7 +26,7 @@ export function RowDetails({ details }: { details: RowDetail[] }): ReactElement 
         <View key={`${icon ?? dotColor}/${text}`} style={styles.detail}>
           {icon && <Icon name={icon} size={13} color={color} />}
           {dotColor && <ColorDot color={dotColor} />}
-          <Text variant="detail" color={color} numberOfLines={1} style={styles.text}>
+          <Text variant="detail" color={color} numberOfLines={hasLargeText ? 2 : 1} style={styles.text}>
             {text}
           </Text>
         </View>

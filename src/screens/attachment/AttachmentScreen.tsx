@@ -16,16 +16,30 @@ import { useGetAttachmentQuery } from "../../hooks/attachments/useAttachments";
 import type { AttachmentSummary } from "../../types/attachments";
 import type { ScreenProps } from "../../types/navigation";
 
+/** The name shares its line with three buttons. */
+const MAX_HEADER_FONT_SCALE = 1.2;
+
 type HeaderProps = { attachment: AttachmentSummary; onRemoved: () => void };
 
 function AttachmentHeader({ attachment, onRemoved }: HeaderProps): ReactElement {
   const { exportMethod, exportFile } = useAttachmentActions(attachment);
   const title = (
     <View>
-      <Text role="heading" variant="heading" numberOfLines={1} ellipsizeMode="middle">
+      <Text
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        ellipsizeMode="middle"
+      >
         {attachment.fileName}
       </Text>
-      <Text variant="detail" color="textSecondary" numberOfLines={1}>
+      <Text
+        variant="detail"
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
         {describeAttachment(attachment)}
       </Text>
     </View>

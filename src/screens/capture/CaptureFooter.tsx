@@ -55,5 +55,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.addButtonBackground,
   },
-  save: { flex: 1 },
+  save: { flex: 1, paddingHorizontal: spacing.xs },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Avatar, getNameColor } from "../../components/base/Avatar";
 import { IconBadge } from "../../components/base/IconBadge";
@@ -9,11 +9,11 @@ import { Text } from "../../components/base/Text";
 import { Touchable } from "../../components/base/Touchable";
 import { EVENT_KIND_BADGES } from "../../components/entityIcons";
 import { SectionHeading } from "../../components/layout/SectionHeading";
-import { TileGrid } from "../../components/rows/ShortcutTile";
+import { TileGrid, useTileStyle } from "../../components/rows/ShortcutTile";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import { countDaysBetween } from "../../domain/calendarDates";
 import type { DateFormatter } from "../../domain/dateFormatter";
-import { createThemedStyles, radii, spacing } from "../../theme";
+import { spacing } from "../../theme";
 import type { CalendarDate, CalendarEvent } from "../../types/entities";
 
 function describeEnd(endDate: CalendarDate, { today, formatRelativeDay }: DateFormatter): string {
@@ -23,7 +23,7 @@ function describeEnd(endDate: CalendarDate, { today, formatRelativeDay }: DateFo
 
 function AwayCard({ event }: { event: CalendarEvent }): ReactElement {
   const navigation = useNavigation();
-  const styles = useStyles();
+  const tileStyle = useTileStyle();
   const formatter = useDateFormatter();
   const { person, schedule } = event;
   const name = person ?? event.title;
@@ -35,7 +35,7 @@ function AwayCard({ event }: { event: CalendarEvent }): ReactElement {
     <Touchable
       label={`${name}, ${endText}`}
       onPress={() => navigation.navigate("Event", { eventId: event.id })}
-      style={styles.card}
+      style={[tileStyle, styles.card]}
     >
       <View style={styles.summary}>
         {person === null ? <IconBadge {...badge} /> : <Avatar name={person} size={34} />}
@@ -70,18 +70,8 @@ export function AwayNow({ events }: { events: CalendarEvent[] }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    flexGrow: 1,
-    flexBasis: 150,
-    justifyContent: "space-between",
-    gap: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+const styles = StyleSheet.create({
+  card: { justifyContent: "space-between", gap: spacing.md },
   summary: { flexDirection: "row", alignItems: "center", gap: 10 },
   texts: { flex: 1 },
-}));
+});

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ColorDot } from "../../components/base/ColorDot";
 import { IconBadge } from "../../components/base/IconBadge";
 import { ProgressBar } from "../../components/base/ProgressBar";
 import { StarButton } from "../../components/base/StarButton";
@@ -12,7 +13,7 @@ import type { MenuAction } from "../../components/overlays/ActionSheet";
 import { ItemRow } from "../../components/rows/ItemRow";
 import { getProgressPercent } from "../../domain/tasks/progress";
 import { useListActions } from "../../hooks/lists/useListActions";
-import { spacing } from "../../theme";
+import { spacing, useHasLargeText } from "../../theme";
 import type { ListSummary } from "../../types/summaries";
 import { SharedWithLabel } from "../sharing/SharedWithLabel";
 
@@ -36,13 +37,20 @@ function ListStar({ list }: Pick<Props, "list">): ReactElement {
 
 export function ListRow({ list, actions }: Props): ReactElement {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <ItemRow
       title={list.name}
       label={describeList(list)}
       actions={actions}
-      leading={<IconBadge icon={getListIcon(list)} color={list.color} />}
-      trailing={<Text color="textSecondary">{list.openCount}</Text>}
+      leading={
+        hasLargeText ? (
+          <ColorDot color={list.color} size={12} />
+        ) : (
+          <IconBadge icon={getListIcon(list)} color={list.color} />
+        )
+      }
+      trailing={list.openCount > 0 && <Text color="textSecondary">{list.openCount}</Text>}
       trailingControl={<ListStar list={list} />}
       onPress={() => navigation.navigate("List", { listId: list.id })}
     >

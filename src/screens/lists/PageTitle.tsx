@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
   title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.lg },
   link: { minHeight: sizes.touchTarget, justifyContent: "center" },
   word: { paddingTop: spacing.xs },
-  narrowWord: { fontSize: typography.title.fontSize },
+  narrowWord: typography.title,
 });

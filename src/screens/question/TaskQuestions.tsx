@@ -10,12 +10,13 @@ import { RowPreview } from "../../components/rows/RowPreview";
 import { questionSchema } from "../../domain/questions/answers";
 import { useAddTaskQuestion, useGetTaskQuestionsQuery } from "../../hooks/questions/useQuestions";
 import { useAddRowDraft } from "../../hooks/tasks/useAddRowDraft";
-import { createThemedStyles, radii, spacing } from "../../theme";
+import { createThemedStyles, radii, spacing, useHasLargeText } from "../../theme";
 import type { Question, Task } from "../../types/entities";
 
 function QuestionCard({ question }: { question: Question }): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const isOpen = question.status === "open";
   const statusLabel = isOpen ? "Open question" : "Answered";
   return (
@@ -31,7 +32,7 @@ function QuestionCard({ question }: { question: Question }): ReactElement {
         <Text>{question.text}</Text>
         {!isOpen && <RowPreview text={question.answer ?? ""} />}
       </View>
-      {isOpen && (
+      {isOpen && !hasLargeText && (
         <View style={styles.pill}>
           <Text variant="detailMedium" color="question">
             Answer

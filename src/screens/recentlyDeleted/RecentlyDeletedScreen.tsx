@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "../../components/base/Button";
 import type { IconName } from "../../components/base/Icon";
 import { IconBadge } from "../../components/base/IconBadge";
+import { IconButton } from "../../components/base/IconButton";
 import { Text } from "../../components/base/Text";
 import { CardList } from "../../components/layout/CardList";
 import { Screen } from "../../components/layout/Screen";
@@ -22,15 +23,15 @@ import {
   useDeletedItems,
 } from "../../hooks/deletion/useDeletedItems";
 import { useNow } from "../../hooks/useNow";
-import { spacing } from "../../theme";
+import { spacing, useHasLargeText } from "../../theme";
 import type { EntityType, ListColor } from "../../types/entities";
 import { createDeleteAction } from "../common/createDeleteAction";
 
 const TYPE_BADGES: Record<EntityType, { noun: string; icon: IconName; color: ListColor }> = {
   list: { noun: "List", icon: "list-outline", color: "green" },
-  task: { noun: "Task", icon: "checkbox-outline", color: "blue" },
-  event: { noun: "Event", icon: "calendar-outline", color: "gold" },
-  note: { noun: "Note", icon: "document-text-outline", color: "teal" },
+  task: { noun: "Task", icon: "checkbox-outline", color: "teal" },
+  event: { noun: "Event", icon: "calendar-outline", color: "blue" },
+  note: { noun: "Note", icon: "document-text-outline", color: "gold" },
   question: { noun: "Question", icon: "help-circle-outline", color: "violet" },
   attachment: { noun: "Attachment", icon: "attach", color: "slate" },
 };
@@ -39,9 +40,11 @@ const RETENTION_MESSAGE = `Whatever you delete stays here for ${DELETED_RETENTIO
 
 function DeletedRow({ item, now }: { item: DeletedItem; now: Date }): ReactElement {
   const { restoreItem, deleteForever } = useDeletedItemActions();
+  const hasLargeText = useHasLargeText();
   const [openSheet, setOpenSheet] = useState<"menu" | "confirm" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const restore = (): void => void restoreItem(item);
+  const restoreLabel = `Restore ${item.title}`;
   const { noun, icon, color } = TYPE_BADGES[item.entityType];
   const actions: MenuAction[] = [
     { label: "Restore", icon: "arrow-undo-outline", onPress: restore },
@@ -52,15 +55,25 @@ function DeletedRow({ item, now }: { item: DeletedItem; now: Date }): ReactEleme
       <ItemRow
         title={item.title}
         details={[{ text: `${noun} · ${formatCount(countDaysUntilPurge(item.deletedAt, now), "day")} left` }]}
-        leading={<IconBadge icon={icon} color={color} />}
+        leading={hasLargeText ? undefined : <IconBadge icon={icon} color={color} />}
         trailingControl={
-          <Button
-            variant="link"
-            label="Restore"
-            aria-label={`Restore ${item.title}`}
-            onPress={restore}
-            style={styles.restore}
-          />
+          hasLargeText ? (
+            <IconButton
+              variant="plain"
+              color="primary"
+              icon="arrow-undo-outline"
+              label={restoreLabel}
+              onPress={restore}
+            />
+          ) : (
+            <Button
+              variant="link"
+              label="Restore"
+              aria-label={restoreLabel}
+              onPress={restore}
+              style={styles.restore}
+            />
+          )
         }
         actions={actions}
         onPress={() => setOpenSheet("menu")}

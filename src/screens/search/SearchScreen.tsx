@@ -3,13 +3,19 @@ import { StyleSheet, View } from "react-native";
 
 import { SearchResultList } from "./SearchResultList";
 import { Button } from "../../components/base/Button";
+import { IconButton } from "../../components/base/IconButton";
 import { SearchField } from "../../components/inputs/SearchField";
 import { KeyboardInset } from "../../components/layout/KeyboardInset";
 import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
 import { FIRST_PAGE_LIMITS } from "../../domain/search/searchPages";
-import { spacing, useIsWide } from "../../theme";
+import { spacing, useIsWide, useHasLargeText } from "../../theme";
 import type { ScreenProps } from "../../types/navigation";
+
+function CancelButton({ onPress }: { onPress: () => void }): ReactElement {
+  if (useHasLargeText()) return <IconButton label="Cancel" icon="close" onPress={onPress} />;
+  return <Button variant="link" label="Cancel" onPress={onPress} />;
+}
 
 export function SearchScreen({ navigation }: ScreenProps<"Search">): ReactElement {
   const isWide = useIsWide();
@@ -21,7 +27,7 @@ export function SearchScreen({ navigation }: ScreenProps<"Search">): ReactElemen
         <View style={styles.field}>
           <SearchField label="Search everything" value={text} autoFocus onChangeText={setText} />
         </View>
-        {!isWide && <Button variant="link" label="Cancel" onPress={() => navigation.goBack()} />}
+        {!isWide && <CancelButton onPress={() => navigation.goBack()} />}
       </View>
       {query === "" ? (
         <ScreenScrollView>

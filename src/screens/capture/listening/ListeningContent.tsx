@@ -7,12 +7,12 @@ import { Icon } from "../../../components/base/Icon";
 import { Text } from "../../../components/base/Text";
 import { formatCount } from "../../../domain/text/formatCount";
 import type { Capture } from "../../../hooks/capture/useCapture";
-import { spacing } from "../../../theme";
+import { spacing, useHasLargeText } from "../../../theme";
 import { listHighlights } from "../highlights";
 import { ROW_TYPE_STYLES, ROW_TYPES } from "../rowTypes";
 
 /** A long dictation shows its end, so that the latest words stay in view. */
-const MAX_VISIBLE_LENGTH = 140;
+const MAX_VISIBLE_LENGTHS = { regularText: 140, largeText: 50 };
 
 export function ListeningHeader({ isListening }: { isListening: boolean }): ReactElement {
   return (
@@ -20,10 +20,12 @@ export function ListeningHeader({ isListening }: { isListening: boolean }): Reac
       <Text role="heading" variant="label" color="accent" style={styles.status}>
         {isListening ? "Listening" : "Microphone ready"}
       </Text>
-      <Icon name="lock-closed-outline" size={14} color="textSecondary" />
-      <Text variant="detail" color="textSecondary">
-        Stays on this device
-      </Text>
+      <View style={styles.privacy}>
+        <Icon name="lock-closed-outline" size={14} color="textSecondary" />
+        <Text variant="detail" color="textSecondary">
+          Stays on this device
+        </Text>
+      </View>
     </View>
   );
 }
@@ -32,8 +34,8 @@ type Props = { capture: Capture; interimLength: number };
 
 function Transcript({ capture, interimLength }: Props): ReactElement {
   const { text } = capture.draft;
-  const startIndex =
-    text.length > MAX_VISIBLE_LENGTH ? text.indexOf(" ", text.length - MAX_VISIBLE_LENGTH) + 1 : 0;
+  const maxLength = MAX_VISIBLE_LENGTHS[useHasLargeText() ? "largeText" : "regularText"];
+  const startIndex = text.length > maxLength ? text.indexOf(" ", text.length - maxLength) + 1 : 0;
   const highlights = listHighlights(text, capture.preview.rows)
     .filter((highlight) => highlight.startIndex >= startIndex)
     .map((highlight) => ({
@@ -76,6 +78,7 @@ export function ListeningContent(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
+  privacy: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
   status: { flexGrow: 1 },
   content: { minHeight: 240, gap: spacing.sm },
   transcript: { lineHeight: 38, userSelect: "none" },

@@ -69,6 +69,6 @@ const useStyles = createThemedStyles((colors) => {
     rings: { height: 152, alignItems: "center", justifyContent: "center" },
     ring: { ...circle, position: "absolute" },
     button: { ...circle, alignItems: "center", justifyContent: "center", boxShadow: shadows.raised },
-    caption: { userSelect: "none" },
+    caption: { textAlign: "center", userSelect: "none" },
   };
 });

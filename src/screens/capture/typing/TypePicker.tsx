@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Chip, ChipGroup } from "../../../components/base/Chip";
+import { Chip, ScrollingChipGroup } from "../../../components/base/Chip";
 import { IconButton } from "../../../components/base/IconButton";
 import type { Capture } from "../../../hooks/capture/useCapture";
-import { useIsWide } from "../../../theme";
+import { spacing, useIsWide } from "../../../theme";
 import { ROW_TYPE_STYLES, ROW_TYPES } from "../rowTypes";
 
 export function TypePicker({ capture }: { capture: Capture }): ReactElement {
   const { draft, setDraft, close } = capture;
   return (
     <View style={styles.row}>
-      <ChipGroup role="radiogroup" aria-label="Type" style={styles.chips}>
+      <ScrollingChipGroup role="radiogroup" aria-label="Type" style={styles.chips}>
         {[null, ...ROW_TYPES].map((forcedType) => (
           <Chip
             key={forcedType ?? "auto"}
@@ -20,13 +20,14 @@ export function TypePicker({ capture }: { capture: Capture }): ReactElement {
             onPress={() => setDraft({ ...draft, forcedType })}
           />
         ))}
-      </ChipGroup>
-      {useIsWide() && <IconButton label="Close" icon="close" onPress={close} />}
+      </ScrollingChipGroup>
+      {useIsWide() && <IconButton label="Close" icon="close" onPress={close} style={styles.close} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  chips: { flex: 1, columnGap: 4 },
+  close: { marginLeft: spacing.screen },
+  chips: { columnGap: spacing.xs },
 });
