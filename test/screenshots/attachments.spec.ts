@@ -6,7 +6,14 @@ import {
   openNewTask,
 } from "../attachments/browser";
 import { addEntity, openApp } from "../support/browser";
-import { PHONE_WIDTHS, saveScreenshots, tapButton, test, WIDE_WIDTHS } from "../support/screenshots";
+import {
+  enableSystemSettings,
+  PHONE_WIDTHS,
+  saveScreenshots,
+  tapButton,
+  test,
+  WIDE_WIDTHS,
+} from "../support/screenshots";
 
 const LONG_NAME = "Inventory and schedule of condition, signed by both tenants and the landlord (final).xlsx";
 
@@ -32,6 +39,7 @@ test("attachments, scanning", async ({ page }) => {
 
 test("attachments, camera denied", async ({ page }) => {
   await openNewTask(page);
+  await enableSystemSettings(page);
   await page.evaluate(() => simulator.adapters.attachments.simulation.setState({ isCameraAllowed: false }));
   await chooseSource(page, "Take a photo");
   await page.getByText("Camera access is off").waitFor();

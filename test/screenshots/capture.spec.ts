@@ -1,13 +1,14 @@
 import type { Page } from "@playwright/test";
 
 import { openApp, startTouch } from "../support/browser";
-import { saveScreenshots, test } from "../support/screenshots";
+import { enableSystemSettings, saveScreenshots, test } from "../support/screenshots";
 
 const SCRIPT =
   "Buy milk tomorrow, Dad away December 3rd to 5th, and does the lease allow pets? Pay rent on the 1st of every month in Home";
 
 async function holdAddButton(page: Page, speechState: object) {
   await openApp(page, { profile: "sample" });
+  await enableSystemSettings(page);
   await page.evaluate((state) => simulator.adapters.speech.setState(state), speechState);
   return startTouch(page.getByRole("button", { name: "Add", exact: true }));
 }

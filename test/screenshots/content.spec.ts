@@ -10,10 +10,19 @@ test("events, empty and new", async ({ page }) => {
   await page.getByText("Nothing coming up").waitFor();
   await saveScreenshots(page, "events-empty");
 
+  await tapButton(page, "Past events");
+  await page.getByText("No past events").waitFor();
+  await saveScreenshots(page, "events-past-empty");
+
   await tapButton(page, "New event");
   await tapButton(page, "Save");
   await page.getByText("Add a title.").waitFor();
   await saveScreenshots(page, "event-new-invalid");
+
+  await page.getByRole("radio", { name: "Birthday" }).tap();
+  await tapButton(page, "Back");
+  await page.getByText("Discard this event?").waitFor();
+  await saveScreenshots(page, "event-new-discard");
 });
 
 test("events, filled", async ({ page }) => {

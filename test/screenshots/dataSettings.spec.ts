@@ -3,7 +3,7 @@ import path from "node:path";
 import type { Page } from "@playwright/test";
 
 import { openApp } from "../support/browser";
-import { saveScreenshots, tapButton, test } from "../support/screenshots";
+import { enableSystemSettings, saveScreenshots, tapButton, test } from "../support/screenshots";
 
 const FIXTURE_PATH = path.join(__dirname, "../backup/fixtures/format-1.zip");
 
@@ -26,11 +26,21 @@ test("calendar", async ({ page }) => {
   await page.getByRole("checkbox", { name: /^Work/ }).tap();
   await capture(page, "In a calendar named Offhand", "calendar-on");
 
+  await enableSystemSettings(page);
   await page.evaluate(() => {
     simulator.adapters.calendar.calendarStore.setState({ permission: "denied" });
     simulator.adapters.lifecycle.setVisibility("foreground");
   });
   await capture(page, "Calendar access is off", "calendar-denied");
+});
+
+test("events of another calendar", async ({ page }) => {
+  await openApp(page, { path: "settings/calendar", profile: "sample" });
+  await tapButton(page, "Choose calendars to show");
+  await page.getByRole("checkbox", { name: /^Work/ }).tap();
+  await tapButton(page, "Back");
+  await page.getByRole("tab", { name: "Events" }).tap();
+  await capture(page, /^Work$/, "events-external");
 });
 
 test("import reminders", async ({ page }) => {
@@ -46,6 +56,7 @@ test("import reminders", async ({ page }) => {
 
 test("import reminders, denied", async ({ page }) => {
   await openApp(page, { path: "settings/import" });
+  await enableSystemSettings(page);
   await page.evaluate(() => simulator.adapters.calendar.reminderStore.setState({ permission: "denied" }));
   await tapButton(page, "Choose lists");
   await capture(page, "Reminders access is off", "import-denied");

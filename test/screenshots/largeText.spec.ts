@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { openApp, startTouch } from "../support/browser";
+import { addEntity, openApp, startTouch } from "../support/browser";
 import { overrideFontScale } from "../support/largeText";
 import { saveLargeTextScreenshots, tapButton, test } from "../support/screenshots";
 
@@ -32,6 +32,10 @@ test("large text, overview and task", async ({ page }) => {
 
   await tapButton(page, /^Due,/);
   await saveSheet(page, "Tomorrow", "due");
+  await tapButton(page, "Done");
+
+  await tapButton(page, /^Lease.pdf/);
+  await saveScreen(page, "1 of 4", "attachment");
 });
 
 test("large text, lists", async ({ page }) => {
@@ -46,6 +50,10 @@ test("large text, lists", async ({ page }) => {
 
   await tapButton(page, "Edit project");
   await saveSheet(page, "Color", "edit-project");
+  await tapButton(page, "Done");
+
+  await tapButton(page, /^Share/);
+  await saveScreen(page, "Do it together", "share");
 });
 
 test("large text, events and notes", async ({ page }) => {
@@ -82,6 +90,11 @@ test("large text, search and settings", async ({ page }) => {
 
   await tapButton(page, "Backup");
   await saveScreen(page, "Export a backup", "backup");
+
+  await addEntity(page, "note", { title: "Old Wi-Fi details", deletedAt: "2027-01-04T09:00:00.000Z" });
+  await tapButton(page, "Back");
+  await tapButton(page, "Recently deleted");
+  await saveScreen(page, "Old Wi-Fi details", "deleted");
 });
 
 test("large text, capture", async ({ page }) => {

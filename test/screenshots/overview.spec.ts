@@ -1,10 +1,15 @@
-import { openApp } from "../support/browser";
+import { createAllDaySchedule } from "../../src/domain/events/eventSchedule";
+import { addEntity, openApp } from "../support/browser";
 import { saveScreenshots, test } from "../support/screenshots";
 
 test("overview, empty", async ({ page }) => {
   await openApp(page);
   await page.getByText("Nothing due today").waitFor();
   await saveScreenshots(page, "overview-empty");
+
+  await addEntity(page, "event", { title: "Piano recital", schedule: createAllDaySchedule("2027-01-15") });
+  await page.getByText("Piano recital").waitFor();
+  await saveScreenshots(page, "overview-nothing-due");
 });
 
 test("overview, filled", async ({ page }) => {

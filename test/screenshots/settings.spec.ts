@@ -1,11 +1,12 @@
 import { openApp } from "../support/browser";
-import { saveScreenshots, test } from "../support/screenshots";
+import { enableSystemSettings, saveScreenshots, test } from "../support/screenshots";
 
 test("settings", async ({ page }) => {
   await openApp(page, { path: "settings" });
   await page.getByText("Turn on reminders").waitFor();
   await saveScreenshots(page, "settings");
 
+  await enableSystemSettings(page);
   await page.evaluate(() => {
     simulator.adapters.notifications.setState({ permission: "denied" });
     simulator.adapters.lifecycle.setVisibility("foreground");

@@ -73,7 +73,13 @@ test("task", async ({ page }) => {
 
   await page.getByRole("button", { name: /^Due,/ }).tap();
   await saveScreenshots(page, "task-due");
+  await tapButton(page, /^Time,/);
+  await saveScreenshots(page, "task-time");
   await tapButton(page, "Done");
+
+  await tapButton(page, "List, Move");
+  await saveScreenshots(page, "task-list");
+  await tapButton(page, "Close");
 
   await page.getByRole("textbox", { name: "Title" }).fill(`${LONG_TITLE}. ${LONG_TITLE}`);
   await page.getByRole("alert").waitFor();
@@ -116,6 +122,11 @@ test("recently deleted", async ({ page }) => {
   await addEntity(page, "note", { title: "Old Wi-Fi details", deletedAt: "2026-12-15T09:00:00.000Z" });
   await page.getByText("Old Wi-Fi details").waitFor();
   await saveScreenshots(page, "deleted-filled");
+
+  await tapButton(page, /^Camping,/);
+  await tapButton(page, "Delete forever");
+  await page.getByText("Delete forever?").waitFor();
+  await saveScreenshots(page, "deleted-confirm");
 });
 
 test("starred, empty", async ({ page }) => {

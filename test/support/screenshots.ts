@@ -33,6 +33,11 @@ export function tapButton(page: Page, name: string | RegExp) {
   return page.getByRole("button", { name, exact: true }).tap();
 }
 
+/** Gives a denied permission the "Open Settings" button that it has on a phone. */
+export function enableSystemSettings(page: Page) {
+  return page.evaluate(() => void (simulator.adapters.openSystemSettings = async () => undefined));
+}
+
 /** Resolves once the page has drawn the same picture twice in a row, and saves that picture. */
 async function saveStableScreenshot(page: Page, path: string, preparePage?: (page: Page) => Promise<void>) {
   let previous = Buffer.alloc(0);
