@@ -80,6 +80,14 @@ test("the menu bar works with the arrow keys", async ({ page }) => {
   await expect(page).toHaveURL("/settings/recently-deleted");
 });
 
+test("the collapsed sidebar names its icons with tooltips", async ({ page }) => {
+  await page.setViewportSize({ width: 768, height: 1024 });
+
+  await openApp(page, { path: "week" });
+
+  await expect(page.getByTitle("Notes").getByRole("button", { name: "Notes" })).toBeVisible();
+});
+
 test("back and forward retrace the sidebar", async ({ page }) => {
   await openApp(page, { path: "notes" });
   for (const name of ["Week", "Events", "Inbox"]) {

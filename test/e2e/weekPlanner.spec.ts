@@ -47,6 +47,12 @@ test.describe("by touch", () => {
     expect(await readDueDate(page)).toBe("2027-01-14");
   });
 
+  test("an event's bar is a full touch target", async ({ page }) => {
+    await openApp(page, { path: "week", profile: "sample" });
+
+    await expect(getCard(page, "Dad away")).toHaveCSS("height", "44px");
+  });
+
   test("a hold that is let go in place opens the card's menu", async ({ page }) => {
     const finger = await liftByTouch(await openWeekWithTask(page));
 

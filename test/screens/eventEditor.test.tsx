@@ -47,6 +47,15 @@ describe("a new event", () => {
     expect(await screen.findByText("Discard this event?")).toBeOnTheScreen();
   });
 
+  test("asks before Back discards a choice made without a title", async () => {
+    const user = await renderApp(await createTestDevice(), { path: "new-event" });
+    await user.press(await screen.findByRole("radio", { name: "Birthday" }));
+
+    await user.press(await findButton("Back"));
+
+    expect(await screen.findByText("Discard this event?")).toBeOnTheScreen();
+  });
+
   test("starts today when its link has an impossible date", async () => {
     await renderApp(await createTestDevice(), { path: "new-event?date=2027-02-31" });
 
