@@ -28,6 +28,7 @@ export const LIGHT_COLORS = {
   toastAction: "#A8CBEA",
   switchTrack: "#2B6291",
   switchThumb: "#FFFDF9",
+  selectedSegment: "#FFFDF9",
   scrim: "#10162A",
   hover: "#17223B0A",
 };
@@ -63,6 +64,7 @@ export const DARK_COLORS: Colors = {
   toastAction: "#A8CBEA",
   switchTrack: "#4A8FCB",
   switchThumb: "#F3EFE7",
+  selectedSegment: "#3A4768",
   scrim: "#03050D",
   hover: "#F3EFE70D",
 };

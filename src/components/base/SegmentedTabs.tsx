@@ -45,5 +45,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 3,
     borderColor: colors.surfaceVariant,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.selectedSegment },
 }));

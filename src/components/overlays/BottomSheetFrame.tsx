@@ -55,6 +55,8 @@ const useStyles = createThemedStyles((colors) => ({
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    // In dark mode the scrim alone barely separates the sheet from the screen.
+    boxShadow: `0px -1px 0px ${colors.border}`,
     backgroundColor: colors.background,
   },
   handle: { height: HANDLE_HEIGHT, alignItems: "center", paddingTop: spacing.sm },

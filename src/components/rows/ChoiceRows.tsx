@@ -35,12 +35,12 @@ export function ChoiceRows<Value>({ label, choices, value, onSelect }: Props<Val
           <Text numberOfLines={2} style={styles.label}>
             {choice.label}
           </Text>
+          {choice.value === value && <Icon name="checkmark" color="primary" />}
           {choice.detail !== undefined && (
             <Text variant="detail" color="textSecondary">
               {choice.detail}
             </Text>
           )}
-          {choice.value === value && <Icon name="checkmark" color="primary" />}
         </Touchable>
       ))}
     </Card>

@@ -52,7 +52,7 @@ export function QueryContent<Data>({ query, children }: Props<Data>): ReactNode 
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  skeleton: { paddingHorizontal: spacing.screen, paddingTop: spacing.md },
+  skeleton: { paddingHorizontal: spacing.screen },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.lg },
   block: { height: 14, borderRadius: radii.checkbox, backgroundColor: colors.surfaceVariant },
   checkbox: { width: 22, height: 22 },

@@ -39,7 +39,7 @@ function PersonField({ inputProps, error }: TextControl): ReactElement {
   }
 
   return (
-    <View>
+    <View style={styles.person}>
       <TextField
         label="Person"
         placeholder="Who is it about?"
@@ -113,5 +113,6 @@ export function EventForm({ title, person, details, onChange }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
+  person: { paddingTop: spacing.xs },
   footnote: { marginTop: -spacing.xs, paddingHorizontal: spacing.xs },
 });

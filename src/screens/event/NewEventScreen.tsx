@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from "react";
 import { z } from "zod";
 
 import { type EventDetails, EventForm } from "./EventForm";
-import { Button } from "../../components/base/Button";
+import { Text } from "../../components/base/Text";
 import { Screen, ScreenScrollView } from "../../components/layout/Screen";
 import { ScreenHeader } from "../../components/layout/ScreenHeader";
 import { DiscardSheet } from "../../components/overlays/DiscardSheet";
@@ -13,6 +13,7 @@ import { findTextError, personSchema, titleSchema } from "../../domain/text/text
 import { useAddEvent } from "../../hooks/events/useEventEditor";
 import { useLists } from "../../hooks/lists/useLists";
 import type { ScreenProps } from "../../types/navigation";
+import { SaveButton } from "../common/SaveButton";
 
 export function NewEventScreen({ route, navigation }: ScreenProps<"NewEvent">): ReactElement {
   const { today } = useDateFormatter();
@@ -52,18 +53,15 @@ export function NewEventScreen({ route, navigation }: ScreenProps<"NewEvent">): 
   }
 
   const saveButton = (
-    <Button
-      variant="pill"
-      icon="checkmark"
-      label="Save"
-      isBusy={status === "saving" || status === "saved"}
-      onPress={() => void save()}
-    />
+    <SaveButton isBusy={status === "saving" || status === "saved"} onPress={() => void save()} />
   );
   return (
     <Screen>
       <ScreenHeader actions={saveButton} />
       <ScreenScrollView>
+        <Text role="heading" variant="label" color="accent">
+          New event
+        </Text>
         <EventForm
           title={{
             inputProps: { value: title, onChangeText: setTitle, autoFocus: true },

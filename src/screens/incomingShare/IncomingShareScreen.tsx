@@ -31,7 +31,10 @@ export function IncomingShareScreen({ navigation }: ScreenProps<"IncomingShare">
             illustration="list"
             title="Nothing came through"
             message="Share a web page, some text, photos or files from another app, and they open here as a new task."
-            action={{ label: "Go to today", onPress: () => navigation.popTo("Tabs", { screen: "Overview" }) }}
+            action={{
+              label: "Go to Overview",
+              onPress: () => navigation.popTo("Tabs", { screen: "Overview" }),
+            }}
           />
         </ScreenScrollView>
       </Screen>

@@ -2,7 +2,6 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SharedFiles } from "./SharedFiles";
-import { Button } from "../../components/base/Button";
 import { StarButton } from "../../components/base/StarButton";
 import { Text } from "../../components/base/Text";
 import { TitleInput } from "../../components/inputs/TitleInput";
@@ -13,7 +12,8 @@ import type { ShareDraft } from "../../domain/system/shareDraft";
 import { editTaskSchedule } from "../../domain/tasks/taskSchedule";
 import { findTextError, notesSchema, titleSchema } from "../../domain/text/textFields";
 import { useLists } from "../../hooks/lists/useLists";
-import { radii, sizes, spacing } from "../../theme";
+import { spacing } from "../../theme";
+import { SaveButton } from "../common/SaveButton";
 import { NotesInput } from "../task/NotesInput";
 import { TaskProperties } from "../task/TaskProperties";
 
@@ -39,13 +39,7 @@ export function ShareDraftForm({ draft, isSaving, onChange, onSave }: Props): Re
         isStarred={draft.isFavorite}
         onPress={() => onChange({ isFavorite: !draft.isFavorite })}
       />
-      <Button
-        label="Save"
-        isBusy={isSaving}
-        disabled={titleError !== null || notesError !== null}
-        onPress={onSave}
-        style={styles.saveButton}
-      />
+      <SaveButton isBusy={isSaving} disabled={titleError !== null || notesError !== null} onPress={onSave} />
     </>
   );
   return (
@@ -88,7 +82,6 @@ export function ShareDraftForm({ draft, isSaving, onChange, onSave }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  saveButton: { minHeight: sizes.touchTarget, borderRadius: radii.pill },
   title: { paddingTop: spacing.sm },
   notes: { maxHeight: MAX_NOTES_HEIGHT },
 });

@@ -1,35 +1,26 @@
 import type { ReactElement } from "react";
-import { Image, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Icon } from "../../components/base/Icon";
 import { IconButton } from "../../components/base/IconButton";
 import { Text } from "../../components/base/Text";
 import { FieldError } from "../../components/inputs/FieldError";
 import { Card } from "../../components/layout/Card";
 import { Section } from "../../components/layout/Section";
+import { itemRowLayout } from "../../components/rows/ItemRow";
 import { formatFileSize } from "../../domain/attachments/fileSizes";
 import { findFileError, isImage } from "../../domain/system/shareDraft";
-import { createThemedStyles, radii, spacing } from "../../theme";
 import type { SourceFile } from "../../types/adapters/attachments";
-
-const THUMBNAIL_SIZE = 48;
+import { Thumbnail } from "../attachment/Thumbnail";
 
 function SharedFileRow({ file, onRemove }: { file: SourceFile; onRemove: () => void }): ReactElement {
-  const styles = useStyles();
   const error = findFileError(file);
   return (
-    <View style={styles.row}>
-      {error === null && isImage(file) ? (
-        <Image aria-hidden source={{ uri: file.uri }} resizeMethod="resize" style={styles.thumbnail} />
-      ) : (
-        <View style={styles.thumbnail}>
-          <Icon
-            name={error === null ? "document-text-outline" : "alert-circle-outline"}
-            color="textSecondary"
-          />
-        </View>
-      )}
-      <View style={styles.texts}>
+    <View style={[itemRowLayout.body, styles.row]}>
+      <Thumbnail
+        icon={error === null ? "document-text-outline" : "alert-circle-outline"}
+        uri={error === null && isImage(file) ? file.uri : undefined}
+      />
+      <View style={itemRowLayout.texts}>
         <Text numberOfLines={1} ellipsizeMode="middle" color={error === null ? "text" : "textSecondary"}>
           {error === null ? file.name : "Won’t be attached"}
         </Text>
@@ -64,21 +55,6 @@ export function SharedFiles({ files, onChange }: Props): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    padding: spacing.md,
-    paddingRight: spacing.xs,
-  },
-  thumbnail: {
-    width: THUMBNAIL_SIZE,
-    height: THUMBNAIL_SIZE,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radii.checkbox,
-    backgroundColor: colors.surfaceVariant,
-  },
-  texts: { flex: 1, gap: 1 },
-}));
+const styles = StyleSheet.create({
+  row: { paddingRight: 2 },
+});

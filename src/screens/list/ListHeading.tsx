@@ -11,24 +11,25 @@ import { ShareStatus } from "../sharing/ShareStatus";
 /** A list's name and sharing status, and a project's progress. */
 export function ListHeading({ list }: { list: ListSummary }): ReactElement {
   const percent = getProgressPercent(list);
-  const isProject = list.kind === "project";
+  const taskCount = list.openCount + list.doneCount;
+  const showsProgress = list.kind === "project" && taskCount > 0;
   return (
     <View style={styles.heading}>
       <Text role="heading" variant="display">
         {list.name}
       </Text>
-      {(isProject || list.sharedId !== null) && (
+      {(showsProgress || list.sharedId !== null) && (
         <View style={styles.status}>
           <ShareStatus list={list} />
-          {isProject && (
+          {showsProgress && (
             <Text variant="detail" color="textSecondary">
-              {`${list.doneCount} of ${list.openCount + list.doneCount} done · `}
+              {`${list.doneCount} of ${taskCount} done · `}
               <Text variant="detailMedium">{`${percent}%`}</Text>
             </Text>
           )}
         </View>
       )}
-      {isProject && <ProgressBar label="Progress" percent={percent} color={list.color} />}
+      {showsProgress && <ProgressBar label="Progress" percent={percent} color={list.color} />}
     </View>
   );
 }

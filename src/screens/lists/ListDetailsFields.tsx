@@ -81,7 +81,14 @@ export function ListDetailsFields({ nameProps, kind, color, onChange }: Props): 
 
 const useStyles = createThemedStyles((colors) => ({
   field: { gap: spacing.xs, paddingTop: spacing.xs },
-  swatches: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
+  // On the narrowest phone the row extends into the margins, so that it does not wrap.
+  swatches: {
+    width: "100%",
+    minWidth: LIST_COLORS.length * sizes.touchTarget,
+    alignSelf: "center",
+    flexDirection: "row",
+    justifyContent: "space-between",
+  },
   swatch: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -102,8 +102,7 @@ const useStyles = createThemedStyles((colors) => ({
   toolbar: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 2,
-    marginHorizontal: spacing.md,
+    marginHorizontal: spacing.screen,
     marginBottom: spacing.sm,
     padding: spacing.xs,
     borderRadius: radii.card,

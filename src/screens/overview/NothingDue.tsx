@@ -12,8 +12,10 @@ import { fontFamilies, spacing } from "../../theme";
 const TITLE = "Nothing due today";
 const PROMPT = "Tap + to add something, or hold it and say whatever is on your mind.";
 const EXAMPLE = "Buy milk tomorrow, Dad away Dec 3 to 5";
-const QUOTED_EXAMPLE = `“${EXAMPLE}”`;
-const EXAMPLE_HIGHLIGHTS: Highlight[] = ["tomorrow", "Dec 3 to 5"].map((phrase) => {
+/** Its spaces are non-breaking, so that the highlight stays on one line. */
+const DATE_RANGE = "Dec\u00A03\u00A0to\u00A05";
+const QUOTED_EXAMPLE = `“Buy milk tomorrow, Dad away ${DATE_RANGE}”`;
+const EXAMPLE_HIGHLIGHTS: Highlight[] = ["tomorrow", DATE_RANGE].map((phrase) => {
   const startIndex = QUOTED_EXAMPLE.indexOf(phrase);
   return { startIndex, endIndex: startIndex + phrase.length, tone: "primary" };
 });

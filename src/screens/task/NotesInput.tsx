@@ -23,5 +23,10 @@ export function NotesInput({ error, style, ...props }: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  input: { minHeight: sizes.touchTarget, paddingTop: spacing.sm, color: colors.textSecondary },
+  input: {
+    minHeight: sizes.touchTarget,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+    color: colors.textSecondary,
+  },
 }));

@@ -62,7 +62,8 @@ function TaskBody({ task, parent, subtasks }: TaskDetail): ReactElement {
           <Chip
             icon="return-up-back"
             tone="primary"
-            text={`Part of ${parent.title}`}
+            text={`Part of “${parent.title}”`}
+            label={`Part of ${parent.title}`}
             onPress={() => navigation.navigate("Task", { taskId: parent.id })}
           />
         </ChipGroup>

@@ -48,7 +48,16 @@ export function ScanSheet({ draft, pickers }: Props): ReactElement {
     picker: Picker,
   ): ReactElement {
     const addPages = (): void => void draft.addPages(picker);
-    return <Button variant="pill" label={label} icon={icon} disabled={isPreparing} onPress={addPages} />;
+    return (
+      <Button
+        variant="pill"
+        label={label}
+        icon={icon}
+        disabled={isPreparing}
+        onPress={addPages}
+        style={styles.addButton}
+      />
+    );
   }
 
   if (isConfirmingDiscard || blockedAction) {
@@ -100,5 +109,6 @@ export function ScanSheet({ draft, pickers }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  addButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
   addButtons: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm, marginBottom: spacing.xs },
 });

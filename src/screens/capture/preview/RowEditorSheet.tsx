@@ -43,8 +43,8 @@ function TypeFields({ row, onEdit }: FieldProps): ReactElement {
         <>
           <EventKindChips value={row.eventKind} onChange={(eventKind) => onEdit({ eventKind })} />
           <TextField
-            label="Who"
-            placeholder="Optional"
+            label="Person"
+            placeholder="Who is it about?"
             autoCapitalize="words"
             value={row.person ?? ""}
             error={findTextError(personSchema, row.person ?? "")}
