@@ -26,6 +26,12 @@ export async function stampChanges(
   });
 }
 
+function writeLatestTimestamp(transaction: SqlTransaction, timestamp: HybridTimestamp): Promise<void> {
+  return transaction.runStatement("UPDATE hybridClock SET latestTimestamp = max(latestTimestamp, ?)", [
+    timestamp,
+  ]);
+}
+
 /** Records the highest timestamp of `changes`, so that every later local change wins over them. */
 export async function advanceHybridClock(
   transaction: SqlTransaction,
@@ -35,7 +41,13 @@ export async function advanceHybridClock(
   const highestTimestamp = changes
     .flatMap((change) => Object.values(change.timestamps))
     .reduce((highest, timestamp) => (timestamp > highest ? timestamp : highest), "");
-  await transaction.runStatement("UPDATE hybridClock SET latestTimestamp = max(latestTimestamp, ?)", [
-    highestTimestamp,
-  ]);
+  await writeLatestTimestamp(transaction, highestTimestamp);
+}
+
+/** Returns a timestamp later than any that this database has seen, and advances the clock to it. */
+export async function takeTimestamp(transaction: SqlTransaction, now: Date): Promise<HybridTimestamp> {
+  const { nodeId, latestTimestamp } = await selectHybridClock(transaction);
+  const timestamp = createNextTimestamp(latestTimestamp, now, nodeId);
+  await writeLatestTimestamp(transaction, timestamp);
+  return timestamp;
 }

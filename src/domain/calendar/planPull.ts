@@ -6,8 +6,15 @@ import {
   toSchedule,
 } from "./entryContent";
 import { findEventId, getWriteTime, hasMovedOutFlag } from "./entryNotes";
-import { hasLeftSharedList, isEventEdited } from "./links";
-import type { CalendarEntry, EntryContent } from "../../types/adapters/calendar";
+import {
+  createLink,
+  getEntryContent,
+  hasLeftSharedList,
+  hasSameContent,
+  isEntryUnchanged,
+  isEventEdited,
+} from "./links";
+import type { CalendarEntry } from "../../types/adapters/calendar";
 import type { CalendarLink, EventContent, SharedIdsByListId } from "../../types/calendar";
 import type { EntityFields } from "../../types/changes";
 import type { CalendarDate, CalendarEvent, Instant } from "../../types/entities";
@@ -39,28 +46,6 @@ export type PullPlan = {
   savedLinks: CalendarLink[];
   removedEntryIds: string[];
 };
-
-function getEntryContent({ title, timing, recurrence }: CalendarEntry): EntryContent {
-  return { title, timing, recurrence };
-}
-
-function createLink(entry: CalendarEntry, listId: string | null): CalendarLink {
-  return {
-    entryId: entry.id,
-    eventContent: toEventContent(entry),
-    entryContent: getEntryContent(entry),
-    listId,
-    isMovedOut: false,
-  };
-}
-
-function hasSameContent(first: EntryContent, second: EntryContent): boolean {
-  return first.title === second.title && getEntryTimeKey(first) === getEntryTimeKey(second);
-}
-
-function isUnchanged(entry: CalendarEntry, link: CalendarLink | undefined): boolean {
-  return link?.entryId === entry.id && hasSameContent(entry, link.entryContent);
-}
 
 /** Two devices on one calendar account can each write an entry for a shared event. Both keep the earlier one. */
 function isEarlierDuplicate(candidate: CalendarEntry, entry: CalendarEntry): boolean {
@@ -134,20 +119,17 @@ export function planPull({ events, links, sharedIdsByListId, entries, range, now
       // The link to a later duplicate is left without an event, so the push deletes that entry.
       const entry =
         unlinkedEntry && isEarlierDuplicate(unlinkedEntry, linkedEntry) ? unlinkedEntry : linkedEntry;
-      if (entry.recurrence !== "other" && !isUnchanged(entry, link)) pullEdits(plan, event, link, entry);
+      if (entry.recurrence !== "other" && !isEntryUnchanged(entry, link)) pullEdits(plan, event, link, entry);
     } else if (unlinkedEntry) {
       if (link) plan.removedEntryIds.push(link.entryId);
       if (event.deletedAt !== null && getWriteTime(unlinkedEntry.notes) > Date.parse(event.deletedAt)) {
         plan.restoredEventIds.push(event.id);
       }
+      const baseLink = link ?? createLink(unlinkedEntry, event.listId);
       const isMovedOut = hasMovedOutFlag(unlinkedEntry.notes) && sharedIdsByListId.has(event.listId);
-      pullEdits(
-        plan,
-        event,
-        { ...(link ?? createLink(unlinkedEntry, event.listId)), isMovedOut },
-        unlinkedEntry,
-      );
+      pullEdits(plan, event, { ...baseLink, isMovedOut }, unlinkedEntry);
     } else if (link && isExpectedInRange(link, range) && !hasLeftSharedList(event, link, sharedIdsByListId)) {
+      // The entry was deleted. If the event has left a shared list, the push replaces the entry instead.
       const keepsEvent = isReset || event.deletedAt !== null || isEventEdited(event, link);
       plan.removedEntryIds.push(link.entryId);
       plan.updates.push({

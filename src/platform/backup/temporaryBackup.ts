@@ -4,7 +4,7 @@ import type { BackupWriter } from "../../types/adapters/backup";
 
 export const ZIP_MIME_TYPE = "application/zip";
 
-/** Writes a file to the cache, in place of the previous one for `purpose`, and passes it to `deliver` on close. */
+/** Writes a file to the cache, replacing the previous one for `purpose`, and passes it to `deliver` on close. */
 export function createTemporaryBackup<Result>(
   purpose: "export" | "automatic",
   fileName: string,

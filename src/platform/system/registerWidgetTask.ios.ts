@@ -6,7 +6,7 @@ import type { WidgetTaskHandler } from "../../types/adapters/system";
 const TASK_NAME = "update-widgets";
 const MINIMUM_INTERVAL_MINUTES = 15;
 
-/** A tap on an iOS widget does not wake the app, so a background task collects the taps when iOS allows. */
+/** A tap on an iOS widget does not launch the app, so a background task collects the taps when iOS allows. */
 export function registerWidgetTask(handleTask: WidgetTaskHandler): void {
   defineTask(TASK_NAME, async () => {
     await handleTask([]);

@@ -23,8 +23,8 @@ export async function createParentListChanges(
   entityType: EntityType,
   newRecords: BackupRecord[],
 ): Promise<VersionedChange[]> {
+  if (entityType !== "task" && entityType !== "question") return [];
   const parentIds = newRecords.flatMap((record) => getParentTaskId(record) ?? []);
-  if (parentIds.length === 0) return [];
   const parents = await selectEntitiesById(reader, "task", parentIds);
   const listIdsByParentId = new Map(parents.map(({ id, listId }) => [id, listId]));
   const timestampsByParentId = await selectFieldTimestamps(reader, "task", parentIds);

@@ -38,7 +38,7 @@ describe("from the app to the calendar", () => {
     expect(getEntries(device)).toEqual([entry]);
   });
 
-  test("an edit updates the entry in place", async () => {
+  test("an edit updates the entry and keeps its id", async () => {
     const { device, eventId, entry } = await createSyncedDevice();
 
     await device.runtime.executeCommand(updateEntity("event", eventId, { title: "Dad in Oslo" }));

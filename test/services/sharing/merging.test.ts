@@ -1,6 +1,7 @@
 import { getSuccessorId } from "../../../src/domain/tasks/completion";
 import { deleteEntity, updateEntity } from "../../../src/services/commands/entityCommands";
 import { completeTask, reopenTask } from "../../../src/services/commands/taskCompletion";
+import { addAttachment } from "../../backup/backupTestSupport";
 import { createHousehold, createSharingDevice } from "../../sharing/sharingDevices";
 
 const SCHEDULE = { startDate: "2027-02-10", endDate: "2027-02-12", startTime: null, endTime: null };
@@ -45,14 +46,7 @@ describe("what is shared", () => {
       updateEntity("task", milkId, { isFavorite: true, snoozedUntil: "2027-01-14T10:00:00.000Z" }),
     );
     await alex.run(updateEntity("event", eventId, { calendarEventId: "calendar-1" }));
-    const file = {
-      kind: "file",
-      fileName: "a.pdf",
-      relativePath: "a.pdf",
-      mimeType: "application/pdf",
-      sizeBytes: 1,
-    };
-    await alex.add("attachment", { ...file, ownerType: "task", ownerId: milkId });
+    await addAttachment(alex, milkId, "receipt.txt", new Uint8Array(1));
     await syncAll();
     expect(alex.link.requests.filter(({ method }) => method !== "GET")).toEqual([]);
   });

@@ -3,6 +3,7 @@ import { INBOX_ID } from "../../../src/domain/newEntities";
 import { deleteEntity, updateEntity } from "../../../src/services/commands/entityCommands";
 import { moveTask } from "../../../src/services/commands/taskEdits";
 import { undoCommand } from "../../../src/services/commands/undoCommand";
+import { addAttachment } from "../../backup/backupTestSupport";
 import { createHousehold } from "../../sharing/sharingDevices";
 
 let alex, jo, milkId, syncAll;
@@ -45,14 +46,7 @@ describe("a task moved out of a shared list", () => {
   });
 
   test("stays restorable for a member who attached a file to it", async () => {
-    const file = {
-      kind: "file",
-      fileName: "a.pdf",
-      relativePath: "a.pdf",
-      mimeType: "application/pdf",
-      sizeBytes: 1,
-    };
-    await jo.add("attachment", { ...file, ownerType: "task", ownerId: milkId });
+    await addAttachment(jo, milkId, "receipt.txt", new Uint8Array(1));
     await alex.run(moveTask(milkId, INBOX_ID));
     await syncAll();
     expect(await jo.get("task", milkId)).toMatchObject({

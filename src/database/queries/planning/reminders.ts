@@ -1,3 +1,4 @@
+import { IS_OPEN_TASK } from "./tasks";
 import { getLocalDate, getLocalTime } from "../../../domain/calendarDates";
 import { getOccurrenceFrom } from "../../../domain/events/occurrences";
 import {
@@ -10,7 +11,6 @@ import {
 import type { CalendarEvent } from "../../../types/entities";
 import type { SqlReader } from "../../../types/sql";
 import { selectEntities } from "../../entities";
-import { IS_OPEN_TASK } from "./tasks";
 
 /** The expression of the openTasksByReminder index. */
 const REMINDER_KEY = `tasks.dueDate || 'T' || coalesce(tasks.dueTime, '${DEFAULT_REMINDER_TIME}')`;

@@ -1,7 +1,7 @@
 import { createAttachmentChanges } from "./createAttachmentChanges";
 import { linkRemoteEntities } from "./linkIds";
-import { takeTimestamp } from "./takeTimestamp";
 import { selectFieldTimestamps } from "../../../database/entityVersions";
+import { takeTimestamp } from "../../../database/hybridClockState";
 import {
   type LocalRow,
   selectLocalRows,
@@ -130,7 +130,7 @@ export async function projectReplicas(context: CommandContext, share: Share): Pr
   const listTimestamps = await selectFieldTimestamps(transaction, "list", [listId]);
   const list = { id: listId, createdTimestamp: listTimestamps.get(listId)?.createdAt ?? "" };
   await markReplicasClean(transaction, sharedId);
-  const timestamp = await takeTimestamp(context);
+  const timestamp = await takeTimestamp(transaction, now);
   const changes = [...existing, ...created].flatMap((replica) => {
     const row = rows.get(getLocalKey(replica)) ?? calendarCopies.get(getLocalKey(replica)) ?? null;
     return createRowChange({ ...replica, fields: getRowFields(replica) }, row, list, timestamp) ?? [];

@@ -1,5 +1,5 @@
 import { linkLocalEntities } from "./linkIds";
-import { takeTimestamp } from "./takeTimestamp";
+import { takeTimestamp } from "../../../database/hybridClockState";
 import { type LocalRow, selectLocalRows } from "../../../database/sharing/localRows";
 import { deleteOutboxEntries, enqueueChanges, selectOutboxEntries } from "../../../database/sharing/outbox";
 import { markReplicasDirty, selectReplicasBy } from "../../../database/sharing/replicas";
@@ -74,7 +74,7 @@ async function toSharedChanges(
   const replicasByKey = new Map(
     replicas.map((replica) => [getEntityKey(replica.entityType, replica.localId), replica]),
   );
-  const timestamp = await takeTimestamp(context);
+  const timestamp = await takeTimestamp(context.transaction, context.now);
 
   return edits.flatMap((edit) => {
     const { entityType } = edit;
