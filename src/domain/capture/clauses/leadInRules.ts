@@ -93,6 +93,7 @@ export const REQUEST = defineChoice([
     "don't|dont let me forget",
     "remember to|that",
     "remind to",
+    "can|could i get|have a reminder to",
     "make|be sure to",
     "make sure that? i|we|you",
     "note to self",

@@ -8,6 +8,8 @@ test.each([
   ["I wonder if it will snow", "question"],
   ["question: parking at the venue", "question"],
   ["Can you remind me to pay rent?", "task"],
+  ["Can I get a reminder to pay rent?", "task"],
+  ["Can I get a refund?", "question"],
   ["Do the laundry", "task"],
   ["Have the car washed", "task"],
   ["Ask Sam whether it snowed", "task"],

@@ -1,10 +1,11 @@
 import { findEvent, findVerb, isQuestion } from "./classify";
 import { readWords, selectTitleTokens, type Words } from "./words";
+import type { CalendarDate } from "../../../types/entities";
 import { isAbsence } from "../events/absences";
 import { EVENT_INTRODUCTION, OTHER_EVENT, readEvent } from "../events/readEvent";
 import type { EventReading } from "../events/types";
 import type { Reference } from "../matching/defineRule";
-import { createRange } from "../schedule/calendar";
+import { createRange, getYear } from "../schedule/calendar";
 import { canCombine, mergeReadings } from "../schedule/readings";
 import { selectParts } from "../schedule/selectParts";
 import type { Reading, SchedulePart } from "../schedule/types";
@@ -54,14 +55,22 @@ function draftQuestion({ leadIn }: Segment, words: Words): Draft {
   };
 }
 
+/** True for a date before last year, which records a fact: "passport issued 12/03/2019". */
+function isHistorical({ reading }: SchedulePart, today: CalendarDate): boolean {
+  const year = reading.dayQuery?.year;
+  return year !== undefined && year < getYear(today) - 1;
+}
+
 /** Drops the parts that mean nothing for the item, so that their words stay in its title. */
 function selectUsableParts(
   parts: SchedulePart[],
   { repeat, endDate }: Reading,
   event: EventReading | null,
+  today: CalendarDate,
 ): SchedulePart[] {
   return parts.filter((part) => {
     const { reading } = part;
+    if (!event && isHistorical(part, today)) return false;
     if (reading.repeat) return !(event && endDate);
     // The "until Friday" of a repeat is its end, and not its first occurrence.
     const endsRepeat =
@@ -107,7 +116,7 @@ function draftStatement(
   let event = forcedType === "task" ? null : findEvent(eventTokens, verb, fullReading);
   if (forcedType === "event") event ??= (verb ? null : readEvent(eventTokens, false)) ?? OTHER_EVENT;
 
-  const parts = selectUsableParts(allParts, fullReading, event);
+  const parts = selectUsableParts(allParts, fullReading, event, reference.today);
   const removedParts = parts.filter((part) => isShownInFields(part, event));
   const start = event ? eventStart : taskStart;
   const isSameTitle = start === eventStart && removedParts.length === allParts.length;

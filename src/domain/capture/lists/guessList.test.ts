@@ -14,6 +14,19 @@ describe("a named list leaves the title", () => {
     expect(parseItem(text)).toMatchObject({ title: "Print the flyers", listId });
   });
 
+  test("a day after the list is no noun that it describes", () => {
+    expect(parseItem("Add laundry to my list tomorrow")).toMatchObject({
+      title: "Laundry",
+      date: "2027-01-14",
+    });
+  });
+
+  test("'next to' after the list is no date", () => {
+    expect(parseItem("Add Jo to the list next to the door").title).toBe(
+      "Add Jo to the list next to the door",
+    );
+  });
+
   test("a tag that names no list stays in the title", () => {
     expect(parseItem("Print the flyers #pta")).toMatchObject({
       title: "Print the flyers #pta",

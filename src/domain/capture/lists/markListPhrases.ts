@@ -2,6 +2,7 @@ import { matchGrocery } from "./groceries";
 import { type ListIndex, matchListName } from "./listIndex";
 import type { TextRange } from "../../../types/entities";
 import { definePhrases, type Reference } from "../matching/defineRule";
+import { POSSESSIVE_DAY } from "../schedule/rules/dates/dateRules";
 import {
   isSentenceBoundary,
   type ListPhrase,
@@ -48,6 +49,12 @@ function endsClause(token: Token): boolean {
   return token.kind !== "word" || CONNECTORS.has(token.word);
 }
 
+/** True when the list's name before `next` describes it: "add a tab to the calendar app". */
+function modifiesNoun(next: Token): boolean {
+  const startsDate = RELATIVE_DAYS.has(next.word) && !(next.word === "next" && next.next.word === "to");
+  return !startsDate && isDescribedNoun(next);
+}
+
 /** "#work", "#football club", or "hashtag work" when dictated. */
 function readTag(first: Token, listIndex: ListIndex): ListPhrase | null {
   const name = matchListName(first.word === "hashtag" ? first.next : first, listIndex);
@@ -73,11 +80,16 @@ function readHeading(colon: Token, listIndex: ListIndex): ListPhrase | null {
   return null;
 }
 
-/** "To my calendar", which needs "add" and names none of the user's lists. */
+/**
+ * "To my calendar", which needs "add" and names none of the user's lists. In "to Friday's calendar" the phrase
+ * is only the noun, because the words before it are a date.
+ */
 function readDefaultDestination(first: Token, nameStart: Token, reference: Reference): ListPhrase | null {
-  const next = DEFAULT_DESTINATION.match(nameStart, reference)?.next;
-  return next && !isDescribedNoun(next) && next.word !== "of"
-    ? { kind: "list", first, next, listId: null }
+  const takesDay = nameStart === first.next && (first.word === "to" || first.word === "on");
+  const day = takesDay ? POSSESSIVE_DAY.match(nameStart, reference) : null;
+  const next = DEFAULT_DESTINATION.match(day?.next ?? nameStart, reference)?.next;
+  return next && !modifiesNoun(next) && next.word !== "of"
+    ? { kind: "list", first: day?.next ?? first, next, listId: null }
     : null;
 }
 
@@ -105,9 +117,7 @@ function readDestination(
   // "Add compost to the garden" is a chore, and "put eggs on the groceries" an entry.
   const isAddedTo = listId === listIndex.groceryListId || (addVerb?.word === "add" && !hasDeterminer);
   if (addVerb && isAddedTo && first.word !== "for") {
-    return first.previous === addVerb || !isDescribedNoun(next) || RELATIVE_DAYS.has(next.word)
-      ? phrase
-      : null;
+    return first.previous === addVerb || !modifiesNoun(next) ? phrase : null;
   }
   const isLocation = (first.word === "in" || first.word === "under") && !hasDeterminer && !isParticle(first);
   return isLocation && endsClause(next) ? phrase : null;
@@ -154,15 +164,21 @@ function isAddVerb({ word, previous, next }: Token): boolean {
   return isCandidate && !DETERMINERS.has(previous.word) && !ADD_VERBS.has(previous.word);
 }
 
-/** Scopes the entries that come before `phrase`, and returns its scope when entries come after it. */
-function applyPhrase(phrase: ListPhrase, addVerb: Token | null, { groceryListId }: ListIndex): Scope | null {
+/** Scopes the entries before `phrase`, which was found at `trigger`, and returns its scope when entries come after it. */
+function applyPhrase(
+  phrase: ListPhrase,
+  trigger: Token,
+  addVerb: Token | null,
+  { groceryListId }: ListIndex,
+): Scope | null {
   const { first, next, listId } = phrase;
   if (next.previous.kind === "mark")
     return { phrase, reach: next.kind === "lineBreak" ? "paragraph" : "line" };
-  const isDestination = DESTINATION_PREPOSITIONS.has(first.word);
+  const isDestination = DESTINATION_PREPOSITIONS.has(trigger.word);
   if (isDestination && addVerb) {
     markPhrase({ kind: "add", first: addVerb, next: addVerb.next });
-    setScope(addVerb, first, phrase);
+    // Split into entries, "milk and eggs to tomorrow's list" would date only the last.
+    if (first === trigger) setScope(addVerb, first, phrase);
   }
   if (isDestination && (first.previous === addVerb || startsClause(first)))
     return { phrase, reach: "sentence" };
@@ -194,7 +210,7 @@ export function markListPhrases(range: TokenRange, options: ListOptions): void {
     const phrase = readListPhrase(token, addVerb, options);
     if (!phrase || overlapsAny(phrase, options.rejectedRanges)) continue;
     markPhrase(phrase);
-    scope = applyPhrase(phrase, addVerb, options.listIndex) ?? scope;
+    scope = applyPhrase(phrase, token, addVerb, options.listIndex) ?? scope;
     if (DESTINATION_PREPOSITIONS.has(token.word)) addVerb = null;
   }
 }

@@ -98,7 +98,7 @@ export const ADVERBIAL_STARTS = defineWords("today tomorrow tmrw tmr tonight thi
 
 /** Before a weekday, these make it a name: "Black Friday". */
 export const WEEKDAY_EPITHETS = defineWords(
-  "black cyber good easter palm maundy shrove super taco casual meatless freaky ruby ash pancake throwback giving",
+  "black cyber good easter palm maundy shrove super taco casual meatless freaky ruby ash pancake throwback giving newly",
 );
 
 /** Before a date, these make it a topic or put it in the past: "ask about Friday", "last Tuesday". */

@@ -28,6 +28,9 @@ export const NUMBER_LABELS = defineWords(`
 export const STREET_SUFFIXES = defineWords(`
   street st road rd avenue ave lane ln drive boulevard blvd court ct crescent terrace close way place square gardens plaza`);
 
+/** Also common nouns, so they end an address only when it has capitals: "8 Park Row". */
+export const AMBIGUOUS_STREET_SUFFIXES = defineWords("row mews rise circle trail loop parkway highway");
+
 /** The UNITS that can also start the rest of a sentence: "at 3 drive to the airport". */
 export const AMBIGUOUS_UNITS = defineWords("each class drive try place hand round");
 
@@ -35,10 +38,10 @@ export const AMBIGUOUS_UNITS = defineWords("each class drive try place hand roun
 export const SETTING_WORDS = defineWords(`
   thermostat temperature temp bake roast volume price priced capped cap stay keep rate look looking`);
 
-/** Have a numbered dial: "set the mower at 3". */
+/** Have a numbered dial or value: "set the mower at 3". */
 export const ADJUSTABLE_DEVICES = defineWords(`
   oven grill hob stove toaster fridge refrigerator freezer boiler furnace heater radiator radiators dial valve fan mower
-  grinder treadmill speaker amp pressure speed level brightness resistance incline`);
+  grinder treadmill speaker amp pressure speed level brightness resistance incline font limit threshold`);
 
 /** After these, "7/10" is a score. */
 export const SCORED_NOUNS = defineWords(`
@@ -49,3 +52,6 @@ export const SCORED_NOUNS = defineWords(`
 export const VALUE_LABELS = defineWords(
   "pace pb speed odds ratio score runtime duration combination code passcode pin serial sku locker",
 );
+
+/** Have a running time, so "at 4:12" in one of these is a position. */
+export const RECORDINGS = defineWords("video clip recording footage podcast episode song audio voicemail");

@@ -153,6 +153,9 @@ export const RANGE_VERBS = defineWords(
 /** After these, "8/10" is a score. */
 export const SCORING_VERBS = defineWords("rate rated score scored grade graded mark marked gave");
 
+/** After these, "1/2 off" is a day of leave. */
+export const LEAVE_VERBS = defineWords("take taking book booked request ask need want has have");
+
 /** After these, "1/3" and "1:10" are ratios. */
 export const MIXING_VERBS = defineWords("dilute mix blend thin split divide scale");
 
@@ -163,6 +166,9 @@ export const VIEWING_VERBS = defineWords("watch rewatch reread");
 export const MEDIA_VERBS = defineWords(
   "read reread watch rewatch stream rent borrow download listen play learn memorize memorise recite subscribe renew cancel",
 );
+
+/** After these and a name, "by" introduces an author: "read Saturday by Ian McEwan". */
+export const AUTHORED_WORK_VERBS = defineWords("read reread listen play learn sing recite download borrow");
 
 /** After these and a device, "at 4" is a setting. */
 export const ADJUSTING_VERBS = defineWords("set leave put");

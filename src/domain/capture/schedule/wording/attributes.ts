@@ -13,6 +13,8 @@ import type { SchedulePart } from "../types";
 /** These may belong to the noun after the phrase: "beef for Sunday lunch". */
 const OBJECT_PREPOSITIONS = defineWords("for to from");
 const POSSESSIVE_DAY = /(?:day|tomorrow|night|morning|afternoon|evening)'s$|^to(?:day|morrow)s$/;
+/** With no noun after it, this is a misspelled plural: "in two week's". */
+const POSSESSIVE_PERIOD = /^(?:week|month)'s$/;
 
 export function describesNoun({ reading, next }: SchedulePart): boolean {
   return reading.isAmbiguous === true && isDescribedNoun(next);
@@ -41,6 +43,7 @@ export function isAttribute(phrase: SchedulePhrase): boolean {
   const { first, next, parts } = phrase;
   if (POSSESSIVE_DAY.test(next.previous.word)) return true;
   if (!isContentWord(next)) return false;
+  if (POSSESSIVE_PERIOD.test(next.previous.word)) return true;
   const before = first.previous;
   if (parts.length === 1 && parts.some(describesNoun)) return true;
   if (describesVerbLikeNoun(phrase)) return true;

@@ -67,12 +67,15 @@ test.each(["Pay rent the 20th", "Pay the 20th", "Fly the 20th to Rome", "Call on
   },
 );
 
-test.each(["Keep fridge at 4", "Set the mower at 3", "Leave the oven at 4", "Cap the guest list at 12"])(
-  "a setting is no time in %s",
-  (text) => {
-    expect(parseItem(text)).toMatchObject({ title: text, date: null });
-  },
-);
+test.each([
+  "Keep fridge at 4",
+  "Set the mower at 3",
+  "Leave the oven at 4",
+  "Cap the guest list at 12",
+  "Set the font at 12",
+])("a setting is no time in %s", (text) => {
+  expect(parseItem(text)).toMatchObject({ title: text, date: null });
+});
 
 test.each([
   "Defrost the fridge at 4",
@@ -103,3 +106,38 @@ test("a dotted date that is still ahead is no version number", () => {
 test("the fraction of a mixed number is no date", () => {
   expect(parseItem("Shoes are a 5 1/2")).toMatchObject({ title: "Shoes are a 5 1/2", date: null });
 });
+
+test.each(["Boots are 1/2 off", "Get 1/3 off voucher", "Order 1/2 a lamb"])(
+  "a unit fraction is no date in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Take 1/2 off", "Ana has 1/2 off", "Dentist 1/2 a bit early"])(
+  "a date that is spelled like a unit fraction is kept in %s",
+  (text) => {
+    expect(parseItem(text).date).toBe("2028-01-02");
+  },
+);
+
+test.each(["Order 3/8 and 1/2 sockets", "Find a 3/8 or 1/2 inch bit"])(
+  "the first of two sizes is no date in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Fix the typo at 4:12 in the video", "Bleep the word at 4:12 of the podcast"])(
+  "a position in a recording is no time in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Meet at 4:15 in the video room", "Meet at 4:15 in the lobby"])(
+  "a time before a location is kept in %s",
+  (text) => {
+    expect(parseItem(text).time).toBe("16:15");
+  },
+);

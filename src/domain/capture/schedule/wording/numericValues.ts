@@ -1,13 +1,28 @@
 /** Decides whether a number such as "8/10", "1:20" or "at 4" is a value of some kind, and so not a date or a time. */
+import { findHeadNoun } from "./occasionDates";
 import type { CalendarDate } from "../../../../types/entities";
 import { findWordBefore, isFreeWord, type SchedulePhrase, type Token, TOKEN_CLASS } from "../../tokens/token";
-import { isContentWord, isKnownPerson } from "../../tokens/wordClasses";
-import { followsVerb } from "../../tokens/wordContext";
-import { ARTICLES, CONNECTORS, LINKING_VERBS, PREPOSITIONS } from "../../vocabulary/functionWords";
+import { isContentWord, isKnownPerson, isPlural } from "../../tokens/wordClasses";
+import { awaitsObject, followsVerb, isDescribedNoun } from "../../tokens/wordContext";
+import { defineWords } from "../../vocabulary/defineWords";
+import {
+  ARTICLES,
+  CONNECTORS,
+  DETERMINERS,
+  LINKING_VERBS,
+  PREPOSITIONS,
+} from "../../vocabulary/functionWords";
 import { OCCASIONS } from "../../vocabulary/occasions";
-import { ADJUSTABLE_DEVICES, SCORED_NOUNS, VALUE_LABELS } from "../../vocabulary/quantityWords";
+import {
+  ADJUSTABLE_DEVICES,
+  RECORDINGS,
+  SCORED_NOUNS,
+  UNITS,
+  VALUE_LABELS,
+} from "../../vocabulary/quantityWords";
 import {
   ADJUSTING_VERBS,
+  LEAVE_VERBS,
   LIMITING_VERBS,
   MIXING_VERBS,
   SCORING_VERBS,
@@ -17,6 +32,7 @@ import {
 
 const NUMBER_PAIR = /^(\d+)([/:])(\d+)$/;
 const VERSION = /^\d\d?\.\d\d?\.\d\d$/;
+const UNIT_FRACTIONS = defineWords("1/2 1/3 1/4");
 const SCORE_DENOMINATORS = [5, 10, 20];
 const FRACTION_DENOMINATORS = [2, 3, 4, 8];
 const MAX_OBJECT_WORD_COUNT = 4;
@@ -69,6 +85,25 @@ function isRatio({ first, next }: SchedulePhrase): boolean {
   );
 }
 
+/** True for "boots are 1/2 off" and "order 1/2 a lamb", and false for "take 1/2 off", which is a day of leave. */
+function isUnitFraction({ first, next }: SchedulePhrase): boolean {
+  if (first.next !== next || !UNIT_FRACTIONS.has(first.word)) return false;
+  if (next.word !== "off") return (next.word === "a" || next.word === "an") && awaitsObject(first.previous);
+  return !findWordBefore(
+    first,
+    MAX_OBJECT_WORD_COUNT,
+    (token) => LEAVE_VERBS.has(token.word) || isKnownPerson(token),
+  );
+}
+
+/** True for the "3/8" of "3/8 and 1/2 sockets". */
+function isListedSize({ first, next }: SchedulePhrase): boolean {
+  if (first.key !== TOKEN_CLASS.numericDate || first.next !== next) return false;
+  const size = next.next;
+  const isListed = (next.word === "and" || next.word === "or") && size.key === TOKEN_CLASS.numericDate;
+  return isListed && (UNITS.has(size.next.word) || (isPlural(size.next) && isDescribedNoun(size.next)));
+}
+
 /** True for "keep the fridge at 4" and "set the mower at 3", and false for "keep the appointment at 4". */
 function isSetting({ first, next }: SchedulePhrase): boolean {
   const isBareNumber =
@@ -90,6 +125,13 @@ function isSeekTarget({ first, parts }: SchedulePhrase): boolean {
   );
 }
 
+/** True for "the typo at 4:12 in the video", and false for "meet at 4:15 in the video room". */
+function isRecordingPosition({ first, next }: SchedulePhrase): boolean {
+  const isBareClock = first.word === "at" && first.next.key === TOKEN_CLASS.clock && first.next.next === next;
+  if (!isBareClock || (next.word !== "in" && next.word !== "of")) return false;
+  return DETERMINERS.has(next.next.word) && RECORDINGS.has(findHeadNoun(next.next.next).word);
+}
+
 /** True for "release 2.10.24", which has no preposition and as a date would be in the past. */
 function isVersion({ first, next, parts }: SchedulePhrase, today: CalendarDate): boolean {
   return first.next === next && VERSION.test(first.word) && (parts[0]?.reading.date ?? today) < today;
@@ -100,8 +142,11 @@ export function isNumericValue(phrase: SchedulePhrase, today: CalendarDate): boo
     isLabelledValue(phrase) ||
     isOrdinalObject(phrase) ||
     isRatio(phrase) ||
+    isUnitFraction(phrase) ||
+    isListedSize(phrase) ||
     isSetting(phrase) ||
     isSeekTarget(phrase) ||
+    isRecordingPosition(phrase) ||
     isVersion(phrase, today)
   );
 }

@@ -49,6 +49,15 @@ function isCountingOrdinal({ next, parts }: SchedulePhrase): boolean {
   return next.previous.key === TOKEN_CLASS.ordinal && parts.every(({ reading }) => reading.isAmbiguous);
 }
 
+/** True for the "of" of "make a note of". */
+function endsNoteRequest({ word, previous: noun }: Token): boolean {
+  return (
+    word === "of" &&
+    noun.word === "note" &&
+    [noun.previous, noun.previous.previous].some((token) => token.word === "make")
+  );
+}
+
 /** True when the wording asks for an entry, whatever its noun: "an event for Friday bowling", "remind me of the 3pm bus". */
 function isRequestedEntry({ first, parts }: SchedulePhrase): boolean {
   if (first.word === "for") return ENTRY_NOUNS.has(first.previous.word);
@@ -65,6 +74,8 @@ export function datesOwnOccasion(phrase: SchedulePhrase): boolean {
   if (isCountingOrdinal(phrase)) return false;
   if (isRequestedEntry(phrase)) return true;
   const { first, next } = phrase;
+  // "Add laundry to tomorrow's list".
+  if (next.phrase?.kind === "list" && next.phrase.listId === null) return true;
   const head = findHeadNoun(next);
   if (ALERT_NOUNS.has(head.word) && REQUESTING_VERBS.has(first.previous.previous.word)) return true;
   if (!OCCASIONS.has(head.word) && !SCHEDULED_NOUNS.has(head.word) && !ALERT_NOUNS.has(head.word))
@@ -76,6 +87,7 @@ export function datesOwnOccasion(phrase: SchedulePhrase): boolean {
   return (
     isSentenceBoundary(before) ||
     followsLeadIn ||
+    endsNoteRequest(link) ||
     SCHEDULING_VERBS.has(before.word) ||
     SCHEDULING_WORDS.has(before.word) ||
     REMINDER_WORDS.has(before.word)

@@ -21,12 +21,15 @@ test.each(["Cancel USA Today", "Book TGI Fridays", "Listen to Blue Monday", "Fin
   },
 );
 
-test.each(["Shop at Five Below", "Get milk from 7-11", "Park at 7-Eleven"])(
-  "a number is part of a business name in %s",
-  (text) => {
-    expect(parseItem(text)).toMatchObject({ title: text, date: null });
-  },
-);
+test.each([
+  "Shop at Five Below",
+  "Get milk from 7-11",
+  "Park at 7-Eleven",
+  "Buy stamps at 7 Eleven",
+  "Get snacks from 7/11",
+])("a number is part of a business name in %s", (text) => {
+  expect(parseItem(text)).toMatchObject({ title: text, date: null });
+});
 
 test.each([
   "Watch Friday the 13th",
@@ -116,5 +119,76 @@ test.each(["Finish reading tuesdays with morrie", "Buy Tomorrow Never Dies on DV
   "a known title keeps its date word in %s",
   (text) => {
     expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Away from 7/11", "Get snacks on 7/11"])(
+  "a date that is spelled like a business is kept in %s",
+  (text) => {
+    expect(parseItem(text).date).toBe("2027-07-11");
+  },
+);
+
+test.each(["Listen to 3 AM again", "Watch 3:10 to Yuma"])(
+  "a time is the object of a media verb in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Listen at 3:10pm", "Watch at 3:10 to see the end", "Watch the game 3:10"])(
+  "a time after a media verb is kept in %s",
+  (text) => {
+    expect(parseItem(text).time).toBe("15:10");
+  },
+);
+
+test.each([
+  "Read Every Day by David Levithan",
+  "Read Saturday by Ian McEwan",
+  "Listen to Friday by Rebecca Black",
+])("a date before an author is the name of a work in %s", (text) => {
+  expect(parseItem(text)).toMatchObject({ title: text, date: null });
+});
+
+test.each(["Read Friday by the pool", "Read Friday by Sam's bed", "Renew Friday by Direct Debit"])(
+  "'by' introduces no author in %s",
+  (text) => {
+    expect(parseItem(text).date).toBe("2027-01-15");
+  },
+);
+
+test.each(["Email Noon about the refund"])(
+  "a capitalized time word is the verb's recipient in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Call noon about rent", "Call Noon About Rent", "Call Daily to check in"])(
+  "a time or repeat word is no recipient in %s",
+  (text) => {
+    expect(parseItem(text).date).toBe("2027-01-13");
+  },
+);
+
+test.each(["Meet on 5th and Main", "Collect the sofa at 8 Park Row"])(
+  "a number is part of an address in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test.each(["Pay on 5th and keep it", "Visit Ana on 5th and Sam"])(
+  "an ordinal before 'and' is a day in %s",
+  (text) => {
+    expect(parseItem(text).date).toBe("2027-02-05");
+  },
+);
+
+test.each(["Dinner at 8 Notting Hill", "Concert at 8 front row"])(
+  "a time before a place is kept in %s",
+  (text) => {
+    expect(parseItem(text).time).toBe("20:00");
   },
 );

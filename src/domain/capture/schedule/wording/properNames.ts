@@ -11,6 +11,8 @@ import {
   isCapitalized,
   isKnownPerson,
   isNumeric,
+  isPerson,
+  isPossessive,
   isSpelledNumber,
   isVerb,
   matchTerm,
@@ -28,6 +30,7 @@ import {
 import { AMBIGUOUS_HONORIFICS, HONORIFICS } from "../../vocabulary/people";
 import {
   ADDRESSING_VERBS,
+  AUTHORED_WORK_VERBS,
   MEDIA_VERBS,
   SHOPPING_VERBS,
   STUDY_VERBS,
@@ -36,7 +39,7 @@ import {
 } from "../../vocabulary/verbs";
 
 const MAX_NAME_WORD_COUNT = 6;
-const CONVENIENCE_STORE = /^(?:at|from)7-(?:11|eleven)$/;
+const CONVENIENCE_STORE = /^(?:at|from)7(?:[-/]11|-?eleven)$/;
 
 /** True for "Mr Friday", "Mrs Noon" and "Call Dr Sun", and false for "see the Dr Friday". */
 export function isSurname(token: Token): boolean {
@@ -64,10 +67,14 @@ function startsKnownTitle({ first }: SchedulePhrase): boolean {
   return matchTerm(PREPOSITIONS.has(first.word) ? first.next : first, DATE_LIKE_TITLES) !== null;
 }
 
-/** True for "email Mon about rent" and "give May 20 back", whose verb would otherwise have no object. */
-function namesRecipient({ first, next }: SchedulePhrase): boolean {
+/** True for "email Mon about rent", "text Noon about it" and "give May 20 back", whose verb would otherwise have no object. */
+function namesRecipient({ first, next, parts }: SchedulePhrase): boolean {
   const verb = first.previous;
-  if (!DATE_LIKE_GIVEN_NAMES.has(first.word) || !isFreeWord(next) || !awaitsObject(verb)) return false;
+  if (!isFreeWord(next)) return false;
+  const isName =
+    DATE_LIKE_GIVEN_NAMES.has(first.word) ||
+    (isCapitalizedCommonWord(first) && !isCapitalized(next) && !parts[0]?.reading.repeat);
+  if (!isName || !awaitsObject(verb)) return false;
   const isNameAlone = first.next === next;
   if (ADDRESSING_VERBS.has(verb.word)) return isNameAlone && !CONNECTORS.has(next.word);
   const hasAmount = first.next.key === TOKEN_CLASS.number && first.next.next === next;
@@ -93,17 +100,25 @@ function isNumberInBusinessName(phrase: SchedulePhrase): boolean {
   const { first, next } = phrase;
   if (first.text !== "at" && first.text !== "from") return false;
   const number = first.next;
-  if (number.next === next) {
+  if (number.next === next && isSpelledNumber(number)) {
     const continuesName = isFreeWord(next) && isCapitalized(next) && !isKnownPerson(next) && !isVerb(next);
-    return continuesName && isSpelledNumber(number) && isCapitalized(number);
+    return continuesName && isCapitalized(number);
   }
-  if (number.word !== "7") return false;
+  if (!number.word.startsWith("7")) return false;
   const words = listTokens(phrase).map(({ word }) => word);
   return (
     CONVENIENCE_STORE.test(words.join("")) &&
     (first.word === "at" ||
       findWordBefore(first, MAX_NAME_WORD_COUNT, ({ word }) => SHOPPING_VERBS.has(word)) !== null)
   );
+}
+
+/** True for "meet on 5th and Main", and false for "pay on 5th and call Sam". */
+function isStreetCorner({ first, next }: SchedulePhrase): boolean {
+  if (first.word !== "on" || first.next.key !== TOKEN_CLASS.ordinal || first.next.next !== next) return false;
+  const street = next.next;
+  const isName = isFreeWord(street) && isCapitalized(street) && !isKnownPerson(street) && !isVerb(street);
+  return (next.word === "and" || next.word === "&") && isName && !isFreeWord(street.next);
 }
 
 /** True when the phrase opens the object of a media verb: "watch Friday the 13th", "play Tomorrow Never Knows". */
@@ -114,6 +129,27 @@ function startsNameOfWork({ first, next, parts }: SchedulePhrase): boolean {
   const isWholeName =
     VIEWING_VERBS.has(verb) && first.next !== next && !parts.some(({ reading }) => reading.clock);
   return isWholeName || (isFreeWord(next) && isCapitalized(next) && !isVerb(next));
+}
+
+/** True for "listen to 3 AM" and "watch 3:10 to Yuma", whose verb would otherwise have no object. */
+function isTimeAsMediaObject({ first, next, parts }: SchedulePhrase): boolean {
+  const verb = first.previous;
+  const opensObject =
+    verb.word === "listen"
+      ? first.word === "to" && verb.previous.word !== "to"
+      : VIEWING_VERBS.has(verb.word) &&
+        first.key === TOKEN_CLASS.clock &&
+        next.word === "to" &&
+        isCapitalized(next.next);
+  return opensObject && awaitsObject(verb) && parts.every(({ reading }) => reading.clock && !reading.date);
+}
+
+/** True for "read Every Day by David Levithan", and false for "read every day by the window". */
+function precedesAuthor({ first, next }: SchedulePhrase): boolean {
+  if (next.word !== "by" || !isPerson(next.next) || isPossessive(next.next)) return false;
+  const verb = first.previous;
+  const start = verb.word === "listen" && first.word === "to" ? first.next : first;
+  return isCapitalized(start) && AUTHORED_WORK_VERBS.has(verb.word);
 }
 
 /** True for a date or time word that has a capital only in a name, unlike "Friday", "March" and "PM". */
@@ -150,7 +186,10 @@ export function isInProperName(phrase: SchedulePhrase): boolean {
     namesRecipient(phrase) ||
     isVerse(phrase) ||
     isNumberInBusinessName(phrase) ||
+    isStreetCorner(phrase) ||
     startsNameOfWork(phrase) ||
+    precedesAuthor(phrase) ||
+    isTimeAsMediaObject(phrase) ||
     isInNameOfWork(phrase)
   );
 }

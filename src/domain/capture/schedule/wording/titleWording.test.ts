@@ -43,6 +43,12 @@ test.each([
   "Visit Ana Monday or Tuesday",
   "Get quotes from 2 or 3",
   "Fix the cushion the dog sat on",
+  "Ask who sat in my chair",
+  "Keep the fern out of direct sun",
+  "Card for the newly weds",
+  "Check every month's statement",
+  "Add Jo to Friday's list of speakers",
+  "Write a note about Friday's meeting",
   "Move the dentist to Friday",
   "Tell Ana the party is on Friday",
   'Watch "Friday the 13th"',
@@ -67,6 +73,7 @@ test.each([
   "Make an entry for Friday called school play",
   "Note that the party is on Friday",
   "Keep Friday free",
+  "Make a note of Friday's meeting",
   "Create an event for Friday night bowling",
 ])("%s is dated by the occasion that it records", (text) => {
   expect(parseItem(text).date).toBe("2027-01-15");
@@ -142,4 +149,37 @@ test.each([
 
 test.each(["at 5", "Friday"])("the noun 'till' stays in the title before '%s'", (phrase) => {
   expect(parseItem(`Count the till ${phrase}`).title).toBe("Count the till");
+});
+
+test.each(["Passport issued 12/03/2019", "Order the certificate for 3 June 1985"])(
+  "a task keeps a date from before last year as text in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: text, date: null });
+  },
+);
+
+test("a task keeps a date from last year, which may be overdue", () => {
+  expect(parseItem("Pay the invoice 12/20/2026").date).toBe("2026-12-20");
+});
+
+test("a birthday keeps its year of birth", () => {
+  expect(parseItem("Mom's birthday May 5 1960")).toMatchObject({ eventKind: "birthday", date: "1960-05-05" });
+});
+
+test("a plural with an apostrophe is still a date", () => {
+  expect(parseItem("Call Sam in two week's").date).toBe("2027-01-27");
+});
+
+test.each(["Put laundry on Friday's list", "Add laundry to this Friday's calendar"])(
+  "the day of the destination dates the item in %s",
+  (text) => {
+    expect(parseItem(text)).toMatchObject({ title: "Laundry", date: "2027-01-15" });
+  },
+);
+
+test("entries for a day's list stay one item, so that its date covers them all", () => {
+  expect(parseItem("Add milk and eggs to tomorrow's list")).toMatchObject({
+    title: "Milk and eggs",
+    date: "2027-01-14",
+  });
 });

@@ -1,3 +1,4 @@
+import { isInEmbeddedClause } from "./embeddedClauses";
 import { isNumericValue } from "./numericValues";
 import { datesOwnOccasion, isDateOfEntry } from "./occasionDates";
 import { isInProperName } from "./properNames";
@@ -14,7 +15,7 @@ import { defineWords } from "../../vocabulary/defineWords";
 import { NOUN_MARKERS, PREPOSITIONS } from "../../vocabulary/functionWords";
 
 /** "In the sun", "we sat". */
-const WORDS_BEFORE_NON_WEEKDAY = defineWords("in some full i we he she they");
+const WORDS_BEFORE_NON_WEEKDAY = defineWords("in some full much direct partial enough i we he she they who");
 /** Before "about", these leave the date a date: "remind me about tomorrow", "what about Friday". */
 const PROPOSAL_WORDS = defineWords("me what how");
 const PARTICLES_AFTER_SAT = defineWords("on in down");
@@ -69,7 +70,8 @@ export function isTitleWording(phrase: SchedulePhrase, today: CalendarDate): boo
     isOrdinaryWord(phrase) ||
     isInProperName(phrase) ||
     isNumericValue(phrase, today) ||
-    isFrequencyOption(phrase)
+    isFrequencyOption(phrase) ||
+    isInEmbeddedClause(phrase)
   )
     return true;
   return phrase.isAttribute ? !datesOwnOccasion(phrase) : isMention(phrase);

@@ -96,6 +96,23 @@ function readWeekend(today: CalendarDate, weekCount: number): Reading {
 const POSSESSIVE_WEEKDAY = defineLookup(
   new Map([...WEEKDAYS].map(([name, weekday]) => [`${name}'s`, weekday])),
 );
+
+export const POSSESSIVE_DAY = defineChoice<Reading>([
+  defineRule("today's", ["today's|todays"], ({ reference }) => ({ date: reference.today })),
+  defineRule("tomorrow's", ["tomorrow's|tomorrows"], ({ reference }) => ({
+    date: shiftDate(reference.today, 1),
+  })),
+  defineRule("Monday's", [POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
+    date: findWeekday(weekday, reference.today, 1),
+  })),
+  defineRule("next Monday's", [NEXT, POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
+    date: getDayOfWeek(reference.today, weekday, 1),
+  })),
+  defineRule("this Monday's", ["this", POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
+    date: findWeekday(weekday, reference.today),
+  })),
+]);
+
 const WEEKEND = "weekend|week-end|wknd|w/e";
 
 const PERIOD = defineChoice<Reading>([
@@ -132,19 +149,7 @@ export const DATE_RULES: Matcher<Reading>[] = [
     const date = isMarkedDayNumber(scope) ? findDay(dayQuery, scope.reference.today) : null;
     return date ? { date, dayQuery, isAmbiguous: true } : null;
   }),
-  defineRule("today's", ["today's|todays"], ({ reference }) => ({ date: reference.today })),
-  defineRule("tomorrow's", ["tomorrow's|tomorrows"], ({ reference }) => ({
-    date: shiftDate(reference.today, 1),
-  })),
-  defineRule("Monday's", [POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
-    date: findWeekday(weekday, reference.today, 1),
-  })),
-  defineRule("next Monday's", [NEXT, POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
-    date: getDayOfWeek(reference.today, weekday, 1),
-  })),
-  defineRule("this Monday's", ["this", POSSESSIVE_WEEKDAY], (weekday, { reference }) => ({
-    date: findWeekday(weekday, reference.today),
-  })),
+  POSSESSIVE_DAY,
   PERIOD,
   defineRule("starting a day", [`${STARTING} on|from?`, RANGE_END], (day, { next, reference }) => {
     const isPlainNumber = !day.month && next.previous.key === TOKEN_CLASS.number;

@@ -1,12 +1,19 @@
 /** Decides from the words around a number whether it can be a time of day. */
 import type { SpokenClock } from "./clockRules";
 import { findWordBefore, type Token, TOKEN_CLASS, type TokenRange } from "../../../tokens/token";
-import { isContentWord, isKnownPerson, isPlural, isSpelledNumber } from "../../../tokens/wordClasses";
+import {
+  isCapitalized,
+  isContentWord,
+  isKnownPerson,
+  isPlural,
+  isSpelledNumber,
+} from "../../../tokens/wordClasses";
 import { followsVerb } from "../../../tokens/wordContext";
 import { DAY_PARTS } from "../../../vocabulary/calendarWords";
 import { defineWords } from "../../../vocabulary/defineWords";
 import { ADJECTIVES } from "../../../vocabulary/functionWords";
 import {
+  AMBIGUOUS_STREET_SUFFIXES,
   AMBIGUOUS_UNITS,
   NUMBER_LABELS,
   SETTING_WORDS,
@@ -100,6 +107,7 @@ function isQuantity(next: Token): boolean {
   return (
     isCountedNoun(next) ||
     (ADJECTIVES.has(next.word) && isPlural(second)) ||
+    (AMBIGUOUS_STREET_SUFFIXES.has(second.word) && isCapitalized(next) && isCapitalized(second)) ||
     (isContentWord(second) && (STREET_SUFFIXES.has(second.word) || STREET_SUFFIXES.has(second.next.word)))
   );
 }

@@ -90,3 +90,11 @@ test.each([
 ])("the verb decides whether 'in' belongs to the time range in %s", (text, title) => {
   expect(parseItem(text)).toMatchObject({ title, time: "14:00" });
 });
+
+test("'first thing' and 'morning' around a day are one phrase", () => {
+  expect(parseItem("Email Raj first thing Monday morning")).toMatchObject({
+    title: "Email Raj",
+    date: "2027-01-18",
+    time: "09:00",
+  });
+});

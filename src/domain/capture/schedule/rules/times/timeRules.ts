@@ -151,9 +151,12 @@ export const TIME_RULES: Matcher<Reading>[] = [
   TODAY_PART,
   ANY_DAY_PART,
   defineRule("first thing in the morning", [FIRST_THING, "in the morning"], (reading) => reading),
-  defineRule("first thing on a day", [FIRST_THING], (reading, scope) =>
-    precedesDay(scope) ? reading : null,
-  ),
+  defineRule("first thing on a day", [FIRST_THING], (reading, { next, reference }) => {
+    const day = DAY.match(next.word === "on" ? next.next : next, reference);
+    if (!day) return null;
+    // An item has one part of the day, which in "first thing Monday morning" is the last word.
+    return day.next.word === "morning" ? {} : reading;
+  }),
   defineRule("morning of a day", ["the?", DAY_PART, "of"], (dayPart, scope) =>
     precedesDay(scope) ? { dayPart } : null,
   ),
