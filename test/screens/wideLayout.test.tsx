@@ -33,6 +33,15 @@ test("details open beside the planner", async () => {
   expect(await findCard("Pack", within(screen.getByLabelText("Tuesday")))).toBeVisible();
 });
 
+test("the planner opens a sheet while details are open", async () => {
+  const user = await renderWeek(["Pack"]);
+  await user.press(await findCard("Pack"));
+
+  await user.press(await findButton("Add a task on Tuesday"));
+
+  expect(await screen.findByLabelText("New task")).toBeOnTheScreen();
+});
+
 test("opening another task replaces the details", async () => {
   const user = await renderWeek(["Pack", "Buy stamps"]);
   await user.press(await findCard("Pack"));
