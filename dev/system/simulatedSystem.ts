@@ -48,8 +48,16 @@ export function createSimulatedSystem(): SimulatedSystem {
   });
   const { getState, setState } = state;
   const itemsByLink = new Map<string, SystemSearchItem>();
-  const links = createEmitter<string>();
   const shares = createEmitter<void>();
+  let linkListener: ((link: string) => void) | null = null;
+  let pendingLink: string | null = null;
+
+  /** As on a phone, a link that arrives before the app listens is kept for it. */
+  function openLink(link: string): void {
+    if (linkListener) linkListener(link);
+    else pendingLink = link;
+  }
+
   return {
     ...state,
     widgets: {
@@ -70,16 +78,21 @@ export function createSimulatedSystem(): SimulatedSystem {
       clearContent: () => setState({ sharedContent: NO_CONTENT }),
       subscribeToShares: shares.subscribe,
     },
-    subscribeToLinks: links.subscribe,
+    subscribeToLinks: (listener) => {
+      linkListener = listener;
+      if (pendingLink !== null) listener(pendingLink);
+      pendingLink = null;
+      return () => (linkListener = null);
+    },
     findItems: (query) =>
       [...itemsByLink.values()].filter(({ title, text }) =>
         `${title} ${text}`.toLowerCase().includes(query.toLowerCase()),
       ),
-    openLink: links.emit,
+    openLink,
     share: (content) => {
       setState({ sharedContent: { ...NO_CONTENT, ...content } });
       shares.emit();
-      links.emit(LINKS.incomingShare);
+      openLink(LINKS.incomingShare);
     },
   };
 }
