@@ -1,15 +1,15 @@
 import { FlashList, type ListRenderItemInfo } from "@shopify/flash-list";
 import { createContext, type ReactElement, type Ref, useContext, useState } from "react";
-import { type ScrollViewProps, View, type ViewProps } from "react-native";
+import type { ScrollViewProps, View, ViewProps } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import Animated, { css } from "react-native-reanimated";
 
-import { RowDivider } from "./Card";
+import { CardListCell } from "./CardListCell";
 import type { CardListItem, CardSection } from "./cardListItems";
 import { getReadingOrderStyle } from "./readingOrder";
 import { useScreenScrollStyles } from "./Screen";
 import { type ItemTransitions, TRANSITION_DURATION_MS, useItemTransitions } from "./useItemTransitions";
-import { createThemedStyles, radii, sizes, spacing } from "../../theme";
+import { sizes } from "../../theme";
 
 export type { CardSection };
 
@@ -55,7 +55,6 @@ type Props = {
 
 /** The virtualized body of a screen. Rows fade in and out, and the others slide to make room. */
 export function CardList({ sections, hasInput = false, onEndReached }: Props): ReactElement {
-  const styles = useStyles();
   const scrollStyles = useScreenScrollStyles();
   const transitions = useItemTransitions(sections);
   const { items } = transitions;
@@ -63,18 +62,16 @@ export function CardList({ sections, hasInput = false, onEndReached }: Props): R
   function renderItem({ item, index }: ListRenderItemInfo<CardListItem>): ReactElement {
     const isRowOfSection = (other?: CardListItem): boolean =>
       other?.isRow === true && other.sectionKey === item.sectionKey;
-    const startsSection = index > 0 && items[index - 1]?.sectionKey !== item.sectionKey;
-    const startsCard = item.isRow && !isRowOfSection(items[index - 1]);
-    const endsCard = item.isRow && !isRowOfSection(items[index + 1]);
     return (
-      <View key={`${item.key}/${item.mountCount}`} style={startsSection && styles.sectionStart}>
-        <View style={[item.isRow && styles.row, startsCard && styles.cardStart, endsCard && styles.cardEnd]}>
-          {item.isRow && !startsCard && <RowDivider />}
-          <Animated.View aria-hidden={item.phase === "leaving"} style={motionStyles[item.phase]}>
-            {item.element}
-          </Animated.View>
-        </View>
-      </View>
+      <CardListCell
+        key={`${item.key}/${item.mountCount}`}
+        element={item.element}
+        phase={item.phase}
+        isRow={item.isRow}
+        startsSection={index > 0 && items[index - 1]?.sectionKey !== item.sectionKey}
+        startsCard={item.isRow && !isRowOfSection(items[index - 1])}
+        endsCard={item.isRow && !isRowOfSection(items[index + 1])}
+      />
     );
   }
 
@@ -105,33 +102,4 @@ const motionStyles = css.create({
     transitionDuration: TRANSITION_DURATION_MS,
     transitionTimingFunction: "ease-out",
   },
-  entering: { animationName: { from: { opacity: 0 } }, animationDuration: TRANSITION_DURATION_MS },
-  present: {},
-  leaving: {
-    pointerEvents: "none",
-    animationName: { to: { opacity: 0 } },
-    animationDuration: TRANSITION_DURATION_MS,
-    // Starts slowly, so that the check mark is visible before the row fades out.
-    animationTimingFunction: "ease-in",
-    animationFillMode: "forwards",
-  },
 });
-
-const useStyles = createThemedStyles((colors) => ({
-  sectionStart: { paddingTop: spacing.md },
-  row: {
-    borderLeftWidth: 1,
-    borderRightWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-    overflow: "hidden",
-  },
-  cardStart: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  // FlashList ignores a height change of one point, so the border must not add to the row's height.
-  cardEnd: {
-    marginBottom: -1,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
-}));
