@@ -42,6 +42,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { favicon: "./assets/favicon.png" },
+  experiments: { reactCompiler: true },
   plugins: [
     // A plugin's changes apply after those of the plugins below it.
     "./plugins/withPrivacyDefaults.ts",

@@ -68,7 +68,7 @@ export default typescript.config(
   {
     files: ["App.tsx", "src/**", "dev/**"],
     plugins: { "react-hooks": reactHooks },
-    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+    rules: reactHooks.configs.flat.recommended.rules,
   },
   {
     files: [...TEST_FILES, ...JAVASCRIPT_FILES],

@@ -39,10 +39,12 @@ function createPhoneProject(platform) {
     resolver: "react-native-worklets/jest/resolver",
     setupFiles: ["react-native-gesture-handler/jestSetup", ...libraryMocks],
     setupFilesAfterEnv: ["<rootDir>/test/setup/screenTests.ts"],
-    moduleNameMapper: {
-      // The compiled copy has no worklet metadata, so every row would log an error.
-      "^react-native-gesture-handler/ReanimatedSwipeable$":
-        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+    // The preset's Babel caller, with React Compiler turned on as in the bundles.
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
     },
     transformIgnorePatterns,
   };

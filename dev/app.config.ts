@@ -6,6 +6,7 @@ const config: ExpoConfig = {
   slug: "offhand-dev",
   platforms: ["web"],
   web: { favicon: "../assets/favicon.png" },
+  experiments: { reactCompiler: true },
 };
 
 export default config;

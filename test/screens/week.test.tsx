@@ -100,7 +100,7 @@ describe("dragging", () => {
     expect(await device.get("task", taskId)).toMatchObject({ dueDate: TUESDAY });
   });
 
-  test("a drag across every column renders only the dragged card", async () => {
+  test("a drag across every column renders no card again", async () => {
     const otherTasks = [TUESDAY, THURSDAY, null].map((dueDate) => ({ title: "Other", dueDate }));
     const { device, taskId } = await renderWeekWithTask({}, otherTasks);
     await waitFor(() => expect(screen.getAllByText("Other")).toHaveLength(3));
@@ -114,7 +114,7 @@ describe("dragging", () => {
     const renderedTexts = listTexts()
       .filter((node) => !propsBefore.has(node.props))
       .map((node) => node.props.children);
-    expect(renderedTexts).toEqual([TITLE, "Inbox"]);
+    expect(renderedTexts).toEqual([]);
   });
 });
 

@@ -12,13 +12,17 @@ import { createThemedStyles, spacing } from "../../theme";
 
 const MENU_STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
 
-type OpenMenu = { name: MenuName; context: CommandContext };
+type OpenMenu = { name: MenuName; anchor: DOMRect; context: CommandContext };
 
 export function MenuBar({ getContext }: { getContext: () => CommandContext }): ReactElement {
   const styles = useStyles();
   const titlesRef = useRef<Partial<Record<MenuName, View | null>>>({});
   const [openMenu, setOpenMenu] = useState<OpenMenu | null>(null);
-  const anchor = openMenu && titlesRef.current[openMenu.name]?.getBoundingClientRect();
+
+  function showMenu(name: MenuName, context: CommandContext): void {
+    const anchor = titlesRef.current[name]?.getBoundingClientRect();
+    if (anchor) setOpenMenu({ name, anchor, context });
+  }
 
   // An open menu covers the bar, so the pointer and the arrow keys are followed on the window.
   useEffect(() => {
@@ -26,7 +30,7 @@ export function MenuBar({ getContext }: { getContext: () => CommandContext }): R
     const controller = new AbortController();
     const options = { capture: true, signal: controller.signal };
     const switchMenu = (name: MenuName | undefined): void => {
-      if (name !== undefined && name !== openMenu.name) setOpenMenu({ ...openMenu, name });
+      if (name !== undefined && name !== openMenu.name) showMenu(name, openMenu.context);
     };
     const handleKeyDown = ({ key }: KeyboardEvent): void =>
       switchMenu(
@@ -78,7 +82,7 @@ export function MenuBar({ getContext }: { getContext: () => CommandContext }): R
             label={name}
             aria-haspopup="menu"
             aria-expanded={name === openMenu?.name}
-            onPress={() => setOpenMenu({ name, context: getContext() })}
+            onPress={() => showMenu(name, getContext())}
             style={[styles.title, name === openMenu?.name && styles.highlighted]}
             hoverStyle={styles.highlighted}
           >
@@ -86,8 +90,13 @@ export function MenuBar({ getContext }: { getContext: () => CommandContext }): R
           </Touchable>
         ))}
       </View>
-      {openMenu && anchor && (
-        <Popover key={openMenu.name} label={openMenu.name} anchor={anchor} onClose={() => setOpenMenu(null)}>
+      {openMenu && (
+        <Popover
+          key={openMenu.name}
+          label={openMenu.name}
+          anchor={openMenu.anchor}
+          onClose={() => setOpenMenu(null)}
+        >
           {renderItems(openMenu)}
         </Popover>
       )}

@@ -1,3 +1,6 @@
+// The library calls a widget component as a plain function, so React Compiler must add no hook to it.
+"use no memo";
+
 import type { ReactElement } from "react";
 import { type ClickActionProps, FlexWidget, TextWidget } from "react-native-android-widget";
 
