@@ -103,3 +103,23 @@ test("a toast moves clear of the tab bar on going back", async ({ page }) => {
     (await page.getByRole("button", { name, exact: true }).boundingBox()).y;
   await expect.poll(async () => (await getTop("Add")) - (await getTop("Undo"))).toBeGreaterThan(44);
 });
+
+for (const reducedMotion of ["no-preference", "reduce"] as const) {
+  test(`dragging a row with the mouse does not open it (reduced motion: ${reducedMotion})`, async ({
+    page,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await openListWith(page, "list", ["Rake", "Mow"]);
+    const row = page.getByRole("button", { name: "Rake" });
+
+    await row.dragTo(row, {
+      sourcePosition: { x: 200, y: 20 },
+      targetPosition: { x: 150, y: 20 },
+      steps: 10,
+    });
+    await page.getByRole("checkbox", { name: "Mow" }).click();
+
+    await expect(page.getByText("Completed “Mow”")).toBeVisible();
+    await expect(page).toHaveURL(/\/list\//);
+  });
+}

@@ -1,4 +1,6 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import { findButton, makeDatabaseReadOnly } from "./screenTestSupport";
 import { createAllDaySchedule } from "../../src/domain/events/eventSchedule";
@@ -15,12 +17,22 @@ beforeEach(async () => {
 });
 
 async function addTasks(titles, fields = {}) {
-  for (const title of titles) await device.add("task", { title, listId, ...fields });
+  const taskIds = [];
+  for (const title of titles) taskIds.push(await device.add("task", { title, listId, ...fields }));
+  return taskIds;
 }
 
-/** Jest has no layout, so this starts where the swipeable row has recognized the gesture. */
-async function swipeRow(title, direction) {
-  fireEvent(await findButton(title), "swipeableWillOpen", direction);
+/** A negative `translationX` swipes left. */
+async function swipeRow(taskId, translationX, endState = State.END) {
+  const gesture = await waitFor(() => getByGestureTestId(`swipe-${taskId}`));
+  await act(async () =>
+    fireGestureHandler(gesture, [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { translationX },
+      { state: endState, translationX, velocityX: 0 },
+    ]),
+  );
 }
 
 describe("a list", () => {
@@ -39,9 +51,9 @@ describe("a list", () => {
   });
 
   test("acceptance check 4: Undo brings back a task deleted by a swipe", async () => {
-    await addTasks(["Rake", "Mow", "Prune"]);
+    const [, taskId] = await addTasks(["Rake", "Mow", "Prune"]);
     const user = await renderList();
-    await swipeRow("Mow", "left");
+    await swipeRow(taskId, -120);
     await waitFor(() => expect(screen.getAllByRole("checkbox")).toHaveLength(2));
 
     await user.press(await findButton("Undo"));
@@ -49,12 +61,26 @@ describe("a list", () => {
     await waitFor(() => expect(screen.getAllByRole("checkbox")).toHaveLength(3));
   });
 
-  test("acceptance check 5: one of four tasks done shows 25%", async () => {
-    listId = await device.add("list", { name: "Move", kind: "project", sortIndex: 1 });
-    await addTasks(["Pack", "Clean", "Book the van", "Hand back the keys"]);
+  test.each([
+    ["a short swipe", -40, State.END],
+    ["a swipe that the system cancels", -120, State.CANCELLED],
+  ])("%s deletes nothing", async (_name, translationX, endState) => {
+    const [keptId, deletedId] = await addTasks(["Rake", "Mow"]);
     await renderList();
 
-    await swipeRow("Pack", "right");
+    await swipeRow(keptId, translationX, endState);
+    await swipeRow(deletedId, -120);
+
+    await waitFor(() => expect(screen.queryByRole("checkbox", { name: "Mow" })).toBeNull());
+    expect(screen.getByRole("checkbox", { name: "Rake" })).toBeOnTheScreen();
+  });
+
+  test("acceptance check 5: one of four tasks done shows 25%", async () => {
+    listId = await device.add("list", { name: "Move", kind: "project", sortIndex: 1 });
+    const [taskId] = await addTasks(["Pack", "Clean", "Book the van", "Hand back the keys"]);
+    await renderList();
+
+    await swipeRow(taskId, 120);
 
     expect(
       await screen.findByRole("progressbar", { name: "Progress", value: { now: 25 } }),

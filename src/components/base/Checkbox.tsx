@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import Animated, { css, useReducedMotion } from "react-native-reanimated";
 
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -21,11 +21,7 @@ export function Checkbox({ label, isChecked, onToggle, size = 22 }: Props): Reac
   const [pendingValue, setPendingValue] = useState<boolean | null>(null);
   if (pendingValue === isChecked) setPendingValue(null);
   const showsCheck = pendingValue ?? isChecked;
-
-  const fillStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(showsCheck ? 1 : 0, { duration: CHECK_ANIMATION_MS }),
-    transform: [{ scale: withTiming(showsCheck ? 1 : 0.6, { duration: CHECK_ANIMATION_MS }) }],
-  }));
+  const isMotionReduced = useReducedMotion();
 
   async function toggle(): Promise<void> {
     setPendingValue(!isChecked);
@@ -42,13 +38,24 @@ export function Checkbox({ label, isChecked, onToggle, size = 22 }: Props): Reac
     >
       <View style={{ width: size, height: size }}>
         <View style={[StyleSheet.absoluteFill, styles.outline]} />
-        <Animated.View style={[StyleSheet.absoluteFill, styles.fill, fillStyle]}>
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.fill,
+            !showsCheck && styles.unchecked,
+            !isMotionReduced && motionStyles.fill,
+          ]}
+        >
           <Icon name="checkmark" size={size - 6} color="surface" />
         </Animated.View>
       </View>
     </Touchable>
   );
 }
+
+const motionStyles = css.create({
+  fill: { transitionProperty: ["opacity", "transform"], transitionDuration: CHECK_ANIMATION_MS },
+});
 
 const useStyles = createThemedStyles((colors) => ({
   target: {
@@ -64,5 +71,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     backgroundColor: colors.primary,
+    opacity: 1,
+    transform: [{ scale: 1 }],
   },
+  unchecked: { opacity: 0, transform: [{ scale: 0.6 }] },
 }));

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { createDeleteAction } from "./createDeleteAction";
 import type { MenuAction } from "../../components/overlays/ActionSheet";
@@ -16,7 +16,7 @@ type Props = {
 };
 
 /** A task's row with its actions: open, complete and delete. */
-export const TaskItem = memo(function TaskItem({ task, context, isSwipeable = false }: Props): ReactElement {
+export function TaskItem({ task, context, isSwipeable = false }: Props): ReactElement {
   const navigation = useNavigation();
   const { toggleTask, deleteTask } = useTaskActions();
   const isDone = task.status === "done";
@@ -46,10 +46,11 @@ export const TaskItem = memo(function TaskItem({ task, context, isSwipeable = fa
   if (!isSwipeable) return renderRow(openTask);
   return (
     <SwipeableRow
+      itemId={task.id}
       swipeRightAction={{ ...toggleAction, color: "success", onSwipe: toggleAction.onPress }}
       swipeLeftAction={{ ...deleteAction, color: "danger", onSwipe: deleteAction.onPress }}
     >
       {(guardPress) => renderRow(guardPress(openTask))}
     </SwipeableRow>
   );
-});
+}

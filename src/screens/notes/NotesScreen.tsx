@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
 import { IconButton } from "../../components/base/IconButton";
 import { CardList } from "../../components/layout/CardList";
@@ -16,12 +16,15 @@ import { createDeleteAction } from "../common/createDeleteAction";
 import { SearchButton } from "../common/SearchButton";
 
 /** Only a left swipe belongs to the row; a right swipe turns the page. */
-const NoteItem = memo(function NoteItem({ note }: { note: NotePreview }): ReactElement {
+function NoteItem({ note }: { note: NotePreview }): ReactElement {
   const navigation = useNavigation();
   const deleteNote = useDeleteItem("note");
   const deleteAction = createDeleteAction(() => deleteNote(note.id, note.title));
   return (
-    <SwipeableRow swipeLeftAction={{ ...deleteAction, color: "danger", onSwipe: deleteAction.onPress }}>
+    <SwipeableRow
+      itemId={note.id}
+      swipeLeftAction={{ ...deleteAction, color: "danger", onSwipe: deleteAction.onPress }}
+    >
       {(guardPress) => (
         <NoteRow
           note={note}
@@ -31,7 +34,7 @@ const NoteItem = memo(function NoteItem({ note }: { note: NotePreview }): ReactE
       )}
     </SwipeableRow>
   );
-});
+}
 
 export function NotesScreen(): ReactElement {
   const navigation = useNavigation();
