@@ -82,7 +82,7 @@ test("large text, questions", async ({ page }) => {
 test("large text, search and settings", async ({ page }) => {
   await openApp(page, { profile: "sample", path: "search" });
   await page.getByRole("searchbox").fill("lease");
-  await saveScreen(page, "Tasks", "search");
+  await saveScreen(page, "Flat viewing", "search");
 
   await tapButton(page, "Cancel");
   await tapButton(page, "Settings");

@@ -5,6 +5,7 @@ import { ItemRow, itemRowLayout, type ItemRowProps } from "./ItemRow";
 import { type RowDetail, RowDetails } from "./RowDetails";
 import { countDaysBetween } from "../../domain/calendarDates";
 import type { DateFormatter } from "../../domain/dateFormatter";
+import { useHasLargeText } from "../../theme";
 import type { ExternalEvent } from "../../types/calendar";
 import type { CalendarDate, EventSchedule } from "../../types/entities";
 import type { EventSummary } from "../../types/summaries";
@@ -15,7 +16,7 @@ import { useDateFormatter } from "../useDateFormatter";
 
 const MAX_COUNTDOWN_DAYS = 14;
 /** The date keeps to its column, so that the titles stay aligned. */
-const MAX_DATE_FONT_SCALE = 1.2;
+const MAX_DATE_FONT_SCALE = 1.6;
 
 function describeSchedule(schedule: EventSchedule, formatter: DateFormatter): RowDetail {
   const { startDate, endDate, startTime, endTime } = schedule;
@@ -35,7 +36,7 @@ function describeSchedule(schedule: EventSchedule, formatter: DateFormatter): Ro
 function DateBlock({ date }: { date: CalendarDate }): ReactElement {
   const { formatParts } = useDateFormatter();
   return (
-    <View style={styles.date}>
+    <View style={[styles.date, useHasLargeText() && styles.largeDate]}>
       <Text variant="label" color="accent" maxFontSizeMultiplier={MAX_DATE_FONT_SCALE} style={styles.weekday}>
         {formatParts(date, { weekday: "short" })}
       </Text>
@@ -93,6 +94,7 @@ export function ExternalEventRow({ event }: { event: ExternalEvent }): ReactElem
 
 const styles = StyleSheet.create({
   date: { minWidth: 32, marginLeft: -5, marginRight: -5, alignItems: "center" },
+  largeDate: { minWidth: 46, marginRight: 0 },
   weekday: { fontSize: 10.5, lineHeight: 14, letterSpacing: 0.4 },
   day: { fontSize: 22, marginBottom: -3 },
 });
