@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { toWallClockTime } from "../../domain/calendarDates";
 import { spacing } from "../../theme";
@@ -8,12 +8,14 @@ import { useDateFormatter } from "../useDateFormatter";
 import { GridCell } from "./GridCell";
 import type { TimePickerProps } from "./pickerProps";
 
-const COLUMN_COUNT = 6;
+/** In a narrower window, six labels such as "10 AM" would touch. */
+const SIX_COLUMN_MIN_WIDTH = 380;
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
 
 export function TimeGrid({ value, onChange, onClose }: TimePickerProps): ReactElement {
   const { formatTime } = useDateFormatter();
+  const columnCount = useWindowDimensions().width < SIX_COLUMN_MIN_WIDTH ? 4 : 6;
   const [selectedHour = 0, selectedMinute = 0] = value.split(":").map(Number);
   return (
     <View style={styles.container}>
@@ -28,7 +30,7 @@ export function TimeGrid({ value, onChange, onClose }: TimePickerProps): ReactEl
               key={hour}
               text={text}
               label={text}
-              columnCount={COLUMN_COUNT}
+              columnCount={columnCount}
               isSelected={hour === selectedHour}
               onPress={() => onChange(toWallClockTime(hour, selectedMinute))}
             />
@@ -46,7 +48,7 @@ export function TimeGrid({ value, onChange, onClose }: TimePickerProps): ReactEl
               key={minute}
               text={time.slice(2)}
               label={formatTime(time)}
-              columnCount={COLUMN_COUNT}
+              columnCount={columnCount}
               isSelected={minute === selectedMinute}
               onPress={() => {
                 onClose();
