@@ -151,6 +151,12 @@ describe("a shared list", () => {
       expect(await alex.get("list", alex.listId)).toMatchObject({ deletedAt: expect.any(String) });
     });
 
+    test("warns the owner that sharing ends for everyone", async () => {
+      await requestDeletion();
+
+      expect(screen.getByText(/ends for everyone/)).toBeOnTheScreen();
+    });
+
     test("can be canceled", async () => {
       const user = await requestDeletion();
       await user.press(await findButton("Cancel"));

@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
+import { DeleteSharedListSheet } from "./DeleteSharedListSheet";
 import { EditListSheet } from "./EditListSheet";
 import type { MenuAction } from "../../components/overlays/ActionSheet";
-import { ConfirmSheet } from "../../components/overlays/ConfirmSheet";
 import { INBOX_ID } from "../../domain/newEntities";
 import { useListActions } from "../../hooks/lists/useListActions";
 import { useLists } from "../../hooks/lists/useLists";
@@ -49,16 +49,7 @@ export function useListMenu(onDelete?: () => void): ListMenu {
 
   function renderSheet(list: List): ReactElement {
     if (openSheet?.purpose === "edit") return <EditListSheet list={list} onClose={closeSheet} />;
-    return (
-      <ConfirmSheet
-        title={`Delete this shared ${list.kind}?`}
-        message={`“${list.name}” will stop syncing with you. If you shared it, sharing ends for everyone, and they keep their own copy.`}
-        confirmLabel="Delete"
-        isDestructive
-        onConfirm={() => runDeletion(list)}
-        onClose={closeSheet}
-      />
-    );
+    return <DeleteSharedListSheet list={list} onConfirm={() => runDeletion(list)} onClose={closeSheet} />;
   }
 
   return { getActions, sheet: sheetList ? renderSheet(sheetList) : null };
