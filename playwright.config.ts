@@ -31,7 +31,7 @@ export default defineConfig({
     command: `npx expo start dev --port ${APP_PORT}`,
     env: { EXPO_OFFLINE: "1" },
     // Requesting the bundle builds it, so that no test's timeout includes the first build.
-    url: `http://localhost:${APP_PORT}/dev/index.tsx.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable`,
+    url: `http://localhost:${APP_PORT}/dev/index.tsx.bundle?platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&transform.reactCompiler=true&unstable_transformProfile=hermes-stable`,
     timeout: 600_000,
     reuseExistingServer: !process.env.CI,
   },
