@@ -6,6 +6,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider as StoreProvider } from "react-redux";
 
 import { RuntimeContext } from "./src/hooks/useRuntime";
+import { useStartup } from "./src/hooks/useStartup";
 import { RootNavigator } from "./src/navigation/RootNavigator";
 import { DateFormatterProvider } from "./src/screens/startup/DateFormatterProvider";
 import { RenderErrorBoundary } from "./src/screens/startup/RenderErrorBoundary";
@@ -19,6 +20,8 @@ type Props = PropsWithChildren<{ runtime: Runtime }>;
 /** `children` are drawn above the navigator, inside the providers. */
 export function App({ runtime, children }: Props): ReactElement {
   const [store] = useState(() => createStore(runtime));
+  // Above the providers, so that the database opens while they wait for the fonts and the safe area.
+  const startup = useStartup(runtime);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
@@ -27,7 +30,7 @@ export function App({ runtime, children }: Props): ReactElement {
             <StoreProvider store={store}>
               <ThemeProvider>
                 <RenderErrorBoundary logError={runtime.adapters.logError}>
-                  <StartupGate>
+                  <StartupGate startup={startup}>
                     <DateFormatterProvider>
                       <RootNavigator />
                       {children}

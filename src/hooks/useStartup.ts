@@ -1,16 +1,16 @@
 import { useCallback, useEffect, useState } from "react";
 
-import { useRuntime } from "./useRuntime";
 import { UserFacingError } from "../domain/UserFacingError";
-import { DatabaseInUseError } from "../services/createRuntime";
+import { DatabaseInUseError, type Runtime } from "../services/createRuntime";
 
 type StartupState =
   | { status: "starting" | "ready" | "inUse" }
   /** `message` is null unless the failure has an explanation for the user. */
   | { status: "failed"; message: string | null };
 
-export function useStartup(): StartupState & { retry: () => void } {
-  const runtime = useRuntime();
+export type Startup = StartupState & { retry: () => void };
+
+export function useStartup(runtime: Runtime): Startup {
   const [state, setState] = useState<StartupState>({ status: "starting" });
 
   const start = useCallback(() => {

@@ -3,14 +3,13 @@ import type { PropsWithChildren, ReactNode } from "react";
 
 import { FullScreenMessage } from "./FullScreenMessage";
 import { Screen } from "../../components/layout/Screen";
-import { useStartup } from "../../hooks/useStartup";
+import type { Startup } from "../../hooks/useStartup";
 
 // The splash screen stays until the navigator or a FullScreenMessage hides it.
 void preventAutoHideAsync();
 
 /** Renders its children once the database is open. */
-export function StartupGate({ children }: PropsWithChildren): ReactNode {
-  const startup = useStartup();
+export function StartupGate({ startup, children }: PropsWithChildren<{ startup: Startup }>): ReactNode {
   switch (startup.status) {
     case "ready":
       return children;
