@@ -7,7 +7,6 @@ import { useFeedback } from "../useFeedback";
 import { useStoreSelector } from "../useStoreSelector";
 
 type CaptureLauncher = {
-  isOpen: boolean;
   /** `text` is added to the draft. */
   openCapture: (options?: { text?: string; type?: CaptureRowType }) => void;
   startDictation: (trigger: DictationTrigger) => void;
@@ -16,10 +15,9 @@ type CaptureLauncher = {
 };
 
 export function useCaptureLauncher(): CaptureLauncher {
-  const isOpen = useStoreSelector((state) => state.capture.view !== "closed");
   const dispatch = useDispatch();
   const { playHaptic } = useFeedback();
-  const actions = useMemo<Omit<CaptureLauncher, "isOpen">>(
+  return useMemo(
     () => ({
       openCapture: ({ text, type } = {}) => dispatch(captureActions.openTyping({ text, type })),
       startDictation: (trigger) => {
@@ -30,5 +28,8 @@ export function useCaptureLauncher(): CaptureLauncher {
     }),
     [dispatch, playHaptic],
   );
-  return { isOpen, ...actions };
+}
+
+export function useIsCaptureOpen(): boolean {
+  return useStoreSelector((state) => state.capture.view !== "closed");
 }

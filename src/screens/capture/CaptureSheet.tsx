@@ -11,7 +11,7 @@ import type { TextInputHandle } from "../../components/inputs/TextInput";
 import { Sheet } from "../../components/overlays/Sheet";
 import { useDateFormatter } from "../../components/useDateFormatter";
 import { useCapture } from "../../hooks/capture/useCapture";
-import { useCaptureLauncher } from "../../hooks/capture/useCaptureLauncher";
+import { useIsCaptureOpen } from "../../hooks/capture/useCaptureLauncher";
 import { useDictation } from "../../hooks/capture/useDictation";
 import { useDraftPersistence } from "../../hooks/capture/useDraftPersistence";
 
@@ -60,5 +60,5 @@ function OpenCaptureSheet(): ReactElement {
 
 export function CaptureSheet(): ReactElement | null {
   useDraftPersistence();
-  return useCaptureLauncher().isOpen ? <OpenCaptureSheet /> : null;
+  return useIsCaptureOpen() ? <OpenCaptureSheet /> : null;
 }
