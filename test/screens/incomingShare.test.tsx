@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { findButton, makeDatabaseReadOnly, renderAppForLinks } from "./screenTestSupport";
+import { findButton, makeDatabaseReadOnly } from "./screenTestSupport";
 import { createTestDevice } from "../support/createTestDevice";
 import { renderApp, TABLET_SIZE } from "../support/renderApp";
 
@@ -8,7 +8,7 @@ const PAGE_URL = "https://recipes.example/one-bowl-banana-bread";
 
 async function shareWhileRunning(createContent) {
   const device = await createTestDevice();
-  const user = await renderAppForLinks(device);
+  const user = await renderApp(device);
   act(() => device.adapters.system.share(createContent(device.adapters.attachments.storage)));
   await screen.findByText("New task");
   return { device, user };
@@ -65,7 +65,7 @@ test("saving creates the task with the chosen properties", async () => {
 
 test("a share is saved on a tablet", async () => {
   const device = await createTestDevice();
-  const user = await renderAppForLinks(device, { size: TABLET_SIZE });
+  const user = await renderApp(device, { size: TABLET_SIZE });
   act(() => device.adapters.system.share({ texts: [PAGE_URL] }));
   await screen.findByDisplayValue(PAGE_URL);
 

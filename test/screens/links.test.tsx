@@ -1,7 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { Linking } from "react-native";
 
-import { findButton, renderAppForLinks } from "./screenTestSupport";
+import { findButton } from "./screenTestSupport";
 import { App } from "../../App";
 import { selectRevisionsAfter } from "../../src/database/entityVersions";
 import { createAllDaySchedule } from "../../src/domain/events/eventSchedule";
@@ -27,7 +27,7 @@ test.each([
 
 test("the dictate link starts listening over another screen", async () => {
   const device = await createTestDevice();
-  await renderAppForLinks(device, { path: "settings" });
+  await renderApp(device, { path: "settings" });
 
   act(() => device.adapters.system.openLink(LINKS.dictate));
 
@@ -51,7 +51,7 @@ test("a system search result opens its list", async () => {
   const device = await createTestDevice();
   await device.add("list", { name: "Groceries", sortIndex: 0 });
   await device.runtime.reconcile();
-  await renderAppForLinks(device);
+  await renderApp(device);
 
   act(() => device.adapters.system.openLink(device.adapters.system.findItems("groc")[0].link));
 

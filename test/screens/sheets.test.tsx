@@ -6,7 +6,6 @@ import {
   findButton,
   makeDatabaseReadOnly,
   openUrl,
-  renderAppForLinks,
 } from "./screenTestSupport";
 import { createItemLink, LINKS } from "../../src/domain/system/links";
 import { createTestDevice } from "../support/createTestDevice";
@@ -73,7 +72,7 @@ describe.each([
   async function interruptTyping(buttonName: string, inputLabel: string) {
     const device = await createTestDevice();
     const taskId = await device.add("task", { title: "Call the bank" });
-    const user = await renderAppForLinks(device, { path: "lists" });
+    const user = await renderApp(device, { path: "lists" });
     await user.press(await findButton(buttonName));
     fireEvent.changeText(await screen.findByLabelText(inputLabel), "Garden");
     await openTask(device, taskId);
