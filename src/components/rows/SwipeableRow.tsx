@@ -55,6 +55,11 @@ export function SwipeableRow({ itemId, swipeRightAction, swipeLeftAction, childr
     if (distance <= -TRIGGER_DISTANCE) swipeLeftAction?.onSwipe();
   }
 
+  function endSwipe(): void {
+    // With reduced motion the row closes at once, before the browser's click that guardPress must ignore.
+    setTimeout(() => setIsSwiping(false));
+  }
+
   function guardPress(onPress: () => void): () => void {
     return () => {
       if (!isSwiping) onPress();
@@ -73,7 +78,7 @@ export function SwipeableRow({ itemId, swipeRightAction, swipeLeftAction, childr
       if (isSuccessful) scheduleOnRN(runAction, translationX + velocityX * FLICK_SECONDS);
       offset.set(
         withTiming(0, undefined, (isFinished) => {
-          if (isFinished) scheduleOnRN(setIsSwiping, false);
+          if (isFinished) scheduleOnRN(endSwipe);
         }),
       );
     });
