@@ -31,7 +31,7 @@ type Props = PropsWithChildren<{
   /** Stays visible below the scrolling content, and above the keyboard. */
   footer?: ReactNode;
   /** The input to focus on opening. Use it in place of autoFocus. */
-  initialFocusRef?: RefObject<{ focus: () => void } | null>;
+  initialFocusRef?: RefObject<{ focus: (options: FocusOptions) => void } | null>;
   onClose: () => void;
 }>;
 
@@ -61,7 +61,8 @@ function VisibleSheet({ title, header, footer, initialFocusRef, onClose, childre
     if (!isShown) return;
     // On iOS the input under the sheet would keep the focus and the keyboard.
     if (!initialFocusRef) return void KeyboardController.dismiss();
-    const timer = setTimeout(() => initialFocusRef.current?.focus(), FOCUS_DELAY_MS);
+    // A browser would scroll the sheet, which is still sliding in, to reveal the input.
+    const timer = setTimeout(() => initialFocusRef.current?.focus({ preventScroll: true }), FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isShown, initialFocusRef]);
 
