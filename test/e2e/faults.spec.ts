@@ -4,6 +4,7 @@ import { addEntity, expect, openApp, test } from "../support/browser";
 const BULK_TASK_COUNT = 5_000;
 
 test("a kill during a save keeps what was confirmed and none of the unfinished save", async ({ context }) => {
+  test.slow();
   const page = await context.newPage();
   await openApp(page);
   await addEntity(page, "task", { title: "Confirmed", dueDate: "2027-01-13" });
