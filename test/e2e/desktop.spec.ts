@@ -129,3 +129,19 @@ test("the Tab key does not reach a tab that was left", async ({ page }) => {
 
   await expect(page.locator("[aria-hidden=true] :focus")).toHaveCount(0);
 });
+
+test("single-key shortcuts stay off after a restart once they are turned off", async ({ page }) => {
+  await openApp(page);
+  await page.keyboard.press("?");
+  await page.getByRole("switch", { name: "Single-key shortcuts" }).click();
+  await expect(page.getByRole("switch", { name: "Single-key shortcuts" })).not.toBeChecked();
+  await openApp(page);
+  await addEntity(page, "task", { title: "First", dueDate: TODAY });
+  await getCard(page, "First").waitFor();
+
+  await page.keyboard.press("2");
+  await page.keyboard.press("ArrowDown");
+
+  await expect(getCard(page, "First")).toBeFocused();
+  await expect(page).not.toHaveURL(/week/);
+});

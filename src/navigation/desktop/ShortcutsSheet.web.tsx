@@ -5,7 +5,10 @@ import { COMMANDS, type MenuName } from "./commands";
 import { IS_APPLE_DEVICE } from "./elements.web";
 import { formatShortcut } from "./shortcuts";
 import { Text } from "../../components/base/Text";
+import { Card } from "../../components/layout/Card";
 import { Sheet } from "../../components/overlays/Sheet";
+import { SwitchRow } from "../../components/rows/PropertyRow";
+import { useCharacterShortcuts } from "../../hooks/settings/useCharacterShortcuts";
 import { createThemedStyles, radii, spacing } from "../../theme";
 
 /** The two columns are about equally long. */
@@ -39,8 +42,20 @@ function ShortcutGroup({ menu }: { menu: MenuName }): ReactElement {
 
 export function ShortcutsSheet({ onClose }: { onClose: () => void }): ReactElement {
   const styles = useStyles();
+  const { isOn, setIsOn } = useCharacterShortcuts();
+  const footer = (
+    <Card>
+      <SwitchRow
+        icon="keypad-outline"
+        label="Single-key shortcuts"
+        detail="Letters, digits and symbols on their own"
+        isOn={isOn}
+        onChange={setIsOn}
+      />
+    </Card>
+  );
   return (
-    <Sheet title="Keyboard shortcuts" onClose={onClose}>
+    <Sheet title="Keyboard shortcuts" footer={footer} onClose={onClose}>
       {/* Focusable, so that the arrow keys can scroll it. */}
       <View tabIndex={0} style={styles.columns}>
         {COLUMNS.map((menus) => (

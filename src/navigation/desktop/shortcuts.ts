@@ -21,6 +21,11 @@ function isSymbol(key: string): boolean {
   return key.length === 1 && key.toLowerCase() === key.toUpperCase();
 }
 
+/** Returns whether typing one character is enough to fire `shortcut`. */
+export function isCharacterShortcut({ key, modifier }: Shortcut): boolean {
+  return key.length === 1 && modifier !== "primary";
+}
+
 /** Any modifier that `shortcut` does not name leaves the key press to the browser. */
 export function matchesShortcut(press: KeyPress, shortcut: Shortcut, isApple: boolean): boolean {
   const key = press.key === "Backspace" ? "Delete" : press.key;

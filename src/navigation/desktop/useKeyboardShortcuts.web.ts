@@ -10,8 +10,9 @@ import {
   moveMenuFocus,
   rememberItemFrame,
 } from "./elements.web";
-import { matchesShortcut } from "./shortcuts";
+import { isCharacterShortcut, matchesShortcut } from "./shortcuts";
 import { SelectionContext } from "../../components/selection/selectionStore";
+import { useCharacterShortcuts } from "../../hooks/settings/useCharacterShortcuts";
 
 /** react-native-web presses these with Enter only, where users also expect Space. */
 const SPACE_PRESSABLE_SELECTOR = "div:is([role=checkbox], [role=radio], [role=tab], [role=menuitem])";
@@ -27,6 +28,7 @@ function handleControlKey({ key, target }: KeyboardEvent): boolean {
 
 export function useKeyboardShortcuts(getContext: () => CommandContext): void {
   const { setSelection } = useContext(SelectionContext);
+  const characterShortcuts = useCharacterShortcuts();
 
   const handleKeyDown = useEffectEvent((event: KeyboardEvent) => {
     const { activeElement } = document;
@@ -42,6 +44,7 @@ export function useKeyboardShortcuts(getContext: () => CommandContext): void {
     const command = COMMANDS.find(
       ({ shortcut }) => shortcut && matchesShortcut(event, shortcut, IS_APPLE_DEVICE),
     );
+    if (command?.shortcut && isCharacterShortcut(command.shortcut) && !characterShortcuts.isOn) return;
     const action = command?.getAction(getContext());
     if (!action || (event.repeat && !command?.repeats)) return;
     event.preventDefault();

@@ -1,8 +1,11 @@
-import { type Appearance, readAppearance } from "../../services/preferences";
+import { type Appearance, readAppearance, readHasCharacterShortcuts } from "../../services/preferences";
 import { api, defineRuntimeQuery } from "../api";
 
-export const { useGetAppearanceQuery } = api.injectEndpoints({
+export const { useGetAppearanceQuery, useGetHasCharacterShortcutsQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     getAppearance: build.query<Appearance, void>(defineRuntimeQuery(["preferences"], readAppearance)),
+    getHasCharacterShortcuts: build.query<boolean, void>(
+      defineRuntimeQuery(["preferences"], readHasCharacterShortcuts),
+    ),
   }),
 });
