@@ -7,13 +7,20 @@ import type { SqlReader, SqlTransaction } from "../../types/sql";
 import { JSON_VALUES, selectEntities } from "../entities";
 import { selectLatestRevision } from "../entityVersions";
 import { selectMetadata, writeMetadata } from "../metadata";
+import { selectRemoteEventIds } from "../sharing/replicas";
 import { selectShares } from "../sharing/shares";
 
 const PUSHED_REVISION_KEY = "calendarPushedRevision";
 
 type SyncRecords = { events: CalendarEvent[]; links: CalendarLink[]; sharedIdsByListId: SharedIdsByListId };
 
-type PushRecords = SyncRecords & { orphanedLinks: CalendarLink[]; revision: number };
+type PullRecords = SyncRecords & { localIdsByRemoteId: Map<string, string> };
+
+type PushRecords = SyncRecords & {
+  orphanedLinks: CalendarLink[];
+  remoteIdsByLocalId: Map<string, string>;
+  revision: number;
+};
 
 async function selectSyncRecords(
   reader: SqlReader,
@@ -35,8 +42,11 @@ export async function selectPullRecords(
   reader: SqlReader,
   entries: CalendarEntry[],
   startDate: CalendarDate,
-): Promise<SyncRecords> {
+): Promise<PullRecords> {
   const entryIds = entries.map(({ id }) => id);
+  const localIdsByRemoteId = new Map(
+    [...(await selectRemoteEventIds(reader))].map(([localId, remoteId]) => [remoteId, localId]),
+  );
   const events = await selectEntities(
     reader,
     "event",
@@ -49,10 +59,10 @@ export async function selectPullRecords(
     [
       startDate,
       JSON.stringify(entryIds),
-      JSON.stringify(entries.flatMap(({ notes }) => findEventId(notes) ?? [])),
+      JSON.stringify(entries.flatMap(({ notes }) => findEventId(notes, localIdsByRemoteId) ?? [])),
     ],
   );
-  return selectSyncRecords(reader, events, entryIds);
+  return { ...(await selectSyncRecords(reader, events, entryIds)), localIdsByRemoteId };
 }
 
 /** Selects the live events that were written after the pushed revision. `revision` is the one to store next. */
@@ -68,6 +78,7 @@ export async function selectPushRecords(reader: SqlReader): Promise<PushRecords>
   return {
     ...(await selectSyncRecords(reader, events)),
     orphanedLinks: await selectOrphanedLinks(reader),
+    remoteIdsByLocalId: await selectRemoteEventIds(reader),
     revision: await selectLatestRevision(reader),
   };
 }

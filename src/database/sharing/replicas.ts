@@ -37,6 +37,17 @@ export function selectDirtyReplicas(reader: SqlReader, sharedId: string): Promis
   return selectReplicas(reader, "WHERE sharedId = ? AND isDirty = 1 ORDER BY rowid", [sharedId]);
 }
 
+/** Returns the remote id, by local id, of each live event in a shared list whose two ids differ. */
+export async function selectRemoteEventIds(reader: SqlReader): Promise<Map<string, string>> {
+  const rows = await reader.selectRows<{ localId: string; remoteId: string }>(
+    `SELECT localId, remoteId FROM shares
+     CROSS JOIN events ON events.listId = shares.listId AND events.deletedAt IS NULL
+     CROSS JOIN replicas ON replicas.sharedId = shares.sharedId AND localId = events.id AND entityType = 'event'
+     WHERE remoteId <> localId`,
+  );
+  return new Map(rows.map(({ localId, remoteId }) => [localId, remoteId]));
+}
+
 /** Stores the fields of `replicas` and marks them dirty. */
 export function writeReplicaFields(
   transaction: SqlTransaction,

@@ -29,6 +29,8 @@ type PullInput = {
   events: CalendarEvent[];
   links: CalendarLink[];
   sharedIdsByListId: SharedIdsByListId;
+  /** Of the shared events whose two ids differ. */
+  localIdsByRemoteId: Map<string, string>;
   /** The Offhand calendar's occurrences within `range`, earliest first. */
   entries: CalendarEntry[];
   range: { startDate: CalendarDate; endDate: CalendarDate };
@@ -83,15 +85,29 @@ function indexFirstOccurrences(entries: CalendarEntry[]): Map<string, CalendarEn
 }
 
 /** Where several of `entries` name one event, the index holds the one that was written first. */
-function indexByEventId(entries: CalendarEntry[]): Map<string | null, CalendarEntry> {
+function indexByEventId(
+  entries: CalendarEntry[],
+  localIdsByRemoteId: Map<string, string>,
+): Map<string | null, CalendarEntry> {
   const latestFirst = [...entries].sort(
     (first, second) => getWriteTime(second.notes) - getWriteTime(first.notes),
   );
-  return new Map(latestFirst.map((entry) => [findEventId(entry.notes), entry]));
+  return new Map(latestFirst.map((entry) => [findEventId(entry.notes, localIdsByRemoteId), entry]));
+}
+
+/** An event that another device moves between two shared lists leaves a deleted row that refers to its entry. */
+function omitReplacedEvents(events: CalendarEvent[]): CalendarEvent[] {
+  const liveEntryIds = new Set<string | null>(
+    events.flatMap(({ deletedAt, calendarEventId }) => (deletedAt === null && calendarEventId) || []),
+  );
+  return events.filter(
+    ({ deletedAt, calendarEventId }) => deletedAt === null || !liveEntryIds.has(calendarEventId),
+  );
 }
 
 /** Decides how the events and links follow what was added, edited and deleted in the calendar. */
-export function planPull({ events, links, sharedIdsByListId, entries, range, now }: PullInput): PullPlan {
+export function planPull(input: PullInput): PullPlan {
+  const { events, links, sharedIdsByListId, localIdsByRemoteId, entries, range, now } = input;
   const plan: PullPlan = {
     updates: [],
     additions: [],
@@ -104,12 +120,12 @@ export function planPull({ events, links, sharedIdsByListId, entries, range, now
   const unlinkedEntries = [...entriesById.values()].filter(
     (entry) => !linksByEntryId.has(entry.id) && entry.recurrence !== "other",
   );
-  const unlinkedEntriesByEventId = indexByEventId(unlinkedEntries);
+  const unlinkedEntriesByEventId = indexByEventId(unlinkedEntries, localIdsByRemoteId);
   const isReset =
     entries.length === 0 &&
     links.filter((link) => isExpectedInRange(link, range)).length >= MIN_RESET_ENTRY_COUNT;
 
-  for (const event of events) {
+  for (const event of omitReplacedEvents(events)) {
     const link = linksByEntryId.get(event.calendarEventId ?? "");
     const linkedEntry = link && entriesById.get(link.entryId);
     const unlinkedEntry = unlinkedEntriesByEventId.get(event.id);
@@ -127,7 +143,9 @@ export function planPull({ events, links, sharedIdsByListId, entries, range, now
       }
       const baseLink = link ?? createLink(unlinkedEntry, event.listId);
       const isMovedOut = hasMovedOutFlag(unlinkedEntry.notes) && sharedIdsByListId.has(event.listId);
-      pullEdits(plan, event, { ...baseLink, isMovedOut }, unlinkedEntry);
+      // What was edited after the move must not reach the members of the list that the event left.
+      const entryContent = isMovedOut ? getEntryContent(unlinkedEntry) : baseLink.entryContent;
+      pullEdits(plan, event, { ...baseLink, entryContent, isMovedOut }, unlinkedEntry);
     } else if (link && isExpectedInRange(link, range) && !hasLeftSharedList(event, link, sharedIdsByListId)) {
       // The entry was deleted. If the event has left a shared list, the push replaces the entry instead.
       const keepsEvent = isReset || event.deletedAt !== null || isEventEdited(event, link);
@@ -140,7 +158,7 @@ export function planPull({ events, links, sharedIdsByListId, entries, range, now
   }
 
   for (const entry of unlinkedEntries) {
-    const eventId = findEventId(entry.notes);
+    const eventId = findEventId(entry.notes, localIdsByRemoteId);
     if (eventId === null || unlinkedEntriesByEventId.get(eventId) === entry) {
       plan.additions.push({ eventId, link: createLink(entry, null) });
     }

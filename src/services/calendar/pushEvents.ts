@@ -16,6 +16,7 @@ type PushContext = {
   calendarId: string;
   clock: Clock;
   sharedIdsByListId: SharedIdsByListId;
+  remoteIdsByLocalId: Map<string, string>;
 };
 
 function locateEntry(calendarId: string, link: CalendarLink): EntryLocator {
@@ -35,7 +36,7 @@ function mergeEntryContent(content: EventContent, link: CalendarLink): EntryCont
  * the entry of an event that has left it, and they may use this calendar, so that event gets a new entry.
  */
 async function writeEntry(
-  { store, calendarId, clock, sharedIdsByListId }: PushContext,
+  { store, calendarId, clock, sharedIdsByListId, remoteIdsByLocalId }: PushContext,
   event: CalendarEvent,
   link: CalendarLink | undefined,
 ): Promise<CalendarLink> {
@@ -53,7 +54,7 @@ async function writeEntry(
     if (isSeries || hasLeftList) await store.deleteEntry(entry);
     else if (await store.updateEntry(entry, entryContent)) return { ...link, ...snapshot };
   }
-  const notes = createEntryNotes(event.id, clock.getNow(), hasLeftList);
+  const notes = createEntryNotes(remoteIdsByLocalId.get(event.id) ?? event.id, clock.getNow(), hasLeftList);
   return {
     ...snapshot,
     entryId: await store.createEntry(calendarId, entryContent, notes),
@@ -63,9 +64,9 @@ async function writeEntry(
 
 /** Applies to the calendar `calendarId` what was added, edited and deleted in the app since the last push. */
 export async function pushEvents(core: Core, store: CalendarStore, calendarId: string): Promise<void> {
-  const { events, links, orphanedLinks, sharedIdsByListId, revision } =
+  const { events, links, orphanedLinks, sharedIdsByListId, remoteIdsByLocalId, revision } =
     await core.database.read(selectPushRecords);
-  const context = { store, calendarId, clock: core.adapters.clock, sharedIdsByListId };
+  const context = { store, calendarId, clock: core.adapters.clock, sharedIdsByListId, remoteIdsByLocalId };
   const linksByEntryId = new Map(links.map((link) => [link.entryId, link]));
   const savedLinks: CalendarLink[] = [];
   const removedEntryIds: string[] = [];

@@ -142,6 +142,17 @@ describe("an event that the phone moves out of the list", () => {
     expect(await phone.getAll("event")).toMatchObject([{ id: eventId }]);
   });
 
+  test("keeps its later title from the members when the tablet first syncs the calendar", async () => {
+    await editEvent(phone, { listId: null });
+    await editEvent(phone, { title: "Surprise for Jo" });
+
+    await syncCalendars(tablet);
+    await syncEverything();
+
+    expect(await jo.get("event", eventId)).toMatchObject({ title: TRIP.title });
+    expect(await phone.get("event", eventId)).toMatchObject({ title: "Surprise for Jo" });
+  });
+
   test("comes back to the tablet from the calendar, in no list, after the purge", async () => {
     await editEvent(phone, { listId: null });
     await syncEverything();
@@ -172,6 +183,58 @@ describe("an event that the phone moves out of the list", () => {
     await syncEverything();
 
     expect(getEntries(phone)).toEqual([]);
+  });
+});
+
+describe.each([
+  ["source", "target", "calendar"],
+  ["source", "calendar", "target"],
+  ["target", "source", "calendar"],
+  ["target", "calendar", "source"],
+  ["calendar", "source", "target"],
+  ["calendar", "target", "source"],
+])("an event moved to another shared list, when the tablet syncs the %s, %s and %s", (...syncOrder) => {
+  beforeEach(async () => {
+    const { sharedId: sourceId } = (await phone.getSummary()).membership;
+    const listId = await phone.add("list", { name: "Trips", color: "blue", sortIndex: 1 });
+    const invite = await phone.share(listId);
+    await tablet.join(invite);
+    await editEvent(phone, { listId });
+
+    for (const name of syncOrder) {
+      if (name === "calendar") await tablet.runtime.calendar.sync();
+      else await tablet.actions.syncShare(name === "source" ? sourceId : invite.sharedId);
+      await tablet.runtime.reconcile();
+    }
+    await syncEverything();
+  });
+
+  test("is on each device once, with one entry", async () => {
+    await tablet.runtime.purge.purgeExpired();
+    await syncEverything();
+
+    for (const device of [phone, tablet]) expect(await device.getAll("event")).toHaveLength(1);
+    expect(getEntries(phone)).toHaveLength(1);
+  });
+
+  test("loses its entry when the tablet deletes it", async () => {
+    const [event] = await tablet.getAll("event");
+
+    await tablet.run(deleteEntity("event", event.id));
+    await syncEverything();
+
+    for (const device of [phone, tablet]) expect(await device.getAll("event")).toEqual([]);
+    expect(getEntries(phone)).toEqual([]);
+  });
+
+  test("takes an edit in the calendar, which the first list's members do not get", async () => {
+    renameEntry("Dad in Rome");
+
+    await syncCalendars(tablet);
+    await syncEverything();
+
+    expect(await tablet.getAll("event")).toMatchObject([{ title: "Dad in Rome" }]);
+    expect(await jo.get("event", eventId)).toMatchObject({ title: TRIP.title });
   });
 });
 
