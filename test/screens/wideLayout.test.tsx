@@ -42,6 +42,48 @@ test("the planner opens a sheet while details are open", async () => {
   expect(await screen.findByLabelText("New task")).toBeOnTheScreen();
 });
 
+describe("when a notification opens a task", () => {
+  /** Returns `user`, and a function that taps the notification of the task Pack. */
+  async function renderLists() {
+    const device = await createTestDevice();
+    await device.add("list", { name: "Garden", color: "green", sortIndex: 0 });
+    const entityId = await device.add("task", { title: "Pack" });
+    const user = await renderApp(device, { path: "lists", size: TABLET_SIZE });
+
+    async function openNotification() {
+      const notification = { id: "reminder", target: { entityType: "task", entityId } };
+      await act(() => device.adapters.notifications.respond(notification, "open"));
+      await screen.findByDisplayValue("Pack", { includeHiddenElements: true });
+    }
+
+    return { user, openNotification };
+  }
+
+  test.each([
+    ["a screen", () => findButton("Garden, 0 open")],
+    ["the sidebar", () => within(screen.getByLabelText("Sidebar")).findByRole("button", { name: "Garden" })],
+  ])("a menu of %s closes", async (_owner, findItem) => {
+    const { user, openNotification } = await renderLists();
+    await user.longPress(await findItem());
+    await screen.findByText("Edit list");
+
+    await openNotification();
+
+    expect(screen.queryByText("Edit list", { includeHiddenElements: true })).toBeNull();
+  });
+
+  test("a dialog of the screen beside it can be opened again, with its text", async () => {
+    const { user, openNotification } = await renderLists();
+    await user.press(await findButton("New list"));
+    await user.paste(screen.getByLabelText("Name"), "Trips");
+    await openNotification();
+
+    await user.press(await findButton("New list"));
+
+    expect(await screen.findByLabelText("Name")).toHaveDisplayValue("Trips");
+  });
+});
+
 test("opening another task replaces the details", async () => {
   const user = await renderWeek(["Pack", "Buy stamps"]);
   await user.press(await findCard("Pack"));

@@ -1,4 +1,5 @@
-import { type PropsWithChildren, type ReactElement, useState } from "react";
+import { NavigationContainerRefContext } from "@react-navigation/native";
+import { type PropsWithChildren, type ReactElement, useContext, useEffect, useState } from "react";
 import {
   type LayoutRectangle,
   Pressable,
@@ -25,6 +26,9 @@ export function Popover({ label, anchor, onClose, children }: Props): ReactEleme
   const windowSize = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
+  const rootNavigation = useContext(NavigationContainerRefContext);
+  // A notification or a link can open a screen while the menu is open.
+  useEffect(() => rootNavigation?.addListener("state", onClose), [rootNavigation, onClose]);
   const position = getPopoverPosition(
     anchor,
     { width: POPOVER_WIDTH, height },

@@ -1,5 +1,6 @@
 import { NavigationContext } from "@react-navigation/native";
 import {
+  createContext,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -24,6 +25,9 @@ import { Text } from "../base/Text";
 /** Android shows the keyboard only once the modal's window has taken focus. */
 const FOCUS_DELAY_MS = Platform.OS === "android" ? 150 : 0;
 
+/** True in a screen that stays usable beside the open side pane. The navigator provides it. */
+export const IsBesidePaneContext = createContext(false);
+
 type Props = PropsWithChildren<{
   title: string;
   /** Replaces the title row; `title` then only labels the sheet. */
@@ -41,7 +45,14 @@ type Props = PropsWithChildren<{
  * typed text in the component that renders the Sheet.
  */
 export function Sheet(props: Props): ReactElement | null {
-  return useHasScreenBlurred() ? null : <VisibleSheet {...props} />;
+  const { onClose } = props;
+  const hasBlurred = useHasScreenBlurred();
+  const isBesidePane = useContext(IsBesidePaneContext);
+  // Beside the pane, the button that opened a hidden sheet can be pressed, and would do nothing.
+  useEffect(() => {
+    if (hasBlurred && isBesidePane) onClose();
+  }, [hasBlurred, isBesidePane, onClose]);
+  return hasBlurred ? null : <VisibleSheet {...props} />;
 }
 
 /** Unlike useIsFocused, it starts as false: an unfocused screen can open a sheet beside its details. */

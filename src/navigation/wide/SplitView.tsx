@@ -9,6 +9,7 @@ import { getSectionId, isSectionRoute } from "./sections";
 import { Sidebar, SIDEBAR_WIDTH } from "./Sidebar";
 import { useRouteAreas } from "./useRouteAreas";
 import { type ScreenPlacement, ScreenPlacementContext } from "../../components/layout/ScreenHeader";
+import { IsBesidePaneContext } from "../../components/overlays/Sheet";
 import { SelectionContext } from "../../components/selection/selectionStore";
 import { COMFORTABLE_BOARD_WIDTH } from "../../screens/week/boardLayout";
 import { createThemedStyles, sizes, useIsWide } from "../../theme";
@@ -59,7 +60,9 @@ export function SplitView({ state, descriptors, ...stackProps }: Props): ReactEl
   function renderScreen(route: StackRoute): ReactElement {
     return (
       <ScreenPlacementContext value={getPlacement(route)}>
-        {descriptors[route.key]?.render()}
+        <IsBesidePaneContext value={isWide && isPaneOpen && route === mainRoute}>
+          {descriptors[route.key]?.render()}
+        </IsBesidePaneContext>
       </ScreenPlacementContext>
     );
   }
