@@ -6,6 +6,7 @@ import { gunzipSync } from "node:zlib";
 import { selectLinksByEntryId } from "../../src/database/calendar/calendarLinks";
 import { applyMigrations } from "../../src/database/migrations/applyMigrations";
 import { INITIAL_SCHEMA } from "../../src/database/migrations/initial";
+import { selectReminderSources } from "../../src/database/queries/planning/reminders";
 import { selectUnrecognizedScans } from "../../src/database/unrecognizedScans";
 import { createTestAdapters, openTestConnection } from "../support/createTestAdapters";
 import { createTestDevice, type TestDevice } from "../support/createTestDevice";
@@ -44,6 +45,16 @@ test("a version 1 database opens with all its items", async () => {
 
 test("a version 1 database ends with the schema of a new install", async () => {
   expect(await selectSchema(upgradedDevice)).toEqual(await selectSchema(await createTestDevice()));
+});
+
+test("a version 1 database's timed events are found for their reminders", async () => {
+  const { events } = await upgradedDevice.runtime.database.read((reader) =>
+    selectReminderSources(reader, new Date(0)),
+  );
+
+  const timedEvents = (await upgradedDevice.getAll("event")).filter(({ schedule }) => schedule.startTime);
+  expect(events).not.toEqual([]);
+  expect(events).toEqual(expect.arrayContaining(timedEvents));
 });
 
 test("a version 1 calendar link keeps its content", async () => {
