@@ -18,6 +18,8 @@ import { useObservableState } from "../controls/useObservableState";
 const MAX_RESULT_COUNT = 5;
 
 export function SystemControls({ simulator, closePanel }: ControlProps): ReactElement {
+  // findItems reads a mutable index, so React Compiler would keep stale results.
+  "use no memo";
   const { system } = simulator.adapters;
   const { answers } = useObservableState(system);
   const { today } = useDateFormatter();
