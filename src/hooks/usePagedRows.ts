@@ -16,6 +16,7 @@ export type PagedRows<Row> = {
 /** Flattens the result of an infinite query for a list. */
 export function usePagedRows<Row>(result: InfiniteQueryResult<Row>): PagedRows<Row> {
   const { data: cachedData, isError, hasNextPage, fetchNextPage, refetch } = result;
+  // Without this hook call, React Compiler would not compile this function.
   const data = useMemo(() => cachedData?.pages.flat(), [cachedData]);
   return {
     data,

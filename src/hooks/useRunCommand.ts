@@ -1,10 +1,10 @@
-import { useCallback } from "react";
 import { useDispatch } from "react-redux";
 
 import { SAVE_FAILED_MESSAGE, useFeedback } from "./useFeedback";
 import { useRuntime } from "./useRuntime";
 import type { Command } from "../services/core";
 import { showToast } from "../store/feedbackSlice";
+import type { Change } from "../types/changes";
 
 /**
  * Resolves to whether `command` was saved, and never rejects: a failure is shown as a toast.
@@ -16,17 +16,18 @@ export function useRunCommand(): RunCommand {
   const { executeCommand } = useRuntime();
   const dispatch = useDispatch();
   const { showError } = useFeedback();
-  return useCallback(
-    async (command, undoMessage) => {
-      try {
-        const undoChanges = await executeCommand(command);
-        if (undoMessage && undoChanges.length > 0) dispatch(showToast({ message: undoMessage, undoChanges }));
-        return true;
-      } catch (error) {
-        showError(error, SAVE_FAILED_MESSAGE);
-        return false;
-      }
-    },
-    [executeCommand, dispatch, showError],
-  );
+
+  function offerUndo(undoChanges: Change[], message: string | undefined): void {
+    if (message && undoChanges.length > 0) dispatch(showToast({ message, undoChanges }));
+  }
+
+  return async (command, undoMessage) => {
+    try {
+      offerUndo(await executeCommand(command), undoMessage);
+      return true;
+    } catch (error) {
+      showError(error, SAVE_FAILED_MESSAGE);
+      return false;
+    }
+  };
 }

@@ -1,5 +1,3 @@
-import { useCallback } from "react";
-
 import { deleteEntity } from "../../services/commands/entityCommands";
 import type { EntityType } from "../../types/entities";
 import { useRunCommand } from "../useRunCommand";
@@ -9,11 +7,8 @@ type DeleteEntity = (entityType: EntityType, entityId: string, title: string) =>
 
 export function useDeleteEntity(): DeleteEntity {
   const runCommand = useRunCommand();
-  return useCallback(
-    (entityType, entityId, title) => {
-      const message = title === "" ? `Deleted the ${entityType}` : `Deleted “${title}”`;
-      return runCommand(deleteEntity(entityType, entityId), message);
-    },
-    [runCommand],
-  );
+  return (entityType, entityId, title) => {
+    const message = title === "" ? `Deleted the ${entityType}` : `Deleted “${title}”`;
+    return runCommand(deleteEntity(entityType, entityId), message);
+  };
 }

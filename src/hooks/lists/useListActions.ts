@@ -1,5 +1,3 @@
-import { useMemo } from "react";
-
 import { updateEntity } from "../../services/commands/entityCommands";
 import { createList, editList, type ListDetails, reorderLists } from "../../services/commands/listCommands";
 import type { List } from "../../types/entities";
@@ -22,17 +20,14 @@ export function useListActions(): ListActions {
   const runCommand = useRunCommand();
   const deleteEntity = useDeleteEntity();
   const { createId } = useRuntime().adapters;
-  return useMemo(
-    () => ({
-      createList: async (details) => {
-        const listId = createId();
-        return (await runCommand(createList(listId, details))) ? listId : null;
-      },
-      editList: (list, details) => runCommand(editList(list.id, details)),
-      toggleFavorite: (list) => runCommand(updateEntity("list", list.id, { isFavorite: !list.isFavorite })),
-      reorderLists: (orderedLists) => runCommand(reorderLists(orderedLists.map((list) => list.id))),
-      deleteList: (list) => deleteEntity("list", list.id, list.name),
-    }),
-    [runCommand, deleteEntity, createId],
-  );
+  return {
+    createList: async (details) => {
+      const listId = createId();
+      return (await runCommand(createList(listId, details))) ? listId : null;
+    },
+    editList: (list, details) => runCommand(editList(list.id, details)),
+    toggleFavorite: (list) => runCommand(updateEntity("list", list.id, { isFavorite: !list.isFavorite })),
+    reorderLists: (orderedLists) => runCommand(reorderLists(orderedLists.map((list) => list.id))),
+    deleteList: (list) => deleteEntity("list", list.id, list.name),
+  };
 }

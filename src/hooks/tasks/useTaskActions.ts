@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { useDispatch } from "react-redux";
 
 import type { TaskScheduleEdit } from "../../domain/tasks/taskSchedule";
@@ -29,21 +28,18 @@ export function useTaskActions(): TaskActions {
   const runCommand = useRunCommand();
   const deleteEntity = useDeleteEntity();
   const { playHaptic } = useFeedback();
-  return useMemo(
-    () => ({
-      toggleTask: async (task) => {
-        playHaptic("tick");
-        if (task.status === "done") return runCommand(reopenTask(task.id));
-        const openSubtaskCount = task.subtaskCount - task.doneSubtaskCount;
-        if (openSubtaskCount === 0) return runCommand(completeTask(task.id), describeCompletion(task.title));
-        dispatch(setPendingCompletion({ taskId: task.id, title: task.title, openSubtaskCount }));
-        return false;
-      },
-      deleteTask: (task) => deleteEntity("task", task.id, task.title),
-      changeSchedule: (task, edit, undoMessage) => runCommand(rescheduleTask(task.id, edit), undoMessage),
-    }),
-    [dispatch, runCommand, deleteEntity, playHaptic],
-  );
+  return {
+    toggleTask: async (task) => {
+      playHaptic("tick");
+      if (task.status === "done") return runCommand(reopenTask(task.id));
+      const openSubtaskCount = task.subtaskCount - task.doneSubtaskCount;
+      if (openSubtaskCount === 0) return runCommand(completeTask(task.id), describeCompletion(task.title));
+      dispatch(setPendingCompletion({ taskId: task.id, title: task.title, openSubtaskCount }));
+      return false;
+    },
+    deleteTask: (task) => deleteEntity("task", task.id, task.title),
+    changeSchedule: (task, edit, undoMessage) => runCommand(rescheduleTask(task.id, edit), undoMessage),
+  };
 }
 
 type CompletionPrompt = PendingCompletion & { confirm: () => void; cancel: () => void };

@@ -36,8 +36,9 @@ export function useNoteBody(
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   async function readBlocks(): Promise<NoteBlock[] | null> {
+    if (editorRef.current === null) return null;
     try {
-      return editorRef.current && parseEditorHtml(await editorRef.current.getHTML());
+      return parseEditorHtml(await editorRef.current.getHTML());
     } catch (error) {
       if (editorRef.current) showError(error, "This note couldn’t be saved. Try again.");
       return null;

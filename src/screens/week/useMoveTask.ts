@@ -1,5 +1,3 @@
-import { useCallback } from "react";
-
 import { useDateFormatter } from "../../components/useDateFormatter";
 import { useTaskActions } from "../../hooks/tasks/useTaskActions";
 import type { CalendarDate, Task } from "../../types/entities";
@@ -8,11 +6,8 @@ import type { CalendarDate, Task } from "../../types/entities";
 export function useMoveTask(): (task: Task, dueDate: CalendarDate) => void {
   const { changeSchedule } = useTaskActions();
   const { formatWeekdayAndDate } = useDateFormatter();
-  return useCallback(
-    (task, dueDate) => {
-      if (dueDate === task.dueDate) return;
-      void changeSchedule(task, { dueDate }, `Moved “${task.title}” to ${formatWeekdayAndDate(dueDate)}`);
-    },
-    [changeSchedule, formatWeekdayAndDate],
-  );
+  return (task, dueDate) => {
+    if (dueDate === task.dueDate) return;
+    void changeSchedule(task, { dueDate }, `Moved “${task.title}” to ${formatWeekdayAndDate(dueDate)}`);
+  };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from "react";
+import type { ReactElement } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { Text } from "../../../components/base/Text";
@@ -10,7 +10,7 @@ import { useGetAttachmentTextQuery } from "../../../hooks/attachments/useAttachm
 import { sizes, spacing } from "../../../theme";
 
 function Passages({ text }: { text: string }): ReactElement {
-  const passages = useMemo(() => splitIntoPassages(text), [text]);
+  const passages = splitIntoPassages(text);
   const truncationNotice = (
     <Text variant="detail" color="textSecondary" style={styles.notice}>
       The rest is too long to show or search. Open the file in another app to read all of it.

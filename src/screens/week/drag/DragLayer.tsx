@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useMemo, useRef, useState } from "react";
+import { type PropsWithChildren, type ReactElement, useRef, useState } from "react";
 import { type ScrollView, StyleSheet } from "react-native";
 import Animated, {
   type SharedValue,
@@ -86,29 +86,26 @@ export function DragLayer({ weekStart, columnWidth, children }: Props): ReactEle
     },
   );
 
-  const controller = useMemo<DragController>(
-    () => ({
-      pointer,
-      targetIndex,
-      boardRef,
-      scrollOffset,
-      liftTask: (task, grabPoint) => {
-        playHaptic("hold");
-        setLiftedTask({ task, grabPoint });
-        boardRef.current
-          ?.getNativeScrollRef()
-          ?.measureInWindow((x, y, width, height) => board.set({ x, y, width, height, columnWidth }));
-      },
-      dropTask: (task, point) => {
-        const columnIndex = findColumnIndex(board.get(), scrollOffset.get(), point);
-        setLiftedTask(null);
-        if (columnIndex === null) return;
-        playHaptic("drop");
-        moveTask(task, addDays(weekStart, columnIndex));
-      },
-    }),
-    [pointer, targetIndex, scrollOffset, board, columnWidth, weekStart, playHaptic, moveTask],
-  );
+  const controller: DragController = {
+    pointer,
+    targetIndex,
+    boardRef,
+    scrollOffset,
+    liftTask: (task, grabPoint) => {
+      playHaptic("hold");
+      setLiftedTask({ task, grabPoint });
+      boardRef.current
+        ?.getNativeScrollRef()
+        ?.measureInWindow((x, y, width, height) => board.set({ x, y, width, height, columnWidth }));
+    },
+    dropTask: (task, point) => {
+      const columnIndex = findColumnIndex(board.get(), scrollOffset.get(), point);
+      setLiftedTask(null);
+      if (columnIndex === null) return;
+      playHaptic("drop");
+      moveTask(task, addDays(weekStart, columnIndex));
+    },
+  };
 
   return (
     <DragContext value={controller}>
