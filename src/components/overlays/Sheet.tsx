@@ -34,7 +34,7 @@ type Props = PropsWithChildren<{
   header?: ReactNode;
   /** Stays visible below the scrolling content, and above the keyboard. */
   footer?: ReactNode;
-  /** The input to focus on opening. Use it in place of autoFocus. */
+  /** The input to focus on opening. Use it instead of autoFocus. */
   initialFocusRef?: RefObject<{ focus: (options: FocusOptions) => void } | null>;
   onClose: () => void;
 }>;

@@ -14,7 +14,7 @@ function toSourceFiles(transfer: DataTransfer | null): SourceFile[] {
   }));
 }
 
-/** Office apps put a picture of copied text beside the text, and that paste is meant as text. */
+/** Office apps put an image of copied text beside the text, and that paste is meant as text. */
 function isFilePaste({ clipboardData }: ClipboardEvent): boolean {
   const isRichText = hasType(clipboardData, "text/plain") && hasType(clipboardData, "text/html");
   return hasType(clipboardData, "Files") && !isRichText;

@@ -10,7 +10,7 @@ import { useLists } from "../../hooks/lists/useLists";
 import { useQuestionEditor } from "../../hooks/questions/useQuestions";
 import type { QuestionSummary } from "../../types/summaries";
 
-/** A question on a task is in that task's list, so it shows the task in place of a list. */
+/** A question on a task is in that task's list, so it shows the task instead of a list. */
 export function QuestionProperties({ question }: { question: QuestionSummary }): ReactElement {
   const navigation = useNavigation();
   const lists = useLists();

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Screen } from "../../components/layout/Screen";
 import { EmptyMessage } from "../../components/states/EmptyMessage";
 
-/** Shown in place of the whole app when it cannot run. */
+/** Shown instead of the whole app when it cannot run. */
 export function FullScreenMessage(props: ComponentProps<typeof EmptyMessage>): ReactElement {
   useEffect(() => hideSplashScreen(), []);
   return (

@@ -3,7 +3,7 @@ import { UserFacingError } from "../../domain/UserFacingError";
 import type { AttachmentAdapters } from "../../types/adapters/attachments";
 import type { AttachmentSummary } from "../../types/attachments";
 
-/** "none" means that the file exists and has no picture: it is of another type, damaged, or locked. */
+/** "none" means that the file exists and has no preview: it is of another type, damaged, or locked. */
 export type Preview = { status: "missing" | "none" } | { status: "ready"; uri: string; release: () => void };
 
 export type PreviewRequest = Pick<AttachmentSummary, "relativePath" | "mimeType"> & {

@@ -30,7 +30,7 @@ export type NotificationAdapter = {
   listScheduledIds: () => Promise<string[]>;
   schedule: (notification: ScheduledNotification) => Promise<void>;
   cancel: (notificationId: string) => Promise<void>;
-  /** Shows `notification` now, in place of a shown one with the same id. */
+  /** Shows `notification` now, replacing a shown one with the same id. */
   present: (notification: LocalNotification) => Promise<void>;
   listPresented: () => Promise<Pick<LocalNotification, "id" | "target">[]>;
   dismiss: (notificationId: string) => Promise<void>;

@@ -39,7 +39,7 @@ export type WidgetAdapter = {
   showDays: (days: WidgetDay[]) => Promise<void>;
 };
 
-/** Called when the system wakes the app, possibly without a screen, to update a widget. */
+/** Called when the system launches or resumes the app, possibly without a screen, to update a widget. */
 export type WidgetTaskHandler = (toggles: WidgetToggle[]) => Promise<void>;
 
 /** The spoken answer to "What's on today?" for each of the coming dates. */
