@@ -14,4 +14,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The address is inlined into the bundle, and Metro's cache would keep that of an earlier build.
+config.cacheVersion += process.env.EXPO_PUBLIC_SHARING_URL ?? "";
+
 module.exports = config;
