@@ -39,6 +39,9 @@ export function BottomSheetFrame({ onClose, children }: Props): ReactElement {
         accessibilityLabel={null}
         enablePanDownToClose
         enableContentPanningGesture={false}
+        // The space for dragging past the top lies below the window, and a browser would scroll it into view.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         handleComponent={Handle}
         backgroundComponent={Background}
         onClose={onClose}
