@@ -12,7 +12,6 @@ const UNTRANSPILED_PACKAGES = [
   "@shopify/flash-list",
   "@reduxjs",
   "@noble",
-  "cookie",
   "immer",
   "react-redux",
   "uuid",
