@@ -132,6 +132,8 @@ export function planPull(input: PullInput): PullPlan {
     unlinkedEntriesByEventId.delete(event.id);
 
     if (linkedEntry) {
+      // What is edited after a move must not reach the members of the list that the event left.
+      if (link.isMovedOut && link.listId === event.listId) continue;
       // The link to a later duplicate is left without an event, so the push deletes that entry.
       const entry =
         unlinkedEntry && isEarlierDuplicate(unlinkedEntry, linkedEntry) ? unlinkedEntry : linkedEntry;
@@ -143,7 +145,7 @@ export function planPull(input: PullInput): PullPlan {
       }
       const baseLink = link ?? createLink(unlinkedEntry, event.listId);
       const isMovedOut = hasMovedOutFlag(unlinkedEntry.notes) && sharedIdsByListId.has(event.listId);
-      // What was edited after the move must not reach the members of the list that the event left.
+      // With the entry as its own snapshot, no edit since the move is pulled.
       const entryContent = isMovedOut ? getEntryContent(unlinkedEntry) : baseLink.entryContent;
       pullEdits(plan, event, { ...baseLink, entryContent, isMovedOut }, unlinkedEntry);
     } else if (link && isExpectedInRange(link, range) && !hasLeftSharedList(event, link, sharedIdsByListId)) {

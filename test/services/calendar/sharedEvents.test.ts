@@ -153,6 +153,17 @@ describe("an event that the phone moves out of the list", () => {
     expect(await phone.get("event", eventId)).toMatchObject({ title: "Surprise for Jo" });
   });
 
+  test("keeps a second edit from the members while the tablet reaches only the calendar", async () => {
+    await editEvent(phone, { listId: null });
+    await syncCalendars(tablet);
+    await editEvent(phone, { title: "Surprise for Jo" });
+
+    await syncCalendars(tablet);
+    await syncEverything();
+
+    expect(await jo.get("event", eventId)).toMatchObject({ title: TRIP.title });
+  });
+
   test("comes back to the tablet from the calendar, in no list, after the purge", async () => {
     await editEvent(phone, { listId: null });
     await syncEverything();
