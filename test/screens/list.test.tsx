@@ -23,14 +23,14 @@ async function addTasks(titles, fields = {}) {
 }
 
 /** A negative `translationX` swipes left. */
-async function swipeRow(taskId, translationX, endState = State.END) {
+async function swipeRow(taskId, translationX, endEvent = {}) {
   const gesture = await waitFor(() => getByGestureTestId(`swipe-${taskId}`));
   await act(async () =>
     fireGestureHandler(gesture, [
       { state: State.BEGAN },
       { state: State.ACTIVE },
       { translationX },
-      { state: endState, translationX, velocityX: 0 },
+      { state: State.END, translationX, velocityX: 0, ...endEvent },
     ]),
   );
 }
@@ -62,13 +62,14 @@ describe("a list", () => {
   });
 
   test.each([
-    ["a short swipe", -40, State.END],
-    ["a swipe that the system cancels", -120, State.CANCELLED],
-  ])("%s deletes nothing", async (_name, translationX, endState) => {
+    ["a short swipe", -40, {}],
+    ["a swipe to the right that is flicked back", 20, { velocityX: -3_000 }],
+    ["a swipe that the system cancels", -120, { state: State.CANCELLED }],
+  ])("%s deletes nothing", async (_name, translationX, endEvent) => {
     const [keptId, deletedId] = await addTasks(["Rake", "Mow"]);
     await renderList();
 
-    await swipeRow(keptId, translationX, endState);
+    await swipeRow(keptId, translationX, endEvent);
     await swipeRow(deletedId, -120);
 
     await waitFor(() => expect(screen.queryByRole("checkbox", { name: "Mow" })).toBeNull());

@@ -50,9 +50,11 @@ export function SwipeableRow({ itemId, swipeRightAction, swipeLeftAction, childr
   const minOffset = swipeLeftAction ? -ACTION_WIDTH : 0;
   const maxOffset = swipeRightAction ? ACTION_WIDTH : 0;
 
-  function runAction(distance: number): void {
-    if (distance >= TRIGGER_DISTANCE) swipeRightAction?.onSwipe();
-    if (distance <= -TRIGGER_DISTANCE) swipeLeftAction?.onSwipe();
+  /** Runs only the action whose panel is showing, so that flicking back cancels. */
+  function runAction(translationX: number, velocityX: number): void {
+    const distance = translationX + velocityX * FLICK_SECONDS;
+    if (translationX > 0 && distance >= TRIGGER_DISTANCE) swipeRightAction?.onSwipe();
+    if (translationX < 0 && distance <= -TRIGGER_DISTANCE) swipeLeftAction?.onSwipe();
   }
 
   function endSwipe(): void {
@@ -75,7 +77,7 @@ export function SwipeableRow({ itemId, swipeRightAction, swipeLeftAction, childr
     .onStart(() => scheduleOnRN(setIsSwiping, true))
     .onUpdate(({ translationX }) => offset.set(clamp(translationX, minOffset, maxOffset)))
     .onEnd(({ translationX, velocityX }, isSuccessful) => {
-      if (isSuccessful) scheduleOnRN(runAction, translationX + velocityX * FLICK_SECONDS);
+      if (isSuccessful) scheduleOnRN(runAction, translationX, velocityX);
       offset.set(
         withTiming(0, undefined, (isFinished) => {
           if (isFinished) scheduleOnRN(endSwipe);
