@@ -15,7 +15,7 @@ const MAX_SHARED_FILE_COUNT = 20;
 const config: ExpoConfig = {
   name: "Offhand",
   slug: "offhand",
-  version: "1.0.0",
+  version: "1.0.1",
   scheme: LINK_SCHEME,
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
