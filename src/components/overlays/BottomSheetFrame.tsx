@@ -1,6 +1,6 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetView } from "@gorhom/bottom-sheet";
 import { type PropsWithChildren, type ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { Platform, useWindowDimensions, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -8,6 +8,9 @@ import { Scrim } from "./Scrim";
 import { createThemedStyles, radii, spacing } from "../../theme";
 
 const HANDLE_HEIGHT = 28;
+
+/** The space for dragging past the top lies below the window, and a browser would scroll it into view. */
+const OVER_DRAG_PROPS = Platform.OS === "web" && { enableOverDrag: false, overDragResistanceFactor: 0 };
 
 function Handle(): ReactElement {
   const styles = useStyles();
@@ -39,9 +42,7 @@ export function BottomSheetFrame({ onClose, children }: Props): ReactElement {
         accessibilityLabel={null}
         enablePanDownToClose
         enableContentPanningGesture={false}
-        // The space for dragging past the top lies below the window, and a browser would scroll it into view.
-        enableOverDrag={false}
-        overDragResistanceFactor={0}
+        {...OVER_DRAG_PROPS}
         handleComponent={Handle}
         backgroundComponent={Background}
         onClose={onClose}
